@@ -1,0 +1,16 @@
+const path = require('node:path');
+const { expo } = require('../app.json');
+
+const root = path.join(__dirname, '..');
+
+/** Makes a folder an Expo project with an entry of its own and the root's source and settings. */
+exports.configFor = (folder) => {
+  const assets = path.relative(folder, path.join(root, 'assets')).replaceAll(path.sep, '/');
+  return {
+    app: JSON.parse(JSON.stringify(expo).replaceAll('./assets', assets)),
+    metro: () => ({
+      ...require('expo/metro-config').getDefaultConfig(folder),
+      watchFolders: [root],
+    }),
+  };
+};

@@ -1,0 +1,32 @@
+// Usage: withStack [--web] <command…>
+// Runs a command against fresh emulators and the mail inbox, all on loopback. With --web it also
+// exports the dev entry and serves it.
+import { createServer } from 'node:http';
+import sirv from 'sirv';
+import { LOOPBACK, PORTS } from '../addresses';
+import { startEmulators } from './emulators';
+import { startInbox } from './inbox';
+import { checkPrerequisites } from './prerequisites';
+import { run, runOrExit } from './run';
+
+const WEB_EXPORT = 'build/dev-web';
+
+async function main(args: string[]) {
+  const withWeb = args[0] === '--web';
+  await checkPrerequisites(Object.values(PORTS).filter((port) => withWeb || port !== PORTS.app));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(130));
+
+  await runOrExit(['npm', 'run', '--silent', 'build:functions']);
+  const [stopEmulators] = await Promise.all([
+    startEmulators({ host: LOOPBACK }),
+    withWeb && runOrExit(['tsx', 'scripts/exportWeb.ts', 'dev', WEB_EXPORT], { EXPO_OFFLINE: '1' }),
+  ]);
+  startInbox();
+  if (withWeb) createServer(sirv(WEB_EXPORT, { single: true })).listen(PORTS.app, LOOPBACK);
+
+  const code = await run(args.slice(withWeb ? 1 : 0));
+  await stopEmulators();
+  process.exit(code);
+}
+
+void main(process.argv.slice(2));

@@ -1,0 +1,1 @@
+export async function sweepBoards(_now: Date): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function sweepCalls(_now: Date): Promise<void> {}

@@ -1,0 +1,9 @@
+import './environment';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+const app = initializeApp();
+
+export const db = getFirestore(app);
+export const auth = getAuth(app);

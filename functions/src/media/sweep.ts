@@ -1,0 +1,1 @@
+export async function sweepMedia(_now: Date): Promise<void> {}

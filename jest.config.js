@@ -1,0 +1,49 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  roots: ['<rootDir>/tests'],
+};
+
+const node = {
+  ...shared,
+  testEnvironment: 'node',
+  transform: { '\\.(tsx?|m?js)$': '<rootDir>/tests/support/esbuildTransform.js' },
+  transformIgnorePatterns: ['node_modules/(?!(rbush|quickselect)/)'],
+};
+
+const publishedAsSource = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'lucide-react-native',
+  '@?firebase',
+  'rbush',
+  'quickselect',
+];
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${publishedAsSource.join('|')}))`],
+  setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
+  testMatch: ['<rootDir>/tests/native/**/*.test.{ts,tsx}'],
+});
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    { ...node, displayName: 'unit', testMatch: ['<rootDir>/tests/unit/**/*.test.ts'] },
+    phone('ios'),
+    phone('android'),
+    {
+      ...node,
+      displayName: 'integration',
+      setupFilesAfterEnv: ['<rootDir>/tests/integration/setup.ts'],
+      testMatch: ['<rootDir>/tests/integration/**/*.test.ts'],
+    },
+  ],
+};

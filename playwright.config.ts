@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { APP_URL } from './dev/addresses';
+import { launchOptions } from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { baseURL: APP_URL, actionTimeout: 30_000, launchOptions },
+});

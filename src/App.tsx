@@ -1,0 +1,19 @@
+import { Frame } from '@/app/Frame';
+import { Navigation } from '@/app/Navigation';
+import { SessionGate } from '@/app/SessionGate';
+import { WebAppUpdates } from '@/features/updates';
+import { ServicesContext } from '@/services/context';
+import type { Services } from '@/services/createServices';
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <Frame>
+        <SessionGate>
+          <Navigation />
+        </SessionGate>
+        <WebAppUpdates />
+      </Frame>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '@/design-system';
+import { LessonReminders } from '@/features/reminders';
+import { linksFor } from '@/navigation';
+import { useServices } from '@/services/context';
+import { RootNavigator } from './RootNavigator';
+import { STACK_ROUTES, TAB_ROUTES } from './routeList';
+
+function useNavigationTheme() {
+  const { dark, colors } = useTheme();
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.ground } };
+  }, [dark, colors]);
+}
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const { appUrl } = useServices().settings;
+  const links = useMemo(
+    () => linksFor([createURL(''), appUrl], TAB_ROUTES, STACK_ROUTES),
+    [appUrl],
+  );
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      linking={links}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
+      }}
+    >
+      <RootNavigator />
+      <LessonReminders />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { viewerOf, type RootParams } from '@/navigation';
+import { useSession } from '@/state/session';
+import { lazyScreen } from './lazyScreen';
+import { RailLayout } from './RailLayout';
+import { stackRoutesFor, tabRoutesFor } from './routeList';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+export function RootNavigator() {
+  const session = useSession();
+  const viewer = viewerOf(session);
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}
+      // A link that needed signing in opens once the person has.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
+      {tabRoutesFor(viewer).length > 0 && (
+        <Stack.Screen name="Tabs" navigationKey={session.uid ?? ''} component={TabNavigator} />
+      )}
+      {stackRoutesFor(viewer).map((route) => (
+        <Stack.Screen
+          key={route.name}
+          name={route.name}
+          // One person's screens close when another signs in; those that sign people in stay.
+          navigationKey={route.viewers.includes('visitor') ? undefined : (session.uid ?? '')}
+          component={lazyScreen(route)}
+          options={{ gestureEnabled: !route.fullWindow }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

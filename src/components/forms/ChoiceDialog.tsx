@@ -1,0 +1,60 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Icon, ListRow, Stack, Text, type Choice } from '@/design-system';
+import { matchesSearch } from '@/domain/search';
+import { Dialog } from '../overlays/Dialog';
+import { SearchField } from './SearchField';
+
+const SEARCHABLE_FROM = 8;
+const PAGE = 50;
+
+interface ChoiceDialogProps<Value extends string> {
+  title: string;
+  choices: readonly Choice<Value>[];
+  chosen: readonly (Value | null)[];
+  multiple?: boolean;
+  onPick: (value: Value) => void;
+  onClose: () => void;
+}
+
+export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Value>) {
+  const { title, choices, chosen, multiple, onPick, onClose } = props;
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [shown, setShown] = useState(PAGE);
+  const found = choices.filter((choice) => matchesSearch(search, choice.label, choice.description));
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      header={
+        choices.length >= SEARCHABLE_FROM && <SearchField value={search} onChangeText={setSearch} />
+      }
+      footer={multiple && <Button label={t('done')} onPress={onClose} />}
+    >
+      {found.length === 0 ? (
+        <Text color="muted">{t(search ? 'noMatches' : 'noChoices')}</Text>
+      ) : (
+        <Stack gap="none" role={multiple ? 'group' : 'radiogroup'} aria-label={title}>
+          {found.slice(0, shown).map(({ value, label, description }) => (
+            <ListRow
+              key={value}
+              role={multiple ? 'checkbox' : 'radio'}
+              aria-checked={chosen.includes(value)}
+              title={label}
+              titleColor={chosen.includes(value) ? 'primary' : 'text'}
+              subtitle={description}
+              trailing={chosen.includes(value) ? <Icon glyph={Check} color="primary" /> : null}
+              onPress={() => onPick(value)}
+            />
+          ))}
+        </Stack>
+      )}
+      {found.length > shown && (
+        <Button variant="quiet" label={t('showMore')} onPress={() => setShown(shown + PAGE)} />
+      )}
+    </Dialog>
+  );
+}

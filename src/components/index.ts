@@ -1,0 +1,26 @@
+export { EmptyState } from './EmptyState';
+export { ErrorBanner } from './ErrorBanner';
+export { ErrorBoundary } from './ErrorBoundary';
+export { ChoiceDialog } from './forms/ChoiceDialog';
+export { useDiscardGuard } from './forms/discardGuard';
+export {
+  FormDateTime,
+  FormMultiSelect,
+  FormSegmented,
+  FormSelect,
+  FormSwitch,
+  FormText,
+} from './forms/fields';
+export { FormDialog } from './forms/FormDialog';
+export { SearchField } from './forms/SearchField';
+export { MultiSelect, Select } from './forms/Select';
+export { useNewId } from './forms/useNewId';
+export { useSchemaForm, type SchemaForm } from './forms/useSchemaForm';
+export { HeaderButton } from './HeaderButton';
+export { allOf, Loaded, LoadFailure, type Loadable } from './Loaded';
+export { Loading } from './Loading';
+export { Dialog } from './overlays/Dialog';
+export { Menu, MenuButton, type MenuItem } from './overlays/Menu';
+export { Notices } from './overlays/Notices';
+export { Screen } from './Screen';
+export { useGoBack, useGoHome } from './useGoBack';

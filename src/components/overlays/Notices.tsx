@@ -1,0 +1,25 @@
+import { useEffect, useId } from 'react';
+import { create } from 'zustand';
+import { QuestionSheet } from './QuestionSheet';
+import { ToastView } from './ToastView';
+
+const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * The toast and the open question. The app and every dialog hold one of these and only the newest
+ * draws, since nothing outside a modal shows above it and iOS presents a modal only from the last.
+ */
+export function Notices() {
+  const id = useId();
+  useEffect(() => {
+    useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  if (!useLayers(({ ids }) => ids.at(-1) === id)) return null;
+  return (
+    <>
+      <ToastView />
+      <QuestionSheet />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner, Button, radius, shadow, size, space } from '@/design-system';
+import { hideToast, useToastStore } from '@/state/toast';
+
+const SHOWN_MS = { brief: 4000, needsReading: 8000 };
+const ABOVE_BARS = 88;
+
+export function ToastView() {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    const brief = toast.tone === 'positive' && !toast.action;
+    const timer = setTimeout(hideToast, brief ? SHOWN_MS.brief : SHOWN_MS.needsReading);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, tone, action } = toast;
+  return (
+    <View style={[styles.frame, { bottom: insets.bottom + ABOVE_BARS }]}>
+      <View style={[styles.toast, !action && styles.untouchable]}>
+        <Banner message={message} tone={tone} icon={tone === 'positive' ? CircleCheck : undefined}>
+          {action && (
+            <Button
+              variant="quiet"
+              label={action.label}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </Banner>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: { maxWidth: size.formColumn, borderRadius: radius.field, boxShadow: shadow.floating },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -1,0 +1,57 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Icon, type Glyph } from '../primitives/Icon';
+import { useTheme } from '../theme/useTheme';
+import { size, space } from '../tokens/metrics';
+import { typography } from '../tokens/typography';
+import { IconButton, type ButtonProps } from './Button';
+import { Field, useFieldBox, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: Glyph;
+  /** A button inside the field's end, such as "Show password". */
+  action?: ButtonProps & { icon: Glyph };
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, hideLabel, hint, error, icon, action, style, ...input } = props;
+  const { colors } = useTheme();
+  const box = useFieldBox(error);
+  return (
+    <Field {...{ label, hideLabel, hint, error }}>
+      <View style={styles.frame}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          style={[
+            box,
+            typography.body,
+            { color: colors.text },
+            input.multiline && styles.multiline,
+            icon && styles.afterIcon,
+            action && styles.beforeAction,
+            style,
+          ]}
+          {...input}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon glyph={icon} color="muted" size={size.smallIcon} />
+          </View>
+        )}
+        {action && <IconButton style={styles.action} {...action} />}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  multiline: { minHeight: 2 * size.field, paddingVertical: space.md, textAlignVertical: 'top' },
+  afterIcon: { paddingLeft: size.target },
+  beforeAction: { paddingRight: size.field },
+  icon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
+  action: { position: 'absolute', right: space.xs },
+});

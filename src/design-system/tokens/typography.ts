@@ -1,0 +1,24 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+
+export const fontFiles = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold };
+
+const style = (fontFamily: keyof typeof fontFiles, fontSize: number, lineHeight: number) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+});
+
+export const typography = {
+  display: style('Nunito_800ExtraBold', 32, 38),
+  title: style('Nunito_800ExtraBold', 24, 30),
+  heading: style('Nunito_800ExtraBold', 18, 24),
+  body: style('Nunito_400Regular', 16, 22),
+  strong: style('Nunito_700Bold', 16, 22),
+  label: style('Nunito_700Bold', 14, 20),
+  caption: style('Nunito_400Regular', 14, 20),
+  tiny: style('Nunito_700Bold', 12, 16),
+};
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@/navigation';
+
+export const billingRoutes: FeatureRoutes = [];

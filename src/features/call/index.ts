@@ -1,0 +1,3 @@
+import type { BoardExtension } from '@/features/editor';
+
+export const callExtension: BoardExtension = {};

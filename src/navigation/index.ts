@@ -1,0 +1,13 @@
+export { linksFor } from './links';
+export { TAB_NAMES, type RootParams, type TabName, type TabParams } from './params';
+export {
+  ACCOUNTS,
+  EVERYONE,
+  viewerOf,
+  type FeatureRoutes,
+  type ScreenProps,
+  type StackRoute,
+  type TabRoute,
+  type Viewer,
+} from './routes';
+export { useOpenTab } from './useOpenTab';

@@ -1,0 +1,6 @@
+export type AccountParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  Contact: { contactId: string };
+};

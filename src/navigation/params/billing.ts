@@ -1,0 +1,4 @@
+export type BillingParams = {
+  Balance: { accountId: string };
+  Record: { recordId: string };
+};

@@ -1,0 +1,6 @@
+export type OrganisationParams = {
+  Team: undefined;
+  History: undefined;
+  Transactions: undefined;
+  Plan: undefined;
+};

@@ -1,0 +1,40 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { Glyph } from '@/design-system';
+import type { Session } from '@/state/session';
+import type { RootParams, StackParams, TabName } from './params';
+
+/** An admin counts as a teacher: screens ask the session's `staff` what more they may do. */
+export type Viewer = 'visitor' | 'guest' | 'newcomer' | 'teacher' | 'student' | 'parent';
+
+export const ACCOUNTS: readonly Viewer[] = ['teacher', 'student', 'parent'];
+export const EVERYONE: readonly Viewer[] = ['visitor', 'guest', 'newcomer', ...ACCOUNTS];
+
+export function viewerOf(session: Session): Viewer {
+  if (session.status !== 'account') return session.status;
+  return session.profile.role === 'admin' ? 'teacher' : session.profile.role;
+}
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<RootParams, Name>;
+
+interface Route<Name, Props> {
+  name: Name;
+  /** The address in a browser and in a `chalkhour://` link. */
+  path: string;
+  /** For anyone else the route does not exist, so no link reaches it. */
+  viewers: readonly Viewer[];
+  load: () => Promise<{ default: ComponentType<Props> }>;
+}
+
+export type TabRoute = Route<TabName, object> & { tabIcon: Glyph };
+
+export type StackRoute = {
+  [Name in keyof StackParams]: Route<Name, ScreenProps<Name>> & {
+    /** The viewers without tabs who start here. */
+    firstFor?: readonly Viewer[];
+    /** Hides the side rail, and leaves swipes at the edge to the screen. */
+    fullWindow?: boolean;
+  };
+}[keyof StackParams];
+
+export type FeatureRoutes = readonly (TabRoute | StackRoute)[];

@@ -1,0 +1,41 @@
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import type * as z from 'zod';
+import type { Contract } from '@/domain/contract';
+import { useServices } from '../context';
+import type { Database, DocumentSource, ListSource } from '../firebase/database';
+import { liveQuery, type Watch } from './liveQuery';
+
+/** A listener outlives its screen by this long, so that coming back is instant and reads nothing. */
+const LINGER_MS = 5 * 60_000;
+
+function liveOptions<Data>(source: { schema: unknown } | null, watch: Watch<Data> | null) {
+  return {
+    queryKey: ['live', { ...source, schema: undefined }],
+    queryFn: watch ? liveQuery(watch) : skipToken,
+    staleTime: Infinity,
+    gcTime: LINGER_MS,
+    structuralSharing: false,
+  } as const;
+}
+
+/** For `useQueries` and prefetching; a single list needs only `useLiveList`. */
+export function liveListOptions<Row>(database: Database, source: ListSource<Row> | null) {
+  return liveOptions<Row[]>(source, source && ((to) => database.watchList(source, to)));
+}
+
+/** A null source waits, for a query that depends on another. */
+export function useLiveList<Row>(source: ListSource<Row> | null) {
+  return useQuery(liveListOptions(useServices().database, source));
+}
+
+export function useLiveDocument<Row>(source: DocumentSource<Row> | null) {
+  const { database } = useServices();
+  return useQuery(liveOptions<Row | null>(source, source && ((to) => database.watch(source, to))));
+}
+
+export function useServerCall<Input extends z.ZodType, Output extends z.ZodType>(
+  contract: Contract<Input, Output>,
+) {
+  const { server } = useServices();
+  return useMutation({ mutationFn: (input: z.input<Input>) => server.call(contract, input) });
+}

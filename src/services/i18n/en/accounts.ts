@@ -1,0 +1,5 @@
+import type { AccountErrorCode } from '@/domain/errors/accounts';
+
+export const accounts = {} as const;
+
+export const accountsErrors: Record<AccountErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type { BillingErrorCode } from '@/domain/errors/billing';
+
+export const billing = {} as const;
+
+export const billingErrors: Record<BillingErrorCode, string> = {};

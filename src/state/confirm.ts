@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+type OpenQuestion = Question & { answer: (confirmed: boolean) => void };
+
+export const useQuestionStore = create<{ question: OpenQuestion | null }>(() => ({
+  question: null,
+}));
+
+/** Asks in a dialog, since `Alert` does nothing in a browser. */
+export function confirm(question: Question): Promise<boolean> {
+  useQuestionStore.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean) => {
+      useQuestionStore.setState({ question: null });
+      resolve(confirmed);
+    };
+    useQuestionStore.setState({ question: { ...question, answer } });
+  });
+}
