@@ -1,1 +1,8 @@
-export type LibraryErrorCode = never;
+export type LibraryErrorCode =
+  | 'fileAccessDenied'
+  | 'fileNotSaved'
+  | 'boardFileCorrupt'
+  | 'boardFileTooNew'
+  | 'boardFileTooLarge'
+  | 'boardTooLargeForFile'
+  | 'nothingToExport';

@@ -1,0 +1,3 @@
+export { pickedFileOf, pickFile } from './pickFile';
+export { shareFile } from './shareFile';
+export type { OutgoingFile, PickedFile } from './types';
