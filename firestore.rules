@@ -59,5 +59,11 @@ service cloud.firestore {
       allow read: if isStaff(resource.data.practiceId)
         && (request.auth.uid in resource.data.teacherIds || seesTeam(resource.data.practiceId));
     }
+
+    match /lessons/{lessonId} {
+      allow read: if (isVerified() && request.auth.uid in resource.data.viewerIds)
+        || (isUser(resource.data.teacherId) && isStaff(resource.data.practiceId))
+        || seesTeam(resource.data.practiceId);
+    }
   }
 }

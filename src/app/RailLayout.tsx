@@ -15,7 +15,7 @@ export function RailLayout({ state, children }: { state: NavigationState; childr
   const current = tabsRoute && (getFocusedRouteNameFromRoute(tabsRoute) ?? tabs[0]?.name);
   return (
     <Row grow gap="none" align="stretch">
-      {wide && tabs.length > 0 && !top?.fullWindow && <SideRail tabs={tabs} current={current} />}
+      {wide && tabs.length > 0 && !top?.fullWindow && <SideRail current={current} />}
       <Stack grow>{children}</Stack>
     </Row>
   );

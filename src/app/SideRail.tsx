@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Logo, Row, space, Stack, Text, themedStyles } from '@/design-system';
-import { useOpenTab } from '@/navigation';
-import type { TabListProps } from './TabBar';
 import { TabItem } from './TabItem';
+import { useTabs } from './useTabs';
 
 const LABELS_BESIDE_FROM = 1100;
 
-export function SideRail({ tabs, current }: TabListProps) {
+export function SideRail({ current }: { current: string | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openTab = useOpenTab();
+  const tabs = useTabs(current);
   const roomy = useWindowDimensions().width >= LABELS_BESIDE_FROM;
   return (
     <SafeAreaView
@@ -26,15 +25,8 @@ export function SideRail({ tabs, current }: TabListProps) {
           {roomy && <Text variant="heading">{t('appName')}</Text>}
         </Row>
         <Stack role="tablist" gap="xs">
-          {tabs.map(({ name, tabIcon }) => (
-            <TabItem
-              key={name}
-              place={roomy ? 'wideRail' : 'rail'}
-              label={t(`tabs.${name}`)}
-              icon={tabIcon}
-              selected={name === current}
-              onPress={() => openTab(name)}
-            />
+          {tabs.map((tab) => (
+            <TabItem key={tab.label} place={roomy ? 'wideRail' : 'rail'} {...tab} />
           ))}
         </Stack>
       </ScrollView>

@@ -4,27 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Menu } from '@/components';
 import { Row, themedStyles } from '@/design-system';
-import { useOpenTab, type TabRoute } from '@/navigation';
 import { TabItem } from './TabItem';
+import { useTabs } from './useTabs';
 
 const MOST_TABS = 5;
 
-export interface TabListProps {
-  tabs: readonly TabRoute[];
-  current: string | undefined;
-}
-
-export function TabBar({ tabs, current }: TabListProps) {
+export function TabBar({ current }: { current: string | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openTab = useOpenTab();
   const [menuOpen, setMenuOpen] = useState(false);
-  const items = tabs.map(({ name, tabIcon }) => ({
-    label: t(`tabs.${name}`),
-    icon: tabIcon,
-    selected: name === current,
-    onPress: () => openTab(name),
-  }));
+  const items = useTabs(current);
   const overflow = items.length > MOST_TABS ? items.splice(MOST_TABS - 1) : [];
 
   return (

@@ -15,9 +15,7 @@ export function TabNavigator() {
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      tabBar={({ state }) =>
-        !wide && <TabBar tabs={tabs} current={state.routeNames[state.index]} />
-      }
+      tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index]} />}
     >
       {tabs.map((route) => (
         <Tabs.Screen key={route.name} name={route.name} component={lazyScreen(route)} />

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
 import { practiceSchema, teamMemberSchema } from '@/domain/organisation/practice';
-import { isAdmin, mayChange, maySee, type Staff } from '@/domain/organisation/staff';
+import { isAdmin, mayChange, maySee, runsCentre, type Staff } from '@/domain/organisation/staff';
 import { findRow } from './documents';
 
 export const practicePath = (practiceId: string) => `organisations/${practiceId}`;
@@ -27,7 +27,7 @@ export async function requireStaff(
 }
 
 const refusalFor = (staff: Staff) =>
-  new AppError(isAdmin(staff) && staff.practice.isCentre ? 'planInactive' : 'notAllowed');
+  new AppError(runsCentre(staff) ? 'planInactive' : 'notAllowed');
 
 export function assertAdmin(staff: Staff): void {
   if (!isAdmin(staff)) throw new AppError('notAllowed');

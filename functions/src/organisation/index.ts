@@ -1,1 +1,3 @@
-export {};
+export { planWebhook } from './planWebhook';
+export { saveCentre } from './saveCentre';
+export { switchPractice } from './switchPractice';

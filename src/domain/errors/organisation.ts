@@ -1,1 +1,2 @@
-export type OrganisationErrorCode = 'planInactive';
+export type OrganisationErrorCode =
+  'planInactive' | 'lastAdmin' | 'alreadyOnTeam' | 'teamNeedsTeacherAccount';

@@ -28,3 +28,9 @@ export const teamMemberSchema = z.object({
 export type Practice = z.infer<typeof practiceSchema>;
 export type PlanStatus = Practice['planStatus'];
 export type TeamMember = z.infer<typeof teamMemberSchema>;
+export type PlanState = PlanStatus | 'free';
+
+export const planStateOf = ({ plan, planStatus }: Practice): PlanState =>
+  plan === 'free' ? 'free' : planStatus;
+
+export const hasActivePlan = (practice: Practice) => planStateOf(practice) === 'active';

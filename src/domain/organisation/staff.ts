@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { practiceSchema, teamMemberSchema } from './practice';
+import { hasActivePlan, planStateOf, practiceSchema, teamMemberSchema } from './practice';
 
 /** One person at work in one practice. firestore.rules draws the same lines for reading. */
 export const staffSchema = z.object({ practice: practiceSchema, member: teamMemberSchema });
@@ -8,15 +8,14 @@ export type Staff = z.infer<typeof staffSchema>;
 /** An independent tutor is the admin of their own practice. Only admins touch its ledger. */
 export const isAdmin = ({ member }: Staff) => member.role === 'admin';
 
+export const runsCentre = (staff: Staff) => isAdmin(staff) && staff.practice.isCentre;
+
 /** May read other teachers' students, lessons and records. */
 export const seesTeam = (staff: Staff) =>
-  isAdmin(staff) &&
-  staff.practice.plan === 'organisation' &&
-  staff.practice.planStatus !== 'cancelled';
+  isAdmin(staff) && ['active', 'past_due'].includes(planStateOf(staff.practice));
 
 /** May also change them, and the team. */
-export const managesTeam = (staff: Staff) =>
-  seesTeam(staff) && staff.practice.planStatus === 'active';
+export const managesTeam = (staff: Staff) => isAdmin(staff) && hasActivePlan(staff.practice);
 
 export const maySee = (staff: Staff, teacherIds: readonly string[]) =>
   teacherIds.includes(staff.member.id) || seesTeam(staff);

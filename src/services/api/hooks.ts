@@ -28,9 +28,12 @@ export function useLiveList<Row>(source: ListSource<Row> | null) {
   return useQuery(liveListOptions(useServices().database, source));
 }
 
+export function liveDocumentOptions<Row>(database: Database, source: DocumentSource<Row> | null) {
+  return liveOptions<Row | null>(source, source && ((to) => database.watch(source, to)));
+}
+
 export function useLiveDocument<Row>(source: DocumentSource<Row> | null) {
-  const { database } = useServices();
-  return useQuery(liveOptions<Row | null>(source, source && ((to) => database.watch(source, to))));
+  return useQuery(liveDocumentOptions(useServices().database, source));
 }
 
 export function useServerCall<Input extends z.ZodType, Output extends z.ZodType>(

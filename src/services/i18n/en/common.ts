@@ -50,6 +50,7 @@ export const common = {
     Reports: 'Reports',
     Packages: 'Packages',
     Admin: 'Admin',
+    Centre: 'Centre',
     Settings: 'Settings',
   },
 } as const;

@@ -1,0 +1,23 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { Profile } from '@/domain/accounts/profile';
+import { AppError } from '@/domain/errors';
+import { hasActivePlan, practiceSchema } from '@/domain/organisation/practice';
+import { db } from '../lib/admin';
+import { requireRow } from '../lib/documents';
+import { practicePath } from '../lib/staff';
+import { addToTeam } from './openPractice';
+import { workingIn } from './workplace';
+
+/** Accepts an invitation to a centre. The teacher keeps their own practice beside it. */
+export async function joinTeam(transaction: Transaction, practiceId: string, profile: Profile) {
+  if (!profile.practiceId) throw new AppError('teamNeedsTeacherAccount');
+  if (profile.practiceIds.includes(practiceId)) return;
+  const centre = await requireRow(practiceSchema, practicePath(practiceId), transaction);
+  if (!hasActivePlan(centre)) throw new AppError('planInactive');
+
+  addToTeam(transaction, practiceId, profile, 'teacher');
+  transaction.update(db.doc(`profiles/${profile.id}`), {
+    ...workingIn(centre, 'teacher'),
+    practiceIds: FieldValue.arrayUnion(practiceId),
+  });
+}

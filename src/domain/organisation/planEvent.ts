@@ -1,0 +1,13 @@
+import * as z from 'zod';
+import { documentId } from '../fields';
+import { practiceSchema } from './practice';
+
+/** The body that an operator's billing system posts to `planWebhook`. */
+export const planEventSchema = z.object({
+  type: z.literal('plan.updated'),
+  /** When the plan changed, which orders events however late they are delivered. */
+  timestamp: z.iso.datetime({ offset: true }).transform((text) => new Date(text)),
+  data: z.object({ orgId: documentId, status: practiceSchema.shape.planStatus }),
+});
+
+export type PlanEvent = z.infer<typeof planEventSchema>;

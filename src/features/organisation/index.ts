@@ -1,0 +1,1 @@
+export { PracticeSwitcher } from './components/PracticeSwitcher';
