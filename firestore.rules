@@ -60,6 +60,60 @@ service cloud.firestore {
         && (request.auth.uid in resource.data.teacherIds || seesTeam(resource.data.practiceId));
     }
 
+    match /organisations/{practiceId}/invitations/{invitationId} {
+      allow read: if seesTeam(practiceId);
+    }
+
+    // Money is written only by functions, which never change or delete a record or a transaction.
+
+    function payer(contactId) {
+      return get(/databases/$(database)/documents/contacts/$(contactId)).data;
+    }
+
+    // Entries never change, so the family is looked up: it may have been linked afterwards.
+    function paysAs(contactId) {
+      return isVerified() && request.auth.uid in payer(contactId).viewerIds;
+    }
+
+    // Without a plan, a centre's admin keeps the accounts of the students whom they teach.
+    function readsLedger(row) {
+      return paysAs(row.accountId)
+        || seesTeam(row.practiceId)
+        || (isAdmin(row.practiceId) && (
+          !get(practice(row.practiceId)).data.isCentre
+          || request.auth.uid in payer(row.accountId).teacherIds));
+    }
+
+    function readsLessonsOf(row) {
+      return (isUser(row.teacherId) && isStaff(row.practiceId))
+        || seesTeam(row.practiceId)
+        || paysAs(row.payerId);
+    }
+
+    match /ratePackages/{packageId} {
+      allow read: if isStaff(resource.data.practiceId);
+    }
+
+    match /lessonRecords/{recordId} {
+      allow read: if readsLessonsOf(resource.data);
+    }
+
+    match /lessonTotals/{totalsId} {
+      allow read: if readsLessonsOf(resource.data);
+    }
+
+    match /transactions/{entryId} {
+      allow read: if readsLedger(resource.data);
+    }
+
+    match /balances/{balanceId} {
+      allow read: if readsLedger(resource.data);
+    }
+
+    match /ledgerTotals/{totalsId} {
+      allow read: if seesTeam(resource.data.practiceId);
+    }
+
     match /lessons/{lessonId} {
       allow read: if (isVerified() && request.auth.uid in resource.data.viewerIds)
         || (isUser(resource.data.teacherId) && isStaff(resource.data.practiceId))

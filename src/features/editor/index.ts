@@ -1,1 +1,11 @@
-export type BoardExtension = object;
+export type {
+  BoardAction,
+  BoardExtension,
+  BoardParts,
+  Drag,
+  Editor,
+  ExtensionProps,
+  PictureProps,
+  PointerTool,
+  Sample,
+} from './extension';

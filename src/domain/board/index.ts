@@ -1,0 +1,13 @@
+export * from './camera';
+export * from './drawing';
+export * from './element';
+export { rubOut, tombstoneOf } from './erase';
+export * from './geometry';
+export { isCaughtBy, touches } from './hit';
+export type { FigurePath } from './kinds/figure';
+export { PAPERS, type Paper } from './kinds/paper';
+export { SHAPES, type ShapeName } from './kinds/shape';
+export { LINE_HEIGHT, lineWidth } from './kinds/text';
+export { coordinate, hexColor, inkWidth, LIMITS } from './limits';
+export { pointCount, STRIDE, type Polyline } from './polyline';
+export { Scene, type SceneChange } from './scene';

@@ -1,0 +1,146 @@
+import { getStroke } from 'perfect-freehand';
+import { rounded, type Viewpoint } from './drawing';
+import { STRIDE, type Polyline } from './polyline';
+
+/** At half pressure ink has its nominal width; at none and at full, this much less and more. */
+export const THINNING = 0.55;
+
+/** perfect-freehand has thresholds in fixed units, so every stroke is scaled to one width for it. */
+const NIB = 16;
+const NIB_OPTIONS = {
+  size: NIB,
+  thinning: THINNING,
+  streamline: 0,
+  simulatePressure: false,
+  last: true,
+};
+/** Its caps have far more points than a curve through them needs. */
+const LEAST_GAP = NIB / 4;
+
+/** How far, in pixels, a simplified line may stray. */
+const TOLERANCE = 0.45;
+
+// Writing numbers is most of the cost of a path, and the same few small steps recur.
+const TABLED = 3000;
+const stepTexts = new Array<string | undefined>(2 * TABLED).fill(undefined);
+const spell = (hundredths: number) => `${hundredths < 0 ? '' : ' '}${hundredths / 100}`;
+const step = (hundredths: number) =>
+  hundredths > -TABLED && hundredths < TABLED
+    ? (stepTexts[hundredths + TABLED] ??= spell(hundredths))
+    : spell(hundredths);
+
+const moveToStart = (line: Polyline, from: Viewpoint) =>
+  `M${rounded((line[0] ?? 0) - from.x)} ${rounded((line[1] ?? 0) - from.y)}`;
+
+/** Some renderers draw no cap on a line of no length. */
+const DOT = 'l0.01 0';
+
+/**
+ * Steps from the first of these x, y pairs to the last, curving through the midpoints between them.
+ * `t` mirrors each control point from the one before, so pairs are rounded to even hundredths:
+ * midpoints are then exact, and no error builds up.
+ */
+function curveThrough(pairs: number[]): string {
+  const parts = ['t'];
+  let x = 2 * Math.round((pairs[0] ?? 0) * 50);
+  let y = 2 * Math.round((pairs[1] ?? 0) * 50);
+  let penX = x;
+  let penY = y;
+  for (let i = 2; i < pairs.length; i += 2) {
+    const nextX = 2 * Math.round((pairs[i] ?? 0) * 50);
+    const nextY = 2 * Math.round((pairs[i + 1] ?? 0) * 50);
+    const midX = (x + nextX) >> 1;
+    const midY = (y + nextY) >> 1;
+    parts.push(step(midX - penX), step(midY - penY));
+    x = nextX;
+    y = nextY;
+    penX = midX;
+    penY = midY;
+  }
+  parts.push(step(x - penX), step(y - penY));
+  return parts.join('');
+}
+
+/** One pass: a path of length L between ends c apart strays from them by at most √(L² − c²) / 2. */
+function simplifiedSteps(line: Polyline, tolerance: number): string {
+  const grain = tolerance > 1 ? 100 : 10;
+  const parts = ['l'];
+  let penX = line[0] ?? 0;
+  let penY = line[1] ?? 0;
+  let keptX = penX;
+  let keptY = penY;
+  let x = penX;
+  let y = penY;
+  let length = 0;
+  for (let i = STRIDE; i <= line.length; i += STRIDE) {
+    const isEnd = i === line.length;
+    const nextX = isEnd ? x : (line[i] ?? 0);
+    const nextY = isEnd ? y : (line[i + 1] ?? 0);
+    const hop = Math.sqrt((nextX - x) * (nextX - x) + (nextY - y) * (nextY - y));
+    const chord = (nextX - keptX) * (nextX - keptX) + (nextY - keptY) * (nextY - keptY);
+    length += hop;
+    if (isEnd || length * length - chord > 4 * tolerance * tolerance) {
+      const dx = (Math.round(((x - penX) * 100) / grain) * grain) | 0;
+      const dy = (Math.round(((y - penY) * 100) / grain) * grain) | 0;
+      if (dx !== 0 || dy !== 0) parts.push(step(dx), step(dy));
+      penX += dx / 100;
+      penY += dy / 100;
+      keptX = x;
+      keptY = y;
+      length = hop;
+    }
+    x = nextX;
+    y = nextY;
+  }
+  return parts.length > 1 ? parts.join('') : DOT;
+}
+
+/** Path data for the middle of a stroke, to be drawn as a line. */
+export function centreLine(line: Polyline, from: Viewpoint): string {
+  const start = moveToStart(line, from);
+  if (from.scale < 1) return start + simplifiedSteps(line, TOLERANCE / from.scale);
+  const pairs = [];
+  for (let i = 0; i < line.length; i += STRIDE) pairs.push(line[i] ?? 0, line[i + 1] ?? 0);
+  return start + DOT + (pairs.length > 2 ? curveThrough(pairs) : '');
+}
+
+function outlineSteps(line: Polyline, width: number): string {
+  const scale = NIB / width;
+  const startX = line[0] ?? 0;
+  const startY = line[1] ?? 0;
+  const points = [];
+  for (let i = 0; i < line.length; i += STRIDE) {
+    const x = ((line[i] ?? 0) - startX) * scale;
+    const y = ((line[i + 1] ?? 0) - startY) * scale;
+    points.push([x, y, line[i + 2] ?? 0]);
+  }
+  const pairs = [];
+  let lastX = Infinity;
+  let lastY = Infinity;
+  for (const point of getStroke(points, NIB_OPTIONS)) {
+    if (Math.abs(point[0] - lastX) + Math.abs(point[1] - lastY) < LEAST_GAP) continue;
+    lastX = point[0];
+    lastY = point[1];
+    pairs.push(lastX / scale, lastY / scale);
+  }
+  return `m${rounded(pairs[0] ?? 0)} ${rounded(pairs[1] ?? 0)}${curveThrough(pairs)}z`;
+}
+
+/** Characters in each of the two generations of remembered outlines. */
+const GENERATION = 400_000;
+type Outlines = WeakMap<Polyline, { width: number; steps: string }>;
+let recent: Outlines = new WeakMap();
+let older: Outlines = new WeakMap();
+let recentSize = 0;
+
+/** Path data for the edge of a pen stroke, to be filled. Recent ones are remembered. */
+export function outline(line: Polyline, width: number, from: Viewpoint): string {
+  let known = recent.get(line) ?? older.get(line);
+  if (known?.width !== width) {
+    known = { width, steps: outlineSteps(line, width) };
+    recentSize += known.steps.length;
+    if (recentSize > GENERATION) [older, recent, recentSize] = [recent, new WeakMap(), 0];
+    recent.set(line, known);
+  }
+  return moveToStart(line, from) + known.steps;
+}

@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { clamp, transformPoint } from '../geometry';
+import { coordinate, LIMITS } from '../limits';
+import type { Kind } from './kind';
+
+export const LINE_HEIGHT = 1.3;
+const BASELINE = 1;
+
+export const textData = z.object({
+  x: coordinate,
+  y: coordinate,
+  text: z.string().min(1).max(LIMITS.textLength),
+  size: z.number().min(1).max(LIMITS.textSize),
+});
+
+/** In ems. The domain cannot measure a font, and a guess that is too narrow would clip the text. */
+const LETTER_WIDTHS: [RegExp, number][] = [
+  [/[ !'(),./:;I[\]fijlrt|-]/, 0.32],
+  [/[%@MWmw]/, 0.95],
+  [/[&A-Z]/, 0.74],
+  [/[ -~]/, 0.57],
+  [/[\u00a0-\u07ff]/, 0.76],
+  [/[\u0800-\uffff]/u, 1.05],
+];
+const WIDEST_LETTER = 1.4;
+
+export function lineWidth(line: string, size: number): number {
+  let ems = 0.2;
+  for (const letter of line) {
+    ems += LETTER_WIDTHS.find(([letters]) => letters.test(letter))?.[1] ?? WIDEST_LETTER;
+  }
+  return ems * size;
+}
+
+export const text: Kind<z.infer<typeof textData>> = {
+  bounds({ data: { x, y, text, size } }) {
+    const lines = text.split('\n');
+    const width = Math.max(...lines.map((line) => lineWidth(line, size)));
+    return { minX: x, minY: y, maxX: x + width, maxY: y + lines.length * size * LINE_HEIGHT };
+  },
+  transform: ({ data }, by) => ({
+    data: {
+      ...data,
+      ...transformPoint(data, by),
+      size: clamp(data.size * by.scaleY, 1, LIMITS.textSize),
+    },
+  }),
+  draw: ({ data: { x, y, text, size }, color }, from) =>
+    text.split('\n').flatMap((line, row) => {
+      if (line.trim() === '') return [];
+      const baseline = y - from.y + (row * LINE_HEIGHT + BASELINE) * size;
+      return { type: 'text', x: x - from.x, y: baseline, text: line, size, color };
+    }),
+};

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { generateBoard } from '../../bench/peers/src/board.mjs';
+
+let lastZ = 0;
+
+/** Any draft as a whole element. Its id follows `authorId`. */
+export function elementOf({ authorId = 'local', ...fields }) {
+  return {
+    id: `${authorId}:${randomUUID()}`,
+    color: '#1d1d1d',
+    width: 3,
+    z: ++lastZ,
+    authorId,
+    updatedAt: 1,
+    deleted: false,
+    locked: false,
+    ...fields,
+  };
+}
+
+const SHORT_LINE = [
+  [100, 200, 0.5],
+  [150, 200, 0.5],
+  [200, 200, 0.5],
+];
+
+/** `points` are [x, y, pressure]; the other fields are the element's own. */
+export function strokeElement({ points = SHORT_LINE, tool = 'pen', hidden = [], ...fields } = {}) {
+  const data = { tool, points: Float32Array.from(points.flat()), hidden };
+  return elementOf({ kind: 'stroke', data, ...fields });
+}
+
+/** Pages of seeded handwriting from the origin, the same as the peer comparison draws. */
+export function handwriting(count, seed = 1, fields = {}) {
+  return generateBoard(count, seed).strokes.map((stroke) =>
+    strokeElement({ ...stroke, ...fields }),
+  );
+}
