@@ -8,14 +8,17 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
-    // Signed in, and not with an invitation code.
-    function isAccount() {
-      return request.auth != null && !request.auth.token.get('guest', false);
+    // All that an invitation grants needs a confirmed address. Guests have none.
+    function isVerified() {
+      return request.auth != null && request.auth.token.get('email_verified', false);
     }
 
-    // All that an invitation grants needs a confirmed address.
-    function isVerified() {
-      return isAccount() && request.auth.token.get('email_verified', false);
+    // Signed in, and not with an invitation code. Someone who registered another person's address
+    // is shut out as soon as its owner claims it, although their token lasts another hour.
+    function isAccount() {
+      return isVerified() || (request.auth != null
+        && !request.auth.token.get('guest', false)
+        && !exists(/databases/$(database)/documents/reclaimedLogins/$(request.auth.uid)));
     }
 
     function practice(practiceId) {
@@ -62,6 +65,117 @@ service cloud.firestore {
 
     match /organisations/{practiceId}/invitations/{invitationId} {
       allow read: if seesTeam(practiceId);
+    }
+
+    function myMembership(boardId) {
+      return get(/databases/$(database)/documents/boards/$(boardId)/members/$(request.auth.uid)).data;
+    }
+
+    // A guest's token opens one board. A notebook's also names its code, since the uid outlasts that.
+    function tokenFits(member) {
+      return isAccount()
+        || (request.auth.token.boardId == member.boardId
+          && request.auth.token.get('inviteId', member.inviteId) == member.inviteId);
+    }
+
+    function seesSharedTemplates(practiceId) {
+      return isStaff(practiceId)
+        && get(practice(practiceId)).data.plan == 'organisation'
+        && get(practice(practiceId)).data.planStatus != 'cancelled';
+    }
+
+    // Staff keep a membership only while the team and the plan still give it to them.
+    function holds(member) {
+      return tokenFits(member)
+        && (member.practiceId == null
+          || (member.via == 'owner' && isStaff(member.practiceId))
+          || (member.via == 'admin' && seesTeam(member.practiceId))
+          || (member.via == 'team' && seesSharedTemplates(member.practiceId)
+            && get(/databases/$(database)/documents/boards/$(member.boardId)).data.sharedWithTeam));
+    }
+
+    function isBoardMember(boardId) {
+      return request.auth != null && holds(myMembership(boardId));
+    }
+
+    function mayDraw(boardId) {
+      let member = myMembership(boardId);
+      return request.auth != null && holds(member) && member.scope != 'view'
+        && (member.via != 'admin' || get(practice(member.practiceId)).data.planStatus == 'active');
+    }
+
+    function isBoardTeacher(boardId) {
+      return mayDraw(boardId) && myMembership(boardId).role == 'teacher';
+    }
+
+    function worksOn(board) {
+      return (isAccount() && isUser(board.ownerId)
+          && (board.practiceId == null || isStaff(board.practiceId)))
+        || (board.practiceId != null && seesTeam(board.practiceId));
+    }
+
+    match /boards/{boardId} {
+      allow get: if isBoardMember(boardId);
+      allow read: if worksOn(resource.data);
+      allow read: if isVerified() && request.auth.uid in resource.data.viewerIds;
+      allow read: if resource.data.sharedWithTeam == true
+        && seesSharedTemplates(resource.data.practiceId);
+
+      match /members/{uid} {
+        // Anyone may watch their own, even while there is none: that is how they learn it has gone.
+        allow get: if isUser(uid)
+          && (isAccount() || request.auth.token.boardId == boardId)
+          && (resource == null || tokenFits(resource.data));
+        allow read: if isBoardMember(boardId);
+      }
+
+      match /edits/{editId} {
+        function isSound(edit) {
+          return edit.keys().hasOnly(['writerId', 'at', 'touchesOthers', 'elements'])
+            && editId.matches('[A-Za-z0-9_-]{1,64}')
+            && edit.writerId == request.auth.uid
+            && edit.at == request.time
+            && edit.elements is bytes && edit.elements.size() <= 256 * 1024
+            && (edit.touchesOthers == false
+              || (edit.touchesOthers == true && myMembership(boardId).scope == 'all'));
+        }
+
+        allow read: if isBoardMember(boardId);
+        allow create: if mayDraw(boardId) && isSound(request.resource.data);
+      }
+
+      match /changeMarks/{uid} {
+        allow create, update: if isUser(uid) && mayDraw(boardId)
+          && request.resource.data.keys().hasOnly(['at'])
+          && request.resource.data.at == request.time;
+      }
+
+      match /checkpoints/{partId} {
+        allow read: if isBoardMember(boardId);
+      }
+
+      match /room/{name} {
+        allow get: if isBoardMember(boardId);
+      }
+
+      match /presence/{uid} {
+        function isSound(presence) {
+          return presence.keys().hasOnly(['uid', 'at', 'signals', 'draft'])
+            && presence.uid == uid
+            && presence.at == request.time
+            && presence.signals is string && presence.signals.size() <= 4096
+            && (presence.draft == null
+              || (presence.draft is bytes && presence.draft.size() <= 32 * 1024 && mayDraw(boardId)));
+        }
+
+        allow read: if isBoardMember(boardId);
+        allow create, update: if isUser(uid) && isBoardMember(boardId)
+          && isSound(request.resource.data);
+      }
+    }
+
+    match /inviteCodes/{code} {
+      allow read: if worksOn(get(/databases/$(database)/documents/boards/$(resource.data.boardId)).data);
     }
 
     // Money is written only by functions, which never change or delete a record or a transaction.

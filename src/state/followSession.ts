@@ -25,12 +25,22 @@ export function followSession({ auth, database }: Services): Unsubscribe {
     );
   }
 
+  function refreshLogin() {
+    auth.refresh().catch(() => undefined);
+  }
+
+  function learnDocuments(latest: AccountDocuments) {
+    const deleted = documents && !latest;
+    const confirmedElsewhere = latest?.profile.emailConfirmed && !identity?.emailVerified;
+    if (deleted || confirmedElsewhere) refreshLogin();
+    if (deleted) return;
+    documents = latest;
+    publishAccount();
+  }
+
   async function enter({ uid, email }: Identity) {
     if (email) {
-      stopAccount = watchAccount(database, uid, (latest) => {
-        documents = latest;
-        publishAccount();
-      });
+      stopAccount = watchAccount(database, uid, { next: learnDocuments, error: refreshLogin });
     }
     const remembered = await recallSession(uid);
     if (remembered && useSessionStore.getState().session?.uid !== uid) publish(remembered);

@@ -1,12 +1,12 @@
 import type { Profile } from '@/domain/accounts/profile';
 import type { Staff } from '@/domain/organisation/staff';
 import { practiceById, profileOf, teamMemberOf } from '@/services/api/session.api';
-import type { Database, Unsubscribe } from '@/services/firebase/database';
+import type { Database, Observer, Unsubscribe } from '@/services/firebase/database';
 import { reportConnection } from './connection';
 
 export type AccountDocuments = { profile: Profile; staff: Staff | null } | null;
 
-// Losing a practice also changes the profile, and losing the profile signs the person out.
+// Losing a practice also changes the profile.
 const awaitTheChangeThatFollows = () => undefined;
 
 function watchStaff(
@@ -37,14 +37,14 @@ function watchStaff(
 export function watchAccount(
   database: Database,
   uid: string,
-  listener: (documents: AccountDocuments) => void,
+  observer: Observer<AccountDocuments>,
 ): Unsubscribe {
   let profile: Profile | null = null;
   let staff: Staff | null = null;
   let stopStaff: Unsubscribe | undefined;
 
   const report = () => {
-    if (!profile?.practiceId || staff) listener(profile && { profile, staff });
+    if (!profile?.practiceId || staff) observer.next(profile && { profile, staff });
   };
 
   const followPractice = (practiceId: string | null | undefined) => {
@@ -66,7 +66,7 @@ export function watchAccount(
       if (data?.practiceId !== previous?.practiceId) followPractice(data?.practiceId);
       report();
     },
-    error: awaitTheChangeThatFollows,
+    error: observer.error,
   });
 
   return () => {

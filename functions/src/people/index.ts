@@ -1,1 +1,2 @@
-export {};
+export { changeContactLogin } from './changeContactLogin';
+export { saveContact } from './saveContact';

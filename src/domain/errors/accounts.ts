@@ -1,1 +1,21 @@
-export type AccountErrorCode = never;
+export type AccountErrorCode =
+  | 'wrongCredentials'
+  | 'emailTaken'
+  | 'shortPassword'
+  | 'accountDisabled'
+  | 'signInAgain'
+  | 'linkInvalid'
+  | 'linkUsed'
+  | 'linkExpired'
+  | 'invitationExpired'
+  | 'invitationWithdrawn'
+  | 'invitationForOtherRole'
+  | 'mailFailed'
+  | 'notYourAddress'
+  | 'centreNeedsAdmin'
+  | 'lessonStillLive'
+  | 'contactNeedsEmail'
+  | 'contactHasLogin'
+  | 'adminsManageFamilies'
+  | 'wrapUpTooEarly'
+  | 'pagesTooLarge';

@@ -2,5 +2,6 @@ export type AccountParams = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  EmailLink: { code?: string } | undefined;
   Contact: { contactId: string };
 };

@@ -1,0 +1,33 @@
+import { randomBytes } from 'node:crypto';
+import type { Profile, ProfileChoices } from '@/domain/accounts/profile';
+import { auth, db } from '../lib/admin';
+import { ensureProfile, findProfile } from './profiles';
+
+export interface Login {
+  uid: string;
+  confirmed: boolean;
+  /** Null when sign-up stopped halfway. */
+  profile: Profile | null;
+}
+
+export async function findLogin(email: string): Promise<Login | null> {
+  const [user] = (await auth.getUsers([{ email }])).users;
+  if (!user) return null;
+  return { uid: user.uid, confirmed: user.emailVerified, profile: await findProfile(user.uid) };
+}
+
+/** For someone who has shown that the address is theirs. Returns the uid. */
+export async function createLogin(email: string, choices: ProfileChoices): Promise<string> {
+  const { uid } = await auth.createUser({ email, emailVerified: true });
+  await ensureProfile({ uid, email, emailVerified: true }, choices);
+  return uid;
+}
+
+/** Shuts out whoever registered an address that has turned out to be someone else's. */
+export async function reclaimLogin(uid: string): Promise<void> {
+  // Unlinking the password would free the address too, so it becomes one that nobody knows.
+  await auth.updateUser(uid, { password: randomBytes(32).toString('base64') });
+  await auth.revokeRefreshTokens(uid);
+  // A revoked token lasts up to an hour. Rules and callables refuse it on finding this.
+  await db.doc(`reclaimedLogins/${uid}`).set({ reclaimedAt: new Date() });
+}

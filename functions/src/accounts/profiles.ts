@@ -1,0 +1,40 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  profilePath,
+  profileSchema,
+  type Profile,
+  type ProfileChoices,
+} from '@/domain/accounts/profile';
+import { db } from '../lib/admin';
+import { findRow, requireRow, type Stored } from '../lib/documents';
+import type { Caller } from '../lib/implement';
+import { openPractice } from '../organisation/openPractice';
+
+export const findProfile = (uid: string, within?: Transaction) =>
+  findRow(profileSchema, profilePath(uid), within);
+
+export const requireProfile = (uid: string, within?: Transaction) =>
+  requireRow(profileSchema, profilePath(uid), within);
+
+/** The role is chosen once: for a login that has a profile, this changes nothing. */
+export function ensureProfile(
+  { uid, email, emailVerified }: Omit<Caller, 'guestBoardId'>,
+  choices: ProfileChoices,
+): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    if (await findProfile(uid, transaction)) return;
+    const practiceId =
+      choices.role === 'teacher' ? openPractice(transaction, { ...choices, id: uid, email }) : null;
+    const profile: Stored<Profile> = {
+      ...choices,
+      email,
+      emailConfirmed: emailVerified,
+      orgId: null,
+      parentId: null,
+      practiceId,
+      practiceIds: practiceId ? [practiceId] : [],
+      reminders: false,
+    };
+    transaction.create(db.doc(profilePath(uid)), profile);
+  });
+}

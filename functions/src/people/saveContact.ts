@@ -1,0 +1,80 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from 'firebase-admin/firestore';
+import { AppError } from '@/domain/errors';
+import { isAdmin, type Staff } from '@/domain/organisation/staff';
+import type { Contact } from '@/domain/people/contact';
+import * as contracts from '@/domain/people/contracts';
+import { newContact } from '@/domain/people/family';
+import { db } from '../lib/admin';
+import { implement } from '../lib/implement';
+import { assertManagesTeam, assertMayChange, requireStaff, teamPath } from '../lib/staff';
+import { changeContacts, findContact } from './contacts';
+
+/** The stored contact, if it is the caller's to change, or else a new one that they teach. */
+async function openContact(
+  transaction: Transaction,
+  staff: Staff,
+  { id, kind, name, email = null }: Pick<contracts.ContactChange, 'id' | 'kind' | 'name' | 'email'>,
+) {
+  const stored = await findContact(id, transaction);
+  if (stored) {
+    const belongs = stored.practiceId === staff.practice.id && stored.kind === kind;
+    if (!belongs) throw new AppError('notAllowed');
+    assertMayChange(staff, stored.teacherIds);
+    return { contact: stored, isNew: false };
+  }
+  if (!name) throw new AppError('notFound');
+  const teacherIds = [staff.member.id];
+  return {
+    contact: newContact(staff.practice, { id, kind, name, email, teacherIds }),
+    isNew: true,
+  };
+}
+
+function edited(before: Contact, change: contracts.ContactChange): Contact {
+  const { newParent, parentId, packageId, teacherIds, ...common } = change;
+  const { newParent: _, ...all } = change;
+  const after = { ...before, ...(before.kind === 'student' ? all : common) };
+  // An invitation, accepted or not, holds only for the address that it was sent to.
+  return after.email === before.email ? after : { ...after, userId: null, invitedAt: null };
+}
+
+/** Whoever chooses a payer, or a payer's address, chooses who reads that ledger. */
+const movesLedger = (before: Contact, after: Contact) =>
+  after.kind === 'parent' ? after.email !== before.email : after.parentId !== before.parentId;
+
+async function checkPackage(transaction: Transaction, staff: Staff, packageId: string | null) {
+  if (!isAdmin(staff)) throw new AppError('adminsManageFamilies');
+  if (!packageId) return;
+  const ratePackage = await transaction.get(db.doc(`ratePackages/${packageId}`));
+  if (ratePackage.get('practiceId') !== staff.practice.id) throw new AppError('notFound');
+}
+
+async function checkTeachers(transaction: Transaction, staff: Staff, added: string[]) {
+  assertManagesTeam(staff);
+  const team = db.collection(teamPath(staff.practice.id));
+  const places = await Promise.all(added.map((uid) => transaction.get(team.doc(uid))));
+  if (places.some((place) => !place.exists)) throw new AppError('notFound');
+}
+
+export const saveContact = implement(contracts.saveContact, (change, { uid }) =>
+  changeContacts(async (transaction) => {
+    const staff = await requireStaff(uid, change.practiceId, transaction);
+    const { contact: before, isNew } = await openContact(transaction, staff, change);
+    const after = edited(before, change);
+
+    if (!isNew && !isAdmin(staff) && movesLedger(before, after)) {
+      throw new AppError('adminsManageFamilies');
+    }
+    if (after.packageId !== before.packageId)
+      await checkPackage(transaction, staff, after.packageId);
+    if (!isDeepStrictEqual(after.teacherIds, before.teacherIds)) {
+      const added = after.teacherIds.filter((id) => !before.teacherIds.includes(id));
+      await checkTeachers(transaction, staff, added);
+    }
+    if (!after.parentId || after.parentId === before.parentId) return [after];
+
+    const parent = { id: after.parentId, kind: 'parent', ...change.newParent } as const;
+    return [after, (await openContact(transaction, staff, parent)).contact];
+  }),
+);

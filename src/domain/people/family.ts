@@ -1,0 +1,38 @@
+import type { Practice } from '../organisation/practice';
+import { childrenOf, type Contact } from './contact';
+
+export const newContact = (
+  practice: Pick<Practice, 'id' | 'name'>,
+  fields: Pick<Contact, 'id' | 'kind' | 'name' | 'teacherIds'> & Partial<Contact>,
+): Contact => ({
+  practiceId: practice.id,
+  practiceName: practice.name,
+  email: null,
+  timezone: null,
+  parentId: null,
+  packageId: null,
+  invitedAt: null,
+  userId: null,
+  viewerIds: [],
+  archived: false,
+  createdAt: new Date(),
+  ...fields,
+});
+
+const distinct = (ids: (string | null | undefined)[]) =>
+  [...new Set(ids)].filter((id) => id != null);
+
+/** Works out what follows from who is whose child. Give it every member of each family. */
+export function withFamilyTies(contacts: readonly Contact[]): Contact[] {
+  const byId = new Map(contacts.map((contact) => [contact.id, contact]));
+  return contacts.map((contact) => {
+    const parent = contact.parentId ? byId.get(contact.parentId) : undefined;
+    const children = contact.kind === 'parent' ? childrenOf(contact, contacts) : [];
+    const taught = children.length > 0 ? children : [contact];
+    return {
+      ...contact,
+      viewerIds: distinct([contact.userId, parent?.userId]),
+      teacherIds: distinct(taught.flatMap(({ teacherIds }) => teacherIds)),
+    };
+  });
+}

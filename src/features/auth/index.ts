@@ -1,0 +1,3 @@
+export { ConfirmAddressBanner } from './components/ConfirmAddressBanner';
+export { NameField } from './components/fields';
+export { useOwnLink } from './hooks/useLinkRequest';
