@@ -1,5 +1,8 @@
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '\\.html$': '<rootDir>/tests/support/enginePage.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
   roots: ['<rootDir>/tests'],
 };
 

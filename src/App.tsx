@@ -4,6 +4,7 @@ import { SessionGate } from '@/app/SessionGate';
 import { WebAppUpdates } from '@/features/updates';
 import { ServicesContext } from '@/services/context';
 import type { Services } from '@/services/createServices';
+import { EngineViews } from '@/services/engine/EngineViews';
 
 export function App({ services }: { services: Services }) {
   return (
@@ -13,6 +14,7 @@ export function App({ services }: { services: Services }) {
           <Navigation />
         </SessionGate>
         <WebAppUpdates />
+        <EngineViews />
       </Frame>
     </ServicesContext>
   );

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { initializeAuth, signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
-import type * as z from 'zod';
-import { createProfile, type chosenRole } from '@/domain/accounts/contracts';
+import { createProfile } from '@/domain/accounts/contracts';
+import type { ChosenRole } from '@/domain/accounts/profile';
 import type { Backend } from '@/services/firebase/backend';
 import { openFirestore } from '@/services/firebase/firestoreDatabase';
 import { createServer, type Server } from '@/services/firebase/server';
@@ -44,7 +44,7 @@ export async function clientWithToken(token: string): Promise<Client & { uid: st
 
 /** A new account with its profile, signed in. */
 export async function createPerson(
-  role: z.infer<typeof chosenRole>,
+  role: ChosenRole,
   {
     name = `Test ${role}`,
     email = `${role}-${randomUUID()}@chalkhour.test`,

@@ -34,8 +34,9 @@ async function main() {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop(0));
 
   console.log('Starting the Firebase emulators…');
-  await runOrExit(['npm', 'run', '--silent', 'build:functions']);
-  await runOrExit(['npm', 'run', '--silent', 'build:engines']);
+  for (const script of ['build:functions', 'build:engines']) {
+    await runOrExit(['npm', 'run', '--silent', script]);
+  }
   const host = networkAddress();
   stopEmulators = await startEmulators({ host, dataFolder: 'dev/.data' });
   startInbox();

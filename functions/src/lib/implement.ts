@@ -9,6 +9,7 @@ import * as logger from 'firebase-functions/logger';
 import type * as z from 'zod';
 import { toJson, type Audience, type Contract } from '@/domain/contract';
 import { AppError, type ErrorCode } from '@/domain/errors';
+import { db } from './admin';
 
 export interface Caller {
   uid: string;
@@ -16,6 +17,8 @@ export interface Caller {
   emailVerified: boolean;
   /** Set only for a guest, who may act on this board and nothing else. */
   guestBoardId: string | null;
+  /** The code that let a notebook's guest in. */
+  guestInviteId?: string;
 }
 
 type CallerFor<Who extends Audience> = Who extends 'anyone' ? Caller | null : Caller;
@@ -30,8 +33,12 @@ const STATUS: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   invalidInput: 'invalid-argument',
 };
 
-function admit({ auth }: CallableRequest, audience: Audience): Caller | null {
-  if (!auth) {
+/** A token issued before the address's real owner claimed the login. */
+const isOusted = async ({ uid, token }: NonNullable<CallableRequest['auth']>) =>
+  !token.email_verified && !token.guest && (await db.doc(`reclaimedLogins/${uid}`).get()).exists;
+
+async function admit({ auth }: CallableRequest, audience: Audience): Promise<Caller | null> {
+  if (!auth || (await isOusted(auth))) {
     if (audience === 'anyone') return null;
     throw new AppError('signInRequired');
   }
@@ -42,6 +49,7 @@ function admit({ auth }: CallableRequest, audience: Audience): Caller | null {
     email: token.email ?? null,
     emailVerified: token.email_verified === true,
     guestBoardId: token.guest ? String(token.boardId) : null,
+    guestInviteId: token.inviteId,
   };
 }
 
@@ -69,7 +77,7 @@ export function implement<Input extends z.ZodType, Output extends z.ZodType, Who
 ) {
   return onCall(options, async (request) => {
     try {
-      const caller = admit(request, contract.audience) as CallerFor<Who>;
+      const caller = (await admit(request, contract.audience)) as CallerFor<Who>;
       return toJson(await handle(parseInput(contract.input, request.data), caller, request));
     } catch (error) {
       throw toHttpsError(error);

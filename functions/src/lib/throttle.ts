@@ -15,6 +15,8 @@ export interface Allowance {
 /** `throttles/{id}`. A TTL policy on `expiresAt` clears old ones. */
 const tallySchema = z.object({ count: z.int(), expiresAt: instant });
 
+const WHOLE_CLASS_AT_ONCE = { maxAttempts: 15 };
+
 export const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
 
 /** Google's front end appends the address that it saw; anything before it is the client's claim. */
@@ -36,7 +38,7 @@ export async function spend({ action, most, minutes }: Allowance, subject: strin
       const tally = stored && stored.expiresAt > new Date() ? stored : fresh;
       if (tally.count + change > most) throw new AppError('tooManyAttempts');
       transaction.set(db.doc(path), { ...tally, count: Math.max(0, tally.count + change) });
-    });
+    }, WHOLE_CLASS_AT_ONCE);
   await add(1);
   return { refund: () => add(-1) };
 }

@@ -1,5 +1,5 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import type { Profile } from '@/domain/accounts/profile';
+import { profilePath, type Profile } from '@/domain/accounts/profile';
 import { AppError } from '@/domain/errors';
 import { hasActivePlan, practiceSchema } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
@@ -16,7 +16,7 @@ export async function joinTeam(transaction: Transaction, practiceId: string, pro
   if (!hasActivePlan(centre)) throw new AppError('planInactive');
 
   addToTeam(transaction, practiceId, profile, 'teacher');
-  transaction.update(db.doc(`profiles/${profile.id}`), {
+  transaction.update(db.doc(profilePath(profile.id)), {
     ...workingIn(centre, 'teacher'),
     practiceIds: FieldValue.arrayUnion(practiceId),
   });

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { instant } from '@/domain/fields';
 import { planEventSchema, type PlanEvent } from '@/domain/organisation/planEvent';
 import { practiceSchema } from '@/domain/organisation/practice';
+import { reviewTeamAccess } from '../boards/staffAccess';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
 import { PLAN_WEBHOOK_SECRET } from '../lib/settings';
@@ -42,7 +43,9 @@ async function answer(body: Buffer, headers: Record<string, string>) {
   }
   const event = planEventSchema.safeParse(payload);
   if (!event.success) return { status: 400, text: z.prettifyError(event.error) };
-  return applyEvent(String(headers['webhook-id']), event.data);
+  const outcome = await applyEvent(String(headers['webhook-id']), event.data);
+  await reviewTeamAccess(event.data.data.orgId);
+  return outcome;
 }
 
 /** The only writer of `plan` and `planStatus`. */

@@ -1,2 +1,6 @@
 export type OrganisationErrorCode =
-  'planInactive' | 'lastAdmin' | 'alreadyOnTeam' | 'teamNeedsTeacherAccount';
+  | 'planInactive'
+  | 'lastAdmin'
+  | 'confirmBeforeInviting'
+  | 'alreadyOnTeam'
+  | 'teamNeedsTeacherAccount';

@@ -1,12 +1,16 @@
 import Building from 'lucide-react-native/icons/building';
 import type { FeatureRoutes } from '@/navigation';
 
+const viewers = ['teacher'] as const;
+
 export const organisationRoutes: FeatureRoutes = [
   {
     name: 'Admin',
     path: 'admin',
-    viewers: ['teacher'],
+    viewers,
     tabIcon: Building,
     load: () => import('./screens/AdminScreen'),
   },
+  { name: 'Team', path: 'admin/team', viewers, load: () => import('./screens/TeamScreen') },
+  { name: 'Plan', path: 'admin/plan', viewers, load: () => import('./screens/PlanScreen') },
 ];

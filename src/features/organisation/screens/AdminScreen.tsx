@@ -1,76 +1,100 @@
-import Plus from 'lucide-react-native/icons/plus';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import * as z from 'zod';
-import {
-  FormDateTime,
-  FormDialog,
-  FormSegmented,
-  FormSelect,
-  FormSwitch,
-  FormText,
-  HeaderButton,
-  Loaded,
-  Screen,
-  useSchemaForm,
-} from '@/components';
-import { Avatar, Badge, Banner, Button, ListCard, ListRow, Section } from '@/design-system';
-import { personName } from '@/domain/fields';
-import { useLiveDocument } from '@/services/api/hooks';
-import { practiceById } from '@/services/api/session.api';
+import { useTranslation } from 'react-i18next';
+import { HeaderButton, Screen } from '@/components';
+import { PastDueBanner, PlanCard } from '@/components/PlanCard';
+import { Button, Card, Heading, Row, Text } from '@/design-system';
+import { managesTeam, runsCentre, seesTeam } from '@/domain/organisation/staff';
 import { useStaff } from '@/state/session';
-import { showToast } from '@/state/toast';
+import { Benefits } from '../components/Benefits';
+import { CentreDialog } from '../components/CentreDialog';
+import { PracticeSwitcher } from '../components/PracticeSwitcher';
+import { TeamTools } from '../components/TeamTools';
+import { useTeamActions } from '../hooks/useTeamActions';
 
 export default function AdminScreen() {
-  const q = useLiveDocument(practiceById(useStaff().practice.id));
-  const [open, setOpen] = useState(false);
-  const form = useSchemaForm(
-    z.object({
-      name: personName,
-      d: z.string(),
-      s: z.string().nullable(),
-      k: z.enum(['a', 'b']),
-      b: z.boolean(),
-      n: z.string().transform(Number),
-    }),
-    { name: '', d: '2027-01-01', s: null, k: 'a', b: true, n: '' },
-    (v) => showToast(v.name + v.n.toFixed()),
-  );
-  const c = [
-    { value: 'a', label: 'Lesson' },
-    { value: 'b', label: 'Meeting' },
-  ];
+  const { t } = useTranslation(['organisation', 'common']);
+  const staff = useStaff();
+  const [editing, setEditing] = useState(false);
+  const { isCentre, name, plan } = staff.practice;
+  const mayEdit = managesTeam(staff) || (runsCentre(staff) && plan === 'free');
+  const edit = () => setEditing(true);
+
   return (
     <Screen
-      title="Admin"
-      actions={<HeaderButton icon={Plus} label="Add" onPress={() => setOpen(true)} />}
+      title={t(runsCentre(staff) ? 'common:tabs.Admin' : 'common:tabs.Centre')}
+      subtitle={isCentre ? name : undefined}
+      actions={
+        mayEdit && (
+          <HeaderButton variant="secondary" icon={Pencil} label={t('centre.edit')} onPress={edit} />
+        )
+      }
     >
-      <Banner message="The last payment failed, so the team tools are read-only for the time being.">
-        <Button variant="quiet" label="Manage plan" />
-      </Banner>
-      <Loaded query={q}>
-        {(p) => (
-          <Section title="Team">
-            <ListCard>
-              <ListRow
-                title={p.name}
-                subtitle="x"
-                leading={<Avatar name={p.name} />}
-                onPress={() => {}}
-              />
-              <ListRow title="Second" trailing={<Badge tone="live" label="Live" />} />
-            </ListCard>
-          </Section>
-        )}
-      </Loaded>
-      {open && (
-        <FormDialog title="Add" form={form} onClose={() => setOpen(false)}>
-          <FormText form={form} name="name" label="Name" autoFocus />
-          <FormDateTime form={form} name="d" mode="date" label="Date" />
-          <FormSelect form={form} name="s" label="Pick" noneLabel="None" choices={c} />
-          <FormSegmented form={form} name="k" label="Kind" choices={c} />
-          <FormSwitch form={form} name="b" label="Switch" />
-        </FormDialog>
+      <PracticeSwitcher />
+      {runsCentre(staff) ? (
+        <Administration />
+      ) : isCentre ? (
+        <Membership />
+      ) : (
+        <Offer onAccept={edit} />
       )}
+      {editing && <CentreDialog onClose={() => setEditing(false)} />}
     </Screen>
+  );
+}
+
+function Administration() {
+  const { t } = useTranslation('organisation');
+  const navigation = useNavigation();
+  const staff = useStaff();
+  return (
+    <>
+      <PastDueBanner />
+      {seesTeam(staff) && <TeamTools />}
+      <PlanCard>
+        <Button
+          variant="quiet"
+          label={t('plan.details')}
+          onPress={() => navigation.navigate('Plan')}
+        />
+      </PlanCard>
+    </>
+  );
+}
+
+function Membership() {
+  const { t } = useTranslation('organisation');
+  const { name } = useStaff().practice;
+  const { leave, busy } = useTeamActions();
+  return (
+    <>
+      <Card>
+        <Heading>{t('membership.title', { name })}</Heading>
+        <Text color="muted">{t('membership.message')}</Text>
+      </Card>
+      <Row>
+        <Button variant="quietDanger" label={t('membership.leave')} busy={busy} onPress={leave} />
+      </Row>
+    </>
+  );
+}
+
+function Offer({ onAccept }: { onAccept: () => void }) {
+  const { t } = useTranslation('organisation');
+  return (
+    <>
+      <Card gap="lg">
+        <Heading variant="title">{t('found.title')}</Heading>
+        <Text color="muted">{t('found.message')}</Text>
+        <Benefits />
+        <Row>
+          <Button label={t('found.action')} onPress={onAccept} />
+        </Row>
+      </Card>
+      <Text variant="caption" color="muted" align="center">
+        {t('found.invited')}
+      </Text>
+    </>
   );
 }

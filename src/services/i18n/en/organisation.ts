@@ -17,7 +17,6 @@ export const organisation = {
   centre: {
     edit: 'Edit organisation',
     name: 'Organisation name',
-    timezone: 'Time zone',
     timezoneHint: 'Monthly summaries are cut at midnight in this zone.',
   },
   tools: {
@@ -97,6 +96,7 @@ export const organisation = {
       'The centre’s admins set the rates and take the payments. You see your own students and lessons.',
     leave: 'Leave organisation',
     leaveTitle: 'Leave {{name}}?',
+    left: 'You have left {{name}}',
     leaveMessage:
       'You lose access to its students, boards and records, including those that you created.',
   },
@@ -109,6 +109,7 @@ export const organisation = {
 export const organisationErrors: Record<OrganisationErrorCode, string> = {
   planInactive: 'This needs an active Organisation plan.',
   lastAdmin: 'An organisation needs an admin. Make someone else an admin first.',
+  confirmBeforeInviting: 'Confirm your own e-mail address first, with the link that we sent you.',
   alreadyOnTeam: 'Someone with this address is already on the team.',
   teamNeedsTeacherAccount: 'Only a teacher’s account can join a team.',
 };

@@ -1,0 +1,10 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { AppError } from '@/domain/errors';
+import { db } from '../lib/admin';
+import { teamPath } from '../lib/staff';
+
+/** Read in the transaction, so that two admins cannot both step down at once. */
+export async function assertAnotherAdmin(within: Transaction, practiceId: string, uid: string) {
+  const admins = await within.get(db.collection(teamPath(practiceId)).where('role', '==', 'admin'));
+  if (!admins.docs.some(({ id }) => id !== uid)) throw new AppError('lastAdmin');
+}

@@ -1,0 +1,18 @@
+import * as contracts from '@/domain/organisation/contracts';
+import { db } from '../lib/admin';
+import { implement } from '../lib/implement';
+import { assertManagesTeam, requireStaff } from '../lib/staff';
+import { assertAnotherAdmin } from './admins';
+import { dropFromTeam, handBackWork } from './leaveCentre';
+
+export const removeFromTeam = implement(contracts.removeFromTeam, async (input, caller) => {
+  const { practiceId, uid } = input;
+  await db.runTransaction(async (transaction) => {
+    const staff = await requireStaff(caller.uid, practiceId, transaction);
+    // Anyone may leave, whatever the plan.
+    if (uid !== caller.uid) assertManagesTeam(staff);
+    await assertAnotherAdmin(transaction, practiceId, uid);
+    await dropFromTeam(transaction, practiceId, uid);
+  });
+  await handBackWork(practiceId, uid);
+});

@@ -1,0 +1,41 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useTranslation } from 'react-i18next';
+import { MenuButton, type MenuItem } from '@/components';
+import { Avatar, Badge, ListRow } from '@/design-system';
+import type { TeamMember } from '@/domain/organisation/practice';
+import { managesTeam } from '@/domain/organisation/staff';
+import { useStaff } from '@/state/session';
+import { useTeamActions } from '../hooks/useTeamActions';
+
+export function MemberRow({ member }: { member: TeamMember }) {
+  const { t } = useTranslation('organisation');
+  const staff = useStaff();
+  const { setRole, remove, leave } = useTeamActions();
+  const isMe = member.id === staff.member.id;
+  const isAdmin = member.role === 'admin';
+  const name = member.displayName;
+
+  const changeRole: MenuItem = isAdmin
+    ? { label: t('team.makeTeacher'), icon: ShieldOff, onPress: () => setRole(member, 'teacher') }
+    : { label: t('team.makeAdmin'), icon: ShieldCheck, onPress: () => setRole(member, 'admin') };
+  const depart: MenuItem = isMe
+    ? { label: t('membership.leave'), icon: LogOut, onPress: leave }
+    : { label: t('team.remove'), icon: UserMinus, onPress: () => remove(member) };
+
+  return (
+    <ListRow
+      title={isMe ? t('team.you', { name }) : name}
+      subtitle={member.email ?? undefined}
+      leading={<Avatar name={name} />}
+      trailing={isAdmin && <Badge tone="positive" label={t('team.admin')} />}
+      action={
+        managesTeam(staff) && (
+          <MenuButton title={name} items={[changeRole, { ...depart, destructive: true }]} />
+        )
+      }
+    />
+  );
+}
