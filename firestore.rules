@@ -55,6 +55,12 @@ service cloud.firestore {
 
     match /profiles/{uid} {
       allow get: if isAccount() && isUser(uid);
+
+      // Private even from a centre's admins.
+      match /lessonNotes/{lessonId} {
+        allow get: if isAccount() && isUser(uid) && resource == null;
+        allow read: if isUser(uid) && isStaff(resource.data.practiceId);
+      }
     }
 
     match /contacts/{contactId} {
@@ -65,6 +71,12 @@ service cloud.firestore {
 
     match /organisations/{practiceId}/invitations/{invitationId} {
       allow read: if seesTeam(practiceId);
+    }
+
+    match /wrapUps/{wrapUpId} {
+      allow read: if (isVerified() && request.auth.uid in resource.data.viewerIds)
+        || (isUser(resource.data.teacherId) && isStaff(resource.data.practiceId))
+        || seesTeam(resource.data.practiceId);
     }
 
     function myMembership(boardId) {
@@ -130,7 +142,7 @@ service cloud.firestore {
       }
 
       match /edits/{editId} {
-        function isSound(edit) {
+        function isSoundEdit(edit) {
           return edit.keys().hasOnly(['writerId', 'at', 'touchesOthers', 'elements'])
             && editId.matches('[A-Za-z0-9_-]{1,64}')
             && edit.writerId == request.auth.uid
@@ -141,7 +153,7 @@ service cloud.firestore {
         }
 
         allow read: if isBoardMember(boardId);
-        allow create: if mayDraw(boardId) && isSound(request.resource.data);
+        allow create: if mayDraw(boardId) && isSoundEdit(request.resource.data);
       }
 
       match /changeMarks/{uid} {
@@ -159,7 +171,7 @@ service cloud.firestore {
       }
 
       match /presence/{uid} {
-        function isSound(presence) {
+        function isSoundPresence(presence) {
           return presence.keys().hasOnly(['uid', 'at', 'signals', 'draft'])
             && presence.uid == uid
             && presence.at == request.time
@@ -170,12 +182,164 @@ service cloud.firestore {
 
         allow read: if isBoardMember(boardId);
         allow create, update: if isUser(uid) && isBoardMember(boardId)
-          && isSound(request.resource.data);
+          && isSoundPresence(request.resource.data);
       }
     }
 
     match /inviteCodes/{code} {
       allow read: if worksOn(get(/databases/$(database)/documents/boards/$(resource.data.boardId)).data);
+    }
+
+    // A board's thumbnail is also for those who see it in a list and have not opened it yet.
+    function seesThumbnail(board, assetId) {
+      return board.thumbnailPath == assetId
+        && (worksOn(board)
+          || (isVerified() && request.auth.uid in board.viewerIds)
+          || (board.sharedWithTeam == true && seesSharedTemplates(board.practiceId)));
+    }
+
+    function seesAsset(boardId, assetId) {
+      return isBoardMember(boardId)
+        || seesThumbnail(get(/databases/$(database)/documents/boards/$(boardId)).data, assetId);
+    }
+
+    match /boards/{boardId}/assets/{assetId} {
+      allow get: if seesAsset(boardId, assetId);
+    }
+
+    match /media/{mediaId} {
+      // The server reserves each file for one uploader, within a guest's allowance.
+      function reservation() {
+        return get(/databases/$(database)/documents/mediaReservations/$(mediaId)).data;
+      }
+
+      // A write may be repeated, since its answer can be lost, but never changed.
+      function uploaderWritesOnce() {
+        return isUser(reservation().ownerId)
+          && (resource == null || resource.data == request.resource.data);
+      }
+
+      function isPdfWithinLimits(file) {
+        return file.kind == 'pdf' && file.mimeType == 'application/pdf'
+          && file.bytes <= 50 * 1024 * 1024
+          && file.pageCount is int && file.pageCount >= 1 && file.pageCount <= 300;
+      }
+
+      function isImageWithinLimits(file) {
+        return file.kind == 'image' && file.mimeType in ['image/jpeg', 'image/png']
+          && file.bytes <= 20 * 1024 * 1024
+          && file.pageCount == null;
+      }
+
+      function isManifest(file) {
+        return file.keys().hasOnly(['ownerId', 'hash', 'kind', 'mimeType', 'bytes', 'pageCount'])
+          && file.ownerId == request.auth.uid
+          && file.hash == reservation().hash
+          && file.bytes is int && file.bytes == reservation().bytes
+          && (isPdfWithinLimits(file) || isImageWithinLimits(file));
+      }
+
+      // Every chunk but the last is full, so a file can be no larger than was reserved.
+      function isChunk(chunk, index) {
+        let rest = reservation().bytes - int(index) * 900000;
+        return index.matches('0|[1-9][0-9]?') && rest > 0
+          && chunk.keys().hasOnly(['data']) && chunk.data is bytes
+          && chunk.data.size() == (rest < 900000 ? rest : 900000);
+      }
+
+      // Rules cannot search boards, so a reader's grant names one that holds this file.
+      function opens(grant) {
+        return seesAsset(grant.boardId, grant.assetId)
+          && get(/databases/$(database)/documents/boards/$(grant.boardId)/assets/$(grant.assetId))
+            .data.storagePath == 'media/' + mediaId;
+      }
+
+      function isGranted() {
+        return request.auth != null
+          && opens(get(/databases/$(database)/documents/media/$(mediaId)/grants/$(request.auth.uid)).data);
+      }
+
+      allow get: if isGranted();
+      allow create, update: if uploaderWritesOnce() && isManifest(request.resource.data);
+
+      match /chunks/{index} {
+        allow get: if isGranted();
+        allow create, update: if uploaderWritesOnce() && isChunk(request.resource.data, index);
+      }
+
+      match /grants/{uid} {
+        allow create, update: if isUser(uid)
+          && request.resource.data.keys().hasOnly(['boardId', 'assetId'])
+          && opens(request.resource.data);
+      }
+    }
+
+    match /boards/{boardId} {
+      match /liveLessons/{lessonId} {
+        allow read: if isBoardMember(boardId);
+      }
+
+      match /callers/{uid} {
+        function isSound(caller) {
+          return caller.keys().hasOnly(['session', 'joinedAt', 'mutes'])
+            && caller.session is string && caller.session.size() <= 64
+            && (caller.joinedAt == request.time || caller.joinedAt == resource.data.joinedAt)
+            && caller.mutes is map
+            && (caller.mutes.size() == 0 || (caller.mutes.size() <= 20 && isBoardTeacher(boardId)));
+        }
+
+        allow read: if isBoardMember(boardId);
+        allow create, update: if isUser(uid) && isBoardMember(boardId)
+          && isSound(request.resource.data);
+        allow delete: if isUser(uid);
+      }
+
+      match /signals/{signalId} {
+        function isSound(signal) {
+          return signal.keys().hasOnly(['from', 'to', 'body', 'sentAt'])
+            && signalId == signal.from + '~' + signal.to
+            && signal.body is string && signal.body.size() <= 48 * 1024
+            && signal.sentAt == request.time
+            && exists(/databases/$(database)/documents/boards/$(boardId)/members/$(signal.to));
+        }
+
+        allow read: if isUser(resource.data.to) && isBoardMember(boardId);
+        allow create, update: if isUser(request.resource.data.from) && isBoardMember(boardId)
+          && isSound(request.resource.data);
+      }
+
+      match /heartbeats/{runId} {
+        function begins(run) {
+          return run.keys().hasOnly(['uid', 'peerIds', 'from', 'to', 'left'])
+            && run.peerIds is list && run.peerIds.size() < 20 && run.peerIds.join('').size() <= 4096
+            && run.from == request.time && run.to == request.time && run.left == false;
+        }
+
+        // A run cannot be stretched over a silence, or past hanging up.
+        function carriesOn(run, before) {
+          return run.diff(before).affectedKeys().hasOnly(['to', 'left'])
+            && run.to == request.time && run.left is bool
+            && !before.left && request.time < before.to + duration.value(90, 's');
+        }
+
+        allow read: if isBoardTeacher(boardId);
+        allow create: if isUser(request.resource.data.uid) && isBoardMember(boardId)
+          && begins(request.resource.data);
+        allow update: if isUser(resource.data.uid) && isBoardMember(boardId)
+          && carriesOn(request.resource.data, resource.data);
+      }
+
+      match /chat/{messageId} {
+        function isSound(message) {
+          return message.keys().hasOnly(['uid', 'text', 'sentAt'])
+            && message.text is string && message.text.size() > 0 && message.text.size() <= 1000
+            && message.sentAt == request.time;
+        }
+
+        allow read: if isBoardMember(boardId);
+        allow create: if isUser(request.resource.data.uid) && isBoardMember(boardId)
+          && isSound(request.resource.data);
+      }
     }
 
     // Money is written only by functions, which never change or delete a record or a transaction.

@@ -1,1 +1,2 @@
-export {};
+export { carryOnWithoutCall } from './carryOnWithoutCall';
+export { getRelay } from './getRelay';

@@ -1,1 +1,1 @@
-export type CallErrorCode = never;
+export type CallErrorCode = 'callOffline' | 'lessonNotUnderWay';

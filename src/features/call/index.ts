@@ -1,3 +1,4 @@
 import type { BoardExtension } from '@/features/editor';
+import { useCallParts } from './useCallParts';
 
-export const callExtension: BoardExtension = {};
+export const callExtension: BoardExtension = { useParts: useCallParts };

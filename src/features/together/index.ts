@@ -1,3 +1,4 @@
 import type { BoardExtension } from '@/features/editor';
+import { useTogetherParts } from './useTogetherParts';
 
-export const togetherExtension: BoardExtension = {};
+export const togetherExtension: BoardExtension = { useParts: useTogetherParts };

@@ -1,1 +1,41 @@
-export const together = {} as const;
+export const together = {
+  participants: 'Participants',
+  here_one: 'Only you are here',
+  here_other: '{{count}} people are here',
+  away: 'Not here now',
+  you: '{{name}} (you)',
+  roles: {
+    teacher: 'Teacher',
+    colleague: 'Colleague',
+    student: 'Student',
+    parent: 'Parent',
+    guest: 'Guest',
+  },
+  laser: 'Laser pointer',
+  follow: 'Follow',
+  followNamed: 'Follow {{name}}',
+  following: 'Following {{name}}',
+  followsYou: 'Following you',
+  stop: 'Stop',
+  stopFollowing: 'Stop following',
+  summon: 'Bring everyone to my view',
+  summoned: 'Everyone has been brought to your view.',
+  summonedBy: '{{name}} brought you to their view.',
+  scopeForAll: 'What students and guests can change',
+  scopes: { view: 'View only', own: 'Own marks', all: 'Everything' },
+  scopeHints: {
+    view: 'Can look and point, but not draw.',
+    own: 'Can draw, and change only what they drew.',
+    all: 'Can also move and erase other people’s work.',
+  },
+  remove: {
+    label: 'Remove from board',
+    title: 'Remove {{name}}?',
+    byCode:
+      'They leave the board and the call at once, and the code that they used lets nobody new in. Their marks stay.',
+    byAccount:
+      'They leave the board and the call at once, and need a new code to come back. Their marks stay.',
+    confirm: 'Remove',
+    done: '{{name}} was removed.',
+  },
+} as const;

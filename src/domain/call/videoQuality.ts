@@ -1,0 +1,30 @@
+export interface VideoQuality {
+  maxBitrate: number;
+  maxFramerate: number;
+  scaleResolutionDownBy: number;
+}
+
+const FOR_TWO = { maxBitrate: 600_000, maxFramerate: 24, scaleResolutionDownBy: 1 };
+const FOR_FOUR = { maxBitrate: 250_000, maxFramerate: 15, scaleResolutionDownBy: 2 };
+const FOR_MORE = { maxBitrate: 150_000, maxFramerate: 12, scaleResolutionDownBy: 2.5 };
+
+/** In a mesh each stream is encoded and uploaded on its own, so more people get less each. */
+export function videoQualityFor(people: number): VideoQuality {
+  if (people <= 2) return FOR_TWO;
+  return people <= 4 ? FOR_FOUR : FOR_MORE;
+}
+
+export interface LinkSample {
+  /** The share of our packets that the other end reports lost. */
+  loss: number;
+  /** What the link is estimated to carry, in bits a second. */
+  capacity: number;
+}
+
+export const SAMPLES_TO_JUDGE = 3;
+
+const leavesNoRoomForVideo = ({ loss, capacity }: LinkSample) => loss > 0.15 || capacity < 60_000;
+
+/** One bad moment is not a weak link. */
+export const isWeakLink = (samples: readonly LinkSample[]) =>
+  samples.length >= SAMPLES_TO_JUDGE && samples.every(leavesNoRoomForVideo);

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import { space, Text } from '@/design-system';
+import { useNames } from '../hooks/useMembers';
+import { useWatching } from '../hooks/useWatching';
+import type { CallProps } from './callProps';
+import { OwnTile } from './OwnTile';
+import { PeerTile } from './PeerTile';
+
+/** A strip across a small window, and a column down the side of a large one. */
+function cellFor(tiles: number, compact: boolean) {
+  const columns = compact ? Math.min(tiles, 4) : Math.min(Math.ceil(tiles / 2), 2);
+  const height = compact ? (tiles <= 2 ? 104 : 76) : columns === 1 ? 160 : 100;
+  return { width: `${100 / columns}%`, height } as const;
+}
+
+export function Tiles({ compact, ...call }: CallProps & { compact: boolean }) {
+  const { t } = useTranslation('call');
+  const nameOf = useNames(call.board);
+  const inView = useWatching(call.session);
+  const outOfView = useStore(
+    call.session.company,
+    useShallow(({ peers }) => peers.map(({ uid }) => uid).filter((uid) => !inView.includes(uid))),
+  );
+  const cell = [styles.cell, cellFor(inView.length + 1, compact)];
+
+  return (
+    <>
+      <View style={styles.grid}>
+        {inView.map((uid) => (
+          <View key={uid} style={cell}>
+            <PeerTile {...call} uid={uid} />
+          </View>
+        ))}
+        <View style={cell}>
+          <OwnTile {...call} />
+        </View>
+      </View>
+      {outOfView.length > 0 && (
+        <Text variant="tiny" color="muted" numberOfLines={compact ? 1 : 3} style={styles.others}>
+          {t('alsoHere', { names: outOfView.map(nameOf).join(', ') })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', padding: space.xs / 2 },
+  cell: { padding: space.xs / 2 },
+  others: { paddingHorizontal: space.sm, paddingBottom: space.xs },
+});

@@ -1,0 +1,57 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { BoardParts, ExtensionProps } from '@/features/editor';
+import { showToast } from '@/state/toast';
+import { CallButton } from './components/CallButton';
+import { CallPanel } from './components/CallPanel';
+import { DeviceBanner } from './components/DeviceBanner';
+import { EmptyCallBanner } from './components/EmptyCallBanner';
+import { Movable } from './components/Movable';
+import { NoRouteBanner } from './components/NoRouteBanner';
+import { Preview } from './components/Preview';
+import { useCall } from './hooks/useCall';
+import { useCallers } from './hooks/useCallers';
+import { useLessonCall } from './hooks/useLessonCall';
+
+export function useCallParts({ board }: ExtensionProps): BoardParts {
+  const { t } = useTranslation('call');
+  const call = useCall(board);
+  const { stage, session, send } = call;
+  const lessonId = useLessonCall(board, send);
+  const callers = useCallers(board);
+  const teaching = useStore(board.status, ({ role }) => role === 'teacher');
+  const [collapsed, setCollapsed] = useState(false);
+  const othersInCall = callers !== null;
+  const joined = stage === 'joined';
+
+  const invite = useEffectEvent(() => {
+    const action = { label: t('answer'), onPress: () => send({ type: 'open' }) };
+    if (callers && stage === 'idle' && !lessonId) showToast(callers, action);
+  });
+  useEffect(() => invite(), [othersInCall]);
+
+  if (board.place.kind !== 'board') return {};
+  const onToggle = () => setCollapsed(!collapsed);
+  return {
+    topBar: <CallButton {...{ call, othersInCall, onToggle }} />,
+    banner: (
+      <>
+        {session && <DeviceBanner session={session} />}
+        {session && <NoRouteBanner board={board} session={session} />}
+        {teaching && lessonId && !joined && !othersInCall && (
+          <EmptyCallBanner board={board} lessonId={lessonId} previewing={stage !== 'idle'} />
+        )}
+      </>
+    ),
+    overlay: session && (
+      <Movable>
+        {joined ? (
+          <CallPanel {...{ board, session, call, collapsed, onToggle }} />
+        ) : (
+          <Preview {...{ board, session, call, callers }} />
+        )}
+      </Movable>
+    ),
+  };
+}

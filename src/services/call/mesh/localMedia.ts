@@ -1,0 +1,114 @@
+import { createStore } from 'zustand/vanilla';
+import { platform } from '../platform';
+import { DEVICE_KINDS, type Device, type DeviceKind, type Devices } from '../transport';
+import { capture, type Captured, type Wishes } from './capture';
+import { inTurn } from './inTurn';
+import { watchVoice } from './voice';
+
+type Source = Device & { track: MediaStreamTrack | null };
+export type LocalState = Devices & Record<DeviceKind, Source>;
+export type LocalMedia = ReturnType<typeof openLocalMedia>;
+
+/** What the person last chose. It outlives a session, so someone who rejoins stays muted. */
+export interface Preferences {
+  on: Record<DeviceKind, boolean>;
+  wishes: Wishes;
+}
+
+const UNUSED: Source = { status: 'off', track: null, choices: [], chosen: null };
+
+/** This device's camera and microphone, from the preview until the call is left. */
+export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unknown) => void) {
+  const store = createStore<LocalState>(() => ({
+    microphone: UNUSED,
+    camera: UNUSED,
+    level: 0,
+    speaking: false,
+    loudspeaker: platform.setLoudspeaker && true,
+  }));
+  const enqueue = inTurn(onError);
+  let stopWatchingVoice: (() => void) | null = null;
+  let closed = false;
+
+  const change = (kind: DeviceKind, changes: Partial<Source>) =>
+    store.setState((state) => ({ [kind]: { ...state[kind], ...changes } }));
+
+  function listenTo(microphone: MediaStreamTrack | null) {
+    stopWatchingVoice?.();
+    stopWatchingVoice = microphone && watchVoice(microphone, store.setState);
+  }
+
+  function free(kind: DeviceKind, status: Device['status']) {
+    const { track } = store.getState()[kind];
+    if (kind === 'microphone') listenTo(null);
+    change(kind, { track: null, status });
+    if (track) platform.release(track);
+  }
+
+  /** A camera that is off is freed, so that its light goes out; a microphone is kept at the ready. */
+  function applySwitch(kind: DeviceKind, track: MediaStreamTrack) {
+    if (closed || (kind === 'camera' && !on.camera)) return free(kind, 'off');
+    track.enabled = on[kind];
+    change(kind, { status: on[kind] ? 'on' : 'off' });
+    if (kind === 'microphone') listenTo(on.microphone ? track : null);
+  }
+
+  async function adopt(kind: DeviceKind, captured: Captured) {
+    if (typeof captured === 'string') {
+      wishes[kind] = {};
+      change(kind, { status: captured, chosen: null });
+    } else {
+      // It was unplugged, or another app took it.
+      captured.onended = () => restart(kind, {});
+      change(kind, { track: captured, chosen: captured.getSettings().deviceId ?? null });
+      applySwitch(kind, captured);
+    }
+    change(kind, { choices: await platform.listDevices(kind).catch(() => []) });
+  }
+
+  const start = (kinds: DeviceKind[]) =>
+    enqueue(async () => {
+      if (closed) return;
+      // Many phones cannot run two cameras at once, so the old one goes first.
+      kinds.forEach((kind) => free(kind, on[kind] ? 'starting' : 'off'));
+      const results = await capture(kinds, wishes);
+      await Promise.all(results.map((result) => adopt(...result)));
+    });
+
+  function restart(kind: DeviceKind, wish: MediaTrackConstraints) {
+    wishes[kind] = wish;
+    start([kind]);
+  }
+
+  const choose = (kind: DeviceKind, deviceId: string) =>
+    restart(kind, { deviceId: { exact: deviceId } });
+
+  start(DEVICE_KINDS.filter((kind) => on[kind]));
+
+  return {
+    store,
+    choose,
+    turn(kind: DeviceKind, wanted: boolean) {
+      on[kind] = wanted;
+      const { track } = store.getState()[kind];
+      if (track) applySwitch(kind, track);
+      else if (wanted) start([kind]);
+      else change(kind, { status: 'off' });
+    },
+    flipCamera() {
+      const { track, choices, chosen } = store.getState().camera;
+      const facing = track?.getSettings().facingMode;
+      const next = choices[choices.findIndex(({ value }) => value === chosen) + 1] ?? choices[0];
+      if (facing) restart('camera', { facingMode: facing === 'user' ? 'environment' : 'user' });
+      else if (next) choose('camera', next.value);
+    },
+    setLoudspeaker(loudspeaker: boolean) {
+      platform.setLoudspeaker?.(loudspeaker);
+      store.setState({ loudspeaker });
+    },
+    close() {
+      closed = true;
+      DEVICE_KINDS.forEach((kind) => free(kind, 'off'));
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** On iOS, the `audio` background mode in app.json is all that a call needs. */
+export async function prepareSystem(_untilCallEnds: Promise<void>): Promise<void> {}

@@ -1,0 +1,54 @@
+import { Camera } from 'expo-camera';
+import InCallManager from 'react-native-incall-manager';
+import { i18n } from '../../i18n';
+import { prepareSystem } from './background';
+import { meter } from './nativeMeter';
+import { connect, mediaDevices, nativeTrack } from './nativeRtc';
+import { TrackView } from './TrackView';
+import type { RtcPlatform } from './types';
+
+/** A phone lists every lens, under names such as "0"; people think of a front and a back camera. */
+async function listCameras() {
+  const devices = await mediaDevices.enumerateDevices();
+  return (['front', 'environment'] as const).flatMap((side) => {
+    const camera = devices.find(({ facing }) => facing === side);
+    return camera ? [{ value: camera.deviceId, label: i18n.t(`call:cameras.${side}`) }] : [];
+  });
+}
+
+async function holdCall(untilEnded: Promise<void>) {
+  // If this fails the call still works, for as long as the app is in front.
+  await prepareSystem(untilEnded).catch(() => {});
+  // As a video call, its sound goes to the loudspeaker unless there is a headset.
+  InCallManager.start({ media: 'video' });
+  await untilEnded;
+  InCallManager.stop();
+}
+
+export const platform: RtcPlatform = {
+  connect,
+  async mayUse(kind) {
+    const { granted } = await (kind === 'camera'
+      ? Camera.requestCameraPermissionsAsync()
+      : Camera.requestMicrophonePermissionsAsync());
+    return granted;
+  },
+  async capture(constraints) {
+    const stream = await mediaDevices.getUserMedia(constraints);
+    const tracks = stream.getTracks();
+    stream.release(false);
+    return tracks;
+  },
+  release(track) {
+    track.stop();
+    nativeTrack(track).release();
+  },
+  // The microphone follows the sound's route, which is the system's to choose.
+  listDevices: async (kind) => (kind === 'camera' ? listCameras() : []),
+  meter,
+  // A phone plays remote sound by itself, until its connection closes.
+  play: () => () => {},
+  holdCall,
+  setLoudspeaker: (on) => InCallManager.setForceSpeakerphoneOn(on),
+  TrackView,
+};
