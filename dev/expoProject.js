@@ -5,9 +5,9 @@ const root = path.join(__dirname, '..');
 
 /** Makes a folder an Expo project with an entry of its own and the root's source and settings. */
 exports.configFor = (folder) => {
-  const assets = path.relative(folder, path.join(root, 'assets')).replaceAll(path.sep, '/');
+  const toRoot = path.relative(folder, root).replaceAll(path.sep, '/');
   return {
-    app: JSON.parse(JSON.stringify(expo).replaceAll('./assets', assets)),
+    app: JSON.parse(JSON.stringify(expo).replaceAll('"./', `"${toRoot}/`)),
     metro: () => ({
       ...require('expo/metro-config').getDefaultConfig(folder),
       watchFolders: [root],

@@ -1,6 +1,7 @@
 import { Frame } from '@/app/Frame';
 import { Navigation } from '@/app/Navigation';
 import { SessionGate } from '@/app/SessionGate';
+import { CaptureStage } from '@/components/CaptureStage';
 import { WebAppUpdates } from '@/features/updates';
 import { ServicesContext } from '@/services/context';
 import type { Services } from '@/services/createServices';
@@ -15,6 +16,7 @@ export function App({ services }: { services: Services }) {
         </SessionGate>
         <WebAppUpdates />
         <EngineViews />
+        <CaptureStage />
       </Frame>
     </ServicesContext>
   );

@@ -1,11 +1,12 @@
 // Usage: withStack [--web] <command…>
 // Runs a command against fresh emulators and the mail inbox, all on loopback. With --web it also
-// exports the dev entry and serves it.
+// exports the dev entry and serves it. It fails if a query ran that has no declared index.
 import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { LOOPBACK, PORTS } from '../addresses';
 import { startEmulators } from './emulators';
 import { startInbox } from './inbox';
+import { missingIndexes } from './indexes';
 import { checkPrerequisites } from './prerequisites';
 import { run, runOrExit } from './run';
 
@@ -25,8 +26,10 @@ async function main(args: string[]) {
   if (withWeb) createServer(sirv(WEB_EXPORT, { single: true })).listen(PORTS.app, LOOPBACK);
 
   const code = await run(args.slice(withWeb ? 1 : 0));
+  const missing = await missingIndexes();
+  for (const index of missing) console.error(`firestore.indexes.json lacks ${index}`);
   await stopEmulators();
-  process.exit(code);
+  process.exit(code || Math.sign(missing.length));
 }
 
 void main(process.argv.slice(2));

@@ -48,6 +48,7 @@ export const fixedColors = {
   paper: '#FFFFFF',
   paperRule: '#D9E1E6',
   selection: '#17614F',
+  laser: '#F0263C',
   chalkboard: '#17614F',
   chalk: '#FCF8F0',
   amber: '#FFB45C',
