@@ -1,1 +1,17 @@
-export type SharingErrorCode = never;
+export type SharingErrorCode =
+  | 'codeMalformed'
+  | 'codeInvalid'
+  | 'codeExpired'
+  | 'codeRevoked'
+  | 'codeClosed'
+  | 'codeIsPersonal'
+  | 'guestNameTooLong'
+  | 'boardFull'
+  | 'boardNotShareable'
+  | 'tooManyCodes'
+  | 'removedFromBoard'
+  | 'boardNotOnDevice'
+  | 'outsideScope'
+  | 'elementTooLarge'
+  | 'editRefused'
+  | 'storageFull';

@@ -1,3 +1,3 @@
-import type { BoardExtension } from '@/features/editor';
-
-export const sharingExtension: BoardExtension = {};
+export { InviteDialog } from './components/InviteDialog';
+export { SavingBanners } from './components/SavingBanners';
+export { sharingExtension } from './sharingExtension';

@@ -1,3 +1,11 @@
-import type { FeatureRoutes } from '@/navigation';
+import { ACCOUNTS, type FeatureRoutes } from '@/navigation';
 
-export const sharingRoutes: FeatureRoutes = [];
+export const sharingRoutes: FeatureRoutes = [
+  {
+    name: 'Join',
+    path: 'join/:code?',
+    viewers: ['visitor', 'guest', ...ACCOUNTS],
+    firstFor: ['guest'],
+    load: () => import('./screens/JoinScreen'),
+  },
+];

@@ -57,6 +57,8 @@ export interface Database {
   watchList<Row>(source: ListSource<Row>, observer: Observer<ListSnapshot<Row>>): Unsubscribe;
   /** Settles when the server answers, so stays pending while offline. */
   set(document: string, fields: Fields): Promise<void>;
+  /** Writes all of the documents or none. */
+  setAll(writes: readonly (readonly [document: string, fields: Fields])[]): Promise<void>;
   update(document: string, fields: Fields): Promise<void>;
   remove(document: string): Promise<void>;
   /** Tries a broken connection again now, instead of after the SDK's back-off. */

@@ -18,6 +18,7 @@ import {
   startAfter,
   updateDoc,
   where,
+  writeBatch,
   type DocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
@@ -128,6 +129,11 @@ export function openFirestore(app: FirebaseApp, address?: FirestoreAddress): Dat
     },
 
     set: (path, fields) => setDoc(doc(db, path), stored(fields)).catch(rethrowAsAppError),
+    setAll(writes) {
+      const batch = writeBatch(db);
+      for (const [path, fields] of writes) batch.set(doc(db, path), stored(fields));
+      return batch.commit().catch(rethrowAsAppError);
+    },
     update: (path, fields) => updateDoc(doc(db, path), stored(fields)).catch(rethrowAsAppError),
     remove: (path) => deleteDoc(doc(db, path)).catch(rethrowAsAppError),
     reconnect: () => disableNetwork(db).then(() => enableNetwork(db)),

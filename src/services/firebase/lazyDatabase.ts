@@ -31,6 +31,7 @@ export function createDatabase(app: FirebaseApp, address?: FirestoreAddress): Da
     watchList: (source, observer) =>
       watchOnceOpen(observer, (db) => db.watchList(source, observer)),
     set: async (document, fields) => (await open()).set(document, fields),
+    setAll: async (writes) => (await open()).setAll(writes),
     update: async (document, fields) => (await open()).update(document, fields),
     remove: async (document) => (await open()).remove(document),
     reconnect: async () => (await open()).reconnect(),

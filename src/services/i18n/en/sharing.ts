@@ -1,5 +1,81 @@
 import type { SharingErrorCode } from '@/domain/errors/sharing';
 
-export const sharing = {} as const;
+export const sharing = {
+  join: {
+    title: 'Join with code',
+    subtitle: 'Enter the code from your teacher. You don’t need an account.',
+    subtitleSignedIn: 'Enter the code from your teacher.',
+    code: 'Invite code',
+    codeExample: 'ABCD 2345',
+    name: 'Your name',
+    nameHint: 'Everyone on the board sees this.',
+    submit: 'Join',
+  },
+  returning: {
+    title: 'Your board',
+    subtitle: 'You joined this board as a guest.',
+    open: 'Back to the board',
+    leave: 'Leave',
+    question: 'Leave this board?',
+    message: 'Your work stays on the board. You will need a code to come back.',
+    unsentMessage: 'Some of your changes haven’t reached the board, and will be lost if you leave.',
+    confirm: 'Leave the board',
+  },
+  invite: {
+    action: 'Invite',
+    title: 'Invite code',
+    intro: 'Anyone with the code can join this board and its call, with no account.',
+    notebookIntro:
+      'A notebook has one code, for its student alone. They are the same person on every device that uses it.',
+    create: 'Create code',
+    another: 'New code',
+    lasts: 'Lasts for',
+    day: '24 hours',
+    term: 'The term',
+    expires: 'Works until {{time}}',
+    closed: 'Closed to new people, because someone who used it was removed.',
+    copyCode: 'Copy code',
+    copyLink: 'Copy link',
+    share: 'Share',
+    codeCopied: 'Code copied',
+    linkCopied: 'Link copied',
+    message: 'Join “{{title}}” on Chalkhour with the code {{code}}, or open {{link}}',
+    revoke: 'Revoke',
+    revokeQuestion: 'Revoke this code?',
+    revokeMessage:
+      'It stops working, and anyone who joined with it leaves the board. Their work stays.',
+    revokeConfirm: 'Revoke code',
+    revoked: 'Code revoked',
+  },
+  storageFull:
+    'This device’s storage is full, so your latest changes aren’t saved on it. Free some space, or export the board.',
+  refused: {
+    saveAsProject: 'Save as a local project',
+    projectName: '{{title}} (my copy)',
+    untitled: 'Unsent work',
+    saved: 'Saved under Local projects',
+    open: 'Open',
+    discard: 'Discard',
+    question: 'Discard these changes?',
+    message: 'They are only on this device, so this can’t be undone.',
+  },
+} as const;
 
-export const sharingErrors: Record<SharingErrorCode, string> = {};
+export const sharingErrors: Record<SharingErrorCode, string> = {
+  codeMalformed: 'This code is invalid. A code has 8 letters and digits, without 0, O, 1 or I.',
+  codeInvalid: 'This code is invalid. Check it against the one that your teacher sent.',
+  codeExpired: 'This code has expired. Ask your teacher for a new one.',
+  codeRevoked: 'This code has been revoked. Ask your teacher for a new one.',
+  codeClosed: 'This code no longer lets new people in. Ask your teacher for a new one.',
+  codeIsPersonal: 'This code opens one student’s own notebook. Sign out to join as that student.',
+  guestNameTooLong: 'Use 40 characters or fewer.',
+  boardFull: 'This board is full. It holds 20 people at a time, so try again when someone leaves.',
+  boardNotShareable: 'This board can’t be shared with a code.',
+  tooManyCodes: 'This board has {{most}} codes already. Revoke one to make another.',
+  removedFromBoard: 'You no longer have access to this board.',
+  boardNotOnDevice: 'This board isn’t on this device yet. Connect to open it for the first time.',
+  outsideScope: 'Your teacher hasn’t allowed you to change this.',
+  elementTooLarge: 'That is too large or too far out for the board, so nothing was changed.',
+  editRefused: 'The board didn’t accept some of your changes. They are kept on this device.',
+  storageFull: 'This device’s storage is full. Free some space, then try again.',
+};

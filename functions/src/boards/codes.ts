@@ -1,0 +1,48 @@
+import type { Query, Transaction } from 'firebase-admin/firestore';
+import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
+import {
+  inviteCodePath,
+  inviteCodeSchema,
+  lessonCodeExpiry,
+  type InviteCode,
+} from '@/domain/sharing/inviteCode';
+import { db } from '../lib/admin';
+import { findRow, listRows } from '../lib/documents';
+import { dismiss, listMembers, membersOf } from './members';
+
+export const activeCodes = () => db.collection('inviteCodes').where('active', '==', true);
+export const listCodes = (query: Query, within?: Transaction) =>
+  listRows(inviteCodeSchema, query, within);
+
+/** A lesson's code expires by the lesson as it is now, whatever the code has stored. */
+export async function expiryOf(code: InviteCode, now: Date): Promise<Date> {
+  const lesson = code.lessonId && (await findRow(lessonSchema, lessonPath(code.lessonId)));
+  return lesson ? lessonCodeExpiry(lesson, now) : code.expiresAt;
+}
+
+/** Ends a code, and in the same transaction the memberships of all who joined with it. */
+export function retireCode(code: InviteCode, change: Partial<InviteCode>): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const reference = db.doc(inviteCodePath(code.code));
+    const joined = membersOf(code.boardId).where('inviteId', '==', code.inviteId);
+    (await listMembers(joined, transaction)).forEach((member) => dismiss(transaction, member));
+    transaction.update(reference, { ...change, active: false });
+  });
+}
+
+export const revokeCode = (code: InviteCode) => retireCode(code, { revoked: true });
+
+export async function revokeCodes(query: Query): Promise<void> {
+  for (const code of await listCodes(query)) await revokeCode(code);
+}
+
+const codesOfLesson = (lessonId: string) => activeCodes().where('lessonId', '==', lessonId);
+
+export const revokeLessonCodes = (lessonId: string) => revokeCodes(codesOfLesson(lessonId));
+
+/** Call this once a lesson's move or end is saved, so that its codes show their new expiry. */
+export async function moveLessonCodes(lessonId: string): Promise<void> {
+  for (const code of await listCodes(codesOfLesson(lessonId))) {
+    await db.doc(inviteCodePath(code.code)).update({ expiresAt: await expiryOf(code, new Date()) });
+  }
+}

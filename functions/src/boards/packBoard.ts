@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { boardPath, boardSchema, type Board, type Checkpoint } from '@/domain/sharing/board';
+import { checkpointsPath } from '@/domain/sync/edit';
+import { packVersions } from '@/domain/sync/packedVersions';
+import { finish } from '@/domain/sync/steps';
+import { db } from '../lib/admin';
+import { findRow } from '../lib/documents';
+import { readVersionsOf } from './log';
+
+/** False if another sweep got there first, or the board has gone. */
+const switchPointer = (board: Board, checkpoint: Checkpoint) =>
+  db.runTransaction(async (transaction) => {
+    const latest = await findRow(boardSchema, boardPath(board.id), transaction);
+    if (latest?.version !== board.version) return false;
+    transaction.update(db.doc(boardPath(board.id)), { checkpoint, version: board.version + 1 });
+    return true;
+  });
+
+/**
+ * Writes a checkpoint that vouches for every edit up to `through`. The pointer moves last, so a
+ * run that stops part-way changes nothing for readers.
+ */
+export async function packBoard(board: Board, through: Date): Promise<void> {
+  const stored = db.collection(checkpointsPath(board.id));
+  const parts = finish(packVersions((await readVersionsOf(board)).values()));
+  const id = randomUUID();
+  const version = board.version + 1;
+  for (const versions of parts) await stored.add({ checkpointId: id, version, versions });
+
+  const switched = await switchPointer(board, { id, parts: parts.length, through });
+  const { docs } = await stored.where('version', '<=', version).select('checkpointId').get();
+  const unused = docs.filter((part) => (part.get('checkpointId') === id) !== switched);
+  await Promise.all(unused.map(({ ref }) => ref.delete()));
+}

@@ -1,0 +1,29 @@
+import { AppError } from '@/domain/errors';
+import * as contracts from '@/domain/sharing/contracts';
+import { inviteCodePath } from '@/domain/sharing/inviteCode';
+import { db } from '../lib/admin';
+import { implement } from '../lib/implement';
+import { requireBoardAccess } from './access';
+import { activeCodes, listCodes } from './codes';
+import { dismiss, findMember } from './members';
+import { noteRemoval } from './removals';
+
+export const removeParticipant = implement(
+  contracts.removeParticipant,
+  ({ boardId, uid }, caller) =>
+    db.runTransaction(async (transaction) => {
+      await requireBoardAccess(boardId, caller, 'teach', transaction);
+      const member = await findMember(boardId, uid, transaction);
+      if (!member) return;
+      if (member.via !== 'code' && member.via !== 'family') throw new AppError('notAllowed');
+      // A guest has no account, so could otherwise come straight back under another name.
+      const theirCodes = await listCodes(
+        activeCodes().where('inviteId', '==', member.inviteId),
+        transaction,
+      );
+      for (const { code } of theirCodes)
+        transaction.update(db.doc(inviteCodePath(code)), { closed: true });
+      noteRemoval(transaction, boardId, uid);
+      dismiss(transaction, member);
+    }),
+);

@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { documentId } from '../fields';
+import { boardPath, scopeSchema } from './board';
+
+/** A `teacher` runs the board, even as its admin or a mere owner; a `colleague` only looks. */
+export const boardRole = z.enum(['teacher', 'colleague', 'student', 'parent', 'guest']);
+export type BoardRole = z.infer<typeof boardRole>;
+
+/** `boards/{boardId}/members/{uid}`, written only by functions. */
+export const memberSchema = z.object({
+  uid: documentId,
+  boardId: documentId,
+  name: z.string(),
+  role: boardRole,
+  scope: scopeSchema,
+  /** What the membership rests on. It ends when that does. */
+  via: z.enum(['owner', 'admin', 'team', 'family', 'code']),
+  /** For staff, the practice whose team they must still be on. */
+  practiceId: documentId.nullable(),
+  /** Names the code that let them in, without giving it away to other members. */
+  inviteId: documentId.nullable(),
+});
+
+export type Member = z.infer<typeof memberSchema>;
+
+export const membersPath = (boardId: string) => `${boardPath(boardId)}/members`;
+export const memberPath = (boardId: string, uid: string) => `${membersPath(boardId)}/${uid}`;
+
+/** Those whose scope the teacher sets, and whom the teacher can remove. */
+export const isPupil = ({ role }: { role: BoardRole }) => role === 'student' || role === 'guest';

@@ -1,0 +1,44 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner, Button, Row } from '@/design-system';
+import type { OpenBoard } from '@/services/sync';
+import { useRefusedWork } from '../hooks/useRefusedWork';
+
+function RefusedBanner({ board }: { board: OpenBoard }) {
+  const { t } = useTranslation(['sharing', 'errors', 'common']);
+  const { saveAsProject, isSaving, discard } = useRefusedWork(board);
+  const isBarred = useStore(board.status, ({ barred }) => barred !== null);
+  return (
+    <Banner tone="danger" message={t('errors:editRefused')}>
+      <Row wrap gap="none" justify="flex-end" style={styles.actions}>
+        <Button
+          variant="plain"
+          label={t('refused.saveAsProject')}
+          busy={isSaving}
+          onPress={saveAsProject}
+        />
+        {!isBarred && (
+          <Button variant="plain" label={t('common:retry')} onPress={board.retryRefused} />
+        )}
+        <Button variant="quietDanger" label={t('refused.discard')} onPress={discard} />
+      </Row>
+    </Banner>
+  );
+}
+
+/** Warnings that stay for as long as work is at risk. */
+export function SavingBanners({ board }: { board: OpenBoard }) {
+  const { t } = useTranslation('sharing');
+  const storageFull = useStore(board.status, (status) => status.storageFull);
+  const refused = useStore(board.status, (status) => status.refused);
+  return (
+    <>
+      {storageFull && <Banner tone="danger" icon={HardDrive} message={t('storageFull')} />}
+      {refused && <RefusedBanner board={board} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexShrink: 1 } });

@@ -1,0 +1,37 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/services/context';
+import { confirm } from '@/state/confirm';
+import { showError } from '@/state/toast';
+
+/** The one board that a guest's sign-in opens, and the way to give it up. */
+export function useGuestBoard({ uid, boardId }: { uid: string; boardId: string }) {
+  const { t } = useTranslation('sharing');
+  const { boards, auth } = useServices();
+
+  const { data: title } = useQuery({
+    queryKey: ['guestBoard', uid],
+    queryFn: async () => (await boards.onDevice()).find(({ id }) => id === boardId)?.title ?? null,
+    enabled: useIsFocused(),
+  });
+
+  async function leave() {
+    // A board with unsent work always opens, so one that does not has none.
+    const hasUnsent = await boards
+      .borrow({ kind: 'board', id: boardId }, ({ status }) => status.getState().unsaved > 0)
+      .catch(() => false);
+    const sure = await confirm({
+      title: t('returning.question'),
+      message: t(hasUnsent ? 'returning.unsentMessage' : 'returning.message'),
+      confirmLabel: t('returning.confirm'),
+      destructive: hasUnsent,
+    });
+    if (!sure) return;
+    await auth.signOut();
+    await boards.forgetAccount(uid);
+  }
+
+  const leaving = useMutation({ mutationFn: leave, onError: showError });
+  return { title, leave: () => leaving.mutate(), isLeaving: leaving.isPending };
+}

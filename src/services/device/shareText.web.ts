@@ -1,0 +1,6 @@
+function ignoreCancelling(error: unknown): void {
+  if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
+}
+
+export const shareText =
+  'share' in navigator ? (text: string) => navigator.share({ text }).catch(ignoreCancelling) : null;

@@ -1,0 +1,2 @@
+export type { ByteStore } from './byteStore';
+export { deviceStore } from './deviceStore';

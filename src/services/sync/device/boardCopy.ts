@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import { boardSchema, scopeSchema } from '@/domain/sharing/board';
+import { boardRole } from '@/domain/sharing/member';
+import type { Version } from '@/domain/sync/merge';
+import { readVersions } from '@/domain/sync/packedVersions';
+import type { Replica } from '@/domain/sync/replica';
+import { MINUTE_MS } from '@/domain/time';
+import type { ByteStore } from '../../storage/byteStore';
+import { boardLog, summaryKey } from '../keys';
+import { inSlices, inTurn } from '../pacing';
+import type { BoardContext } from '../surroundings';
+import { DeviceLog } from './deviceLog';
+
+const standingSchema = z.object({ details: boardSchema, role: boardRole, scope: scopeSchema });
+const summarySchema = z.object({ standing: standingSchema, cursor: z.number() });
+
+/** What a screen needs to know about a board with no server to ask. */
+export type Standing = z.infer<typeof standingSchema>;
+
+export async function readSummary(bytes: ByteStore, key: string) {
+  const stored = await bytes.read(key);
+  try {
+    return stored && summarySchema.parse(JSON.parse(new TextDecoder().decode(stored)));
+  } catch {
+    return null;
+  }
+}
+
+/** What the device has of a cloud board: the confirmed versions, and how far they reach. */
+export class BoardCopy {
+  /** Every edit up to this server time is merged. */
+  cursor = 0;
+  private summary = '';
+  private readonly log: DeviceLog;
+  private readonly inOrder = inTurn();
+
+  constructor(
+    private readonly context: BoardContext,
+    private readonly replica: Replica,
+    onDiskChange: () => void,
+  ) {
+    this.log = new DeviceLog(context, boardLog(context), onDiskChange);
+  }
+
+  get isFull(): boolean {
+    return this.log.disk.isFull;
+  }
+
+  /** Null unless the board has been read whole on this device before. */
+  async load(): Promise<Standing | null> {
+    // The summary first: another tab may move its cursor past files that we have not listed.
+    const summary = await readSummary(this.context.bytes, summaryKey(this.context));
+    const damaged = await this.log.load(this.replica);
+    if (damaged.length === 0) this.cursor = summary?.cursor ?? 0;
+    else if (summary) void this.summarise(summary.standing).then(() => this.log.remove(damaged));
+    return summary?.standing ?? null;
+  }
+
+  /** Resolves once these versions and all that came before are on the device. */
+  keep(versions: readonly Version[]): Promise<void> {
+    return this.log.append(versions);
+  }
+
+  async takeCheckpoint(parts: readonly Uint8Array[], through: number): Promise<void> {
+    let sound = true;
+    for (const part of parts) sound &&= await inSlices(readVersions(part, this.replica.merge));
+    await inSlices(this.replica.show());
+    void this.log.appendPacked(parts);
+    if (sound) this.cursor = Math.max(this.cursor, through);
+  }
+
+  /** Written after the versions that its cursor vouches for, and only when it has changed. */
+  async summarise(standing: Standing): Promise<void> {
+    const summary = JSON.stringify({ standing, cursor: this.cursor - (this.cursor % MINUTE_MS) });
+    if (summary === this.summary) return;
+    this.summary = summary;
+    const versionsKept = this.keep([]);
+    await this.inOrder(async () => {
+      await versionsKept;
+      await this.log.disk.insist(() =>
+        this.context.bytes.write(summaryKey(this.context), new TextEncoder().encode(summary)),
+      );
+    });
+  }
+
+  async erase(): Promise<void> {
+    await this.log.disk.close();
+    await this.context.bytes.remove(summaryKey(this.context));
+    await this.log.erase();
+  }
+}

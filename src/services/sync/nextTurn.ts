@@ -1,0 +1,2 @@
+/** Lets waiting touches and frames be handled. */
+export const nextTurn = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
