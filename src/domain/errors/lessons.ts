@@ -1,1 +1,15 @@
-export type LessonErrorCode = never;
+export type LessonErrorCode =
+  | 'studentRequired'
+  | 'tooManyStudents'
+  | 'invalidDuration'
+  | 'endsBeforeStart'
+  | 'seriesTooLong'
+  | 'seriesEmpty'
+  | 'checkFields'
+  | 'holidayTooLong'
+  | 'nothingToCancel'
+  | 'notebookForOne'
+  | 'lessonNotScheduled'
+  | 'teacherUnavailable'
+  | 'studentUnavailable'
+  | 'rateUnavailable';

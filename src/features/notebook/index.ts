@@ -1,3 +1,2 @@
-import type { BoardExtension } from '@/features/editor';
-
-export const notebookExtension: BoardExtension = {};
+export { StudentNotebook } from './components/StudentNotebook';
+export { notebookExtension } from './extension';

@@ -1,1 +1,2 @@
-export const LessonReminders = () => null;
+export { LessonReminders } from './components/LessonReminders';
+export { ReminderSwitch } from './components/ReminderSwitch';

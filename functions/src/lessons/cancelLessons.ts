@@ -1,0 +1,41 @@
+import { AppError } from '@/domain/errors';
+import * as contracts from '@/domain/lessons/contracts';
+import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
+import { revokeLessonCodes } from '../boards/codes';
+import { db } from '../lib/admin';
+import { requireRow } from '../lib/documents';
+import { implement } from '../lib/implement';
+import { assertMayChange, requireStaff } from '../lib/staff';
+import { SENDS_MAIL } from '../mail/send';
+import { shareNotebook } from './notebook';
+import { tellFamilies } from './tellFamilies';
+
+/** One lesson, the rest of a series or a holiday: all of them are cancelled, or none. */
+export const cancelLessons = implement(
+  contracts.cancelLessons,
+  async ({ practiceId, lessonIds }, { uid }) => {
+    const updates = await db.runTransaction(async (transaction) => {
+      const staff = await requireStaff(uid, practiceId, transaction);
+      const lessons = await Promise.all(
+        [...new Set(lessonIds)].map((id) => requireRow(lessonSchema, lessonPath(id), transaction)),
+      );
+      return lessons.flatMap((before) => {
+        if (before.practiceId !== practiceId) throw new AppError('notAllowed');
+        assertMayChange(staff, [before.teacherId]);
+        if (before.state === 'cancelled') return [];
+        if (before.state !== 'scheduled') throw new AppError('lessonNotScheduled');
+        const change = { state: 'cancelled', revision: before.revision + 1 } as const;
+        transaction.update(db.doc(lessonPath(before.id)), change);
+        return { before, after: { ...before, ...change } };
+      });
+    });
+
+    const notebookIds = updates.flatMap(({ after }) => (after.inNotebook ? after.boardId : []));
+    await Promise.all([
+      ...lessonIds.map(revokeLessonCodes),
+      ...[...new Set(notebookIds)].map(shareNotebook),
+      tellFamilies(updates),
+    ]);
+  },
+  SENDS_MAIL,
+);

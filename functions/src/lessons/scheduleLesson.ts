@@ -1,0 +1,96 @@
+import { AppError } from '@/domain/errors';
+import * as contracts from '@/domain/lessons/contracts';
+import { lessonPath, lessonSchema, type Lesson } from '@/domain/lessons/lesson';
+import { startsOf } from '@/domain/lessons/series';
+import type { Contact } from '@/domain/people/contact';
+import { dateOf } from '@/domain/time';
+import { createBoards } from '../boards/createBoards';
+import { db } from '../lib/admin';
+import { findRow } from '../lib/documents';
+import { implement } from '../lib/implement';
+import { requireStaff } from '../lib/staff';
+import { sha256 } from '../lib/throttle';
+import { requireTemplate } from '../library/templates';
+import { SENDS_MAIL } from '../mail/send';
+import { checkChosenRate, chosenStudents, chosenTeacher } from './choices';
+import { notebookFor, shareNotebook } from './notebook';
+import { studentsIn, viewersOf } from './students';
+import { tellFamilies } from './tellFamilies';
+
+/** The same on a retry, yet no caller can aim it at a board that exists. */
+const freshBoardId = (lessonId: string) => sha256(lessonId).slice(0, 32);
+
+function lessonsOf(booking: contracts.Booking, teacherName: string, notebookId: string | null) {
+  const { date: _date, time: _time, repeat, ...details } = booking;
+  return startsOf(booking).map((startAt, index): Lesson => {
+    const id = index === 0 ? booking.id : `${booking.id}-${index}`;
+    return {
+      ...details,
+      id,
+      teacherName,
+      startAt,
+      boardId: notebookId ?? freshBoardId(id),
+      seriesId: repeat && booking.id,
+      seriesDate: repeat && dateOf(startAt, booking.timezone),
+      viewerIds: [],
+      revision: 0,
+      state: 'scheduled',
+      startedAt: null,
+      endedAt: null,
+      flag: null,
+    };
+  });
+}
+
+function chosenNotebook([student, classmate]: Contact[], teacherId: string) {
+  if (!student || classmate) throw new AppError('notebookForOne');
+  return notebookFor(student, teacherId);
+}
+
+function createFreshBoards(booking: contracts.Booking, lessons: Lesson[], students: Contact[]) {
+  const { teacherId: ownerId, templateId: templateSourceId, practiceId, title } = booking;
+  const common = { ownerId, templateSourceId, practiceId, title, students };
+  const boards = lessons.map(({ id, boardId }) => ({ ...common, id: boardId, lessonId: id }));
+  return createBoards(boards, templateSourceId);
+}
+
+/** Says whether they are new, which on a retry they are not. */
+function storeOnce(booking: contracts.Booking, lessons: Lesson[]): Promise<boolean> {
+  return db.runTransaction(async (transaction) => {
+    const earlier = await findRow(lessonSchema, lessonPath(booking.id), transaction);
+    if (earlier && earlier.practiceId !== booking.practiceId) throw new AppError('notAllowed');
+    if (earlier) return false;
+    // Read again in here, so that a login that is being unlinked cannot keep these lessons.
+    const viewerIds = viewersOf(await studentsIn([booking], transaction));
+    for (const { id, ...lesson } of lessons) {
+      transaction.create(db.doc(lessonPath(id)), { ...lesson, viewerIds });
+    }
+    return true;
+  });
+}
+
+export const scheduleLesson = implement(
+  contracts.scheduleLesson,
+  async (booking, { uid }) => {
+    const staff = await requireStaff(uid, booking.practiceId);
+    const { teacherName } = await chosenTeacher(staff, booking.teacherId);
+    const [students] = await Promise.all([
+      chosenStudents(staff, booking.studentIds),
+      booking.packageId && checkChosenRate(staff, booking.packageId),
+      booking.templateId && requireTemplate(staff, booking.templateId),
+    ]);
+
+    const notebookId = booking.inNotebook
+      ? await chosenNotebook(students, booking.teacherId)
+      : null;
+    const lessons = lessonsOf(booking, teacherName, notebookId);
+    if (!lessons[0]) throw new AppError('seriesEmpty');
+    if (!notebookId) await createFreshBoards(booking, lessons, students);
+    const isNew = await storeOnce(booking, lessons);
+
+    if (notebookId) await shareNotebook(notebookId);
+    if (isNew) await tellFamilies(lessons.map((after) => ({ before: null, after })));
+    return { lessonIds: lessons.map(({ id }) => id), boardId: lessons[0].boardId };
+  },
+  { ...SENDS_MAIL, memory: '1GiB' },
+);

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { Select } from '@/components';
+import { useTeacherChoices } from '@/features/lessons';
+
+interface TeacherFilterProps {
+  /** Null shows the whole team. */
+  teacherId: string | null;
+  onChange: (teacherId: string | null) => void;
+}
+
+export function TeacherFilter({ teacherId, onChange }: TeacherFilterProps) {
+  const { t } = useTranslation('calendar');
+  return (
+    <Select
+      hideLabel
+      label={t('teacher')}
+      choices={[{ value: '', label: t('wholeTeam') }, ...useTeacherChoices()]}
+      value={teacherId ?? ''}
+      onChange={(value) => onChange(value || null)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
+
+export interface Offset {
+  dx: number;
+  dy: number;
+}
+
+const MOUSE_SLOP = 6;
+
+const byMouse = ({ nativeEvent }: GestureResponderEvent) =>
+  'type' in nativeEvent && nativeEvent.type === 'mousemove';
+
+/**
+ * Lets a view that holds a button be dragged: at once by a mouse, and by a finger once `lift` has
+ * been called, so that the finger can still scroll.
+ */
+export function useDrag(onDrop: (offset: Offset) => void, onLifted: (lifted: boolean) => void) {
+  const origin = useRef({ pageX: 0, pageY: 0 });
+  const [offset, setOffset] = useState<Offset | null>(null);
+  const lifted = offset !== null;
+  useEffect(() => {
+    if (!lifted) return;
+    onLifted(true);
+    return () => onLifted(false);
+  }, [lifted, onLifted]);
+
+  const offsetOf = ({ nativeEvent }: GestureResponderEvent): Offset => ({
+    dx: nativeEvent.pageX - origin.current.pageX,
+    dy: nativeEvent.pageY - origin.current.pageY,
+  });
+  const putDown = () => setOffset(null);
+
+  const handlers: ViewProps = {
+    onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
+      origin.current = { pageX, pageY };
+      return false;
+    },
+    onMoveShouldSetResponderCapture(event) {
+      const { dx, dy } = offsetOf(event);
+      return lifted || (byMouse(event) && Math.hypot(dx, dy) > MOUSE_SLOP);
+    },
+    onResponderMove: (event) => setOffset(offsetOf(event)),
+    onResponderTerminationRequest: () => false,
+    onResponderRelease(event) {
+      putDown();
+      onDrop(offsetOf(event));
+    },
+    onResponderTerminate: putDown,
+    onTouchEnd: putDown,
+    onTouchCancel: putDown,
+    onPointerUp: putDown,
+  };
+
+  return { offset, handlers, lift: () => setOffset({ dx: 0, dy: 0 }) };
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HeaderButton, LoadFailure, MenuButton, Screen } from '@/components';
+import { useToday } from '@/components/useNow';
+import { useWideWindow } from '@/design-system';
+import { stepPeriod, weeksOf, type Period } from '@/domain/lessons/period';
+import { mayChange, seesTeam } from '@/domain/organisation/staff';
+import { placeOf } from '@/domain/time';
+import { useOwnScope } from '@/features/lessons';
+import { useOpenTab } from '@/navigation';
+import { taughtBy, visibleTo } from '@/services/api/lessons.api';
+import { deviceFirstWeekday } from '@/services/device/week';
+import { useAccount } from '@/state/session';
+import { CalendarToolbar } from '../components/CalendarToolbar';
+import { HolidayDialog } from '../components/HolidayDialog';
+import { HoursView } from '../components/HoursView';
+import { MonthView } from '../components/MonthView';
+import { TeacherFilter } from '../components/TeacherFilter';
+import { useCalendarDays } from '../hooks/useCalendarDays';
+import { useSwipe } from '../hooks/useSwipe';
+import { titleOf } from '../labels';
+
+/** An admin sees the whole team, or one teacher. Everyone else sees their own lessons. */
+function useWhoseCalendar() {
+  const { uid, staff } = useAccount();
+  const own = useOwnScope();
+  const [chosen, choose] = useState<string | null>(null);
+  if (!staff || !seesTeam(staff)) return { scope: own, changeable: staff !== null, filter: null };
+  return {
+    scope: chosen ? taughtBy(staff.practice.id, chosen) : visibleTo(staff),
+    teacherId: chosen ?? uid,
+    changeable: mayChange(staff, chosen ? [chosen] : []),
+    filter: <TeacherFilter teacherId={chosen} onChange={choose} />,
+  };
+}
+
+export default function CalendarScreen() {
+  const { t } = useTranslation('calendar');
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const { staff, profile } = useAccount();
+  const teachersView = useWideWindow() ? 'week' : 'day';
+  const { date } = useToday();
+  const [period, setPeriod] = useState<Period>({ view: staff ? teachersView : 'month', date });
+  const [withCancelled, setWithCancelled] = useState(false);
+  const [takingHoliday, setTakingHoliday] = useState(false);
+
+  const { scope, teacherId, changeable, filter } = useWhoseCalendar();
+  const weeks = weeksOf(period, deviceFirstWeekday());
+  const days = useCalendarDays(scope, weeks, withCancelled);
+  const swipe = useSwipe(useCallback((steps) => setPeriod((old) => stepPeriod(old, steps)), []));
+  const PeriodView = period.view === 'month' ? MonthView : HoursView;
+
+  const menu = [
+    changeable && {
+      icon: TreePalm,
+      label: t('holiday.title'),
+      description: t('holiday.hint'),
+      onPress: () => setTakingHoliday(true),
+    },
+    {
+      icon: CalendarOff,
+      label: t(withCancelled ? 'hideCancelled' : 'showCancelled'),
+      onPress: () => setWithCancelled(!withCancelled),
+    },
+    {
+      icon: Globe,
+      label: t('changeZone'),
+      description: t('zone', { place: placeOf(profile.timezone) }),
+      onPress: () => openTab('Settings'),
+    },
+  ];
+  const schedule = () => navigation.navigate('ScheduleLesson', { date: period.date, teacherId });
+
+  return (
+    <Screen
+      title={t('title')}
+      width="wideColumn"
+      scroll={false}
+      actions={
+        <>
+          <MenuButton title={t('title')} items={menu} />
+          {staff && <HeaderButton icon={Plus} label={t('schedule')} onPress={schedule} />}
+        </>
+      }
+    >
+      <CalendarToolbar
+        title={titleOf(period, weeks[0] ?? period.date)}
+        loading={days.loading}
+        onChange={setPeriod}
+        {...{ period, filter }}
+      />
+      {days.error ? (
+        <LoadFailure error={days.error} onRetry={days.refetch} />
+      ) : (
+        <PeriodView onChange={setPeriod} {...{ period, weeks, days, teacherId, swipe }} />
+      )}
+      {takingHoliday && scope && (
+        <HolidayDialog
+          scope={scope}
+          firstDay={period.date}
+          onClose={() => setTakingHoliday(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type * as z from 'zod';
+import type { SchemaForm } from '@/components';
+import { localTime } from '@/domain/fields';
+import type { Booking, bookingSchema } from '@/domain/lessons/contracts';
+import { lessonDate, repeatSchema, startsOf } from '@/domain/lessons/series';
+
+export type BookingDraft = z.input<typeof bookingSchema>;
+export type BookingForm = SchemaForm<BookingDraft, Booking>;
+
+/** When the lessons would start, as far as the form is filled in. */
+export function draftStarts({ date, time, timezone, repeat }: BookingDraft): Date[] {
+  if (!lessonDate.safeParse(date).success || !localTime.safeParse(time).success) return [];
+  return startsOf({ date, time, timezone, repeat: repeatSchema.safeParse(repeat).data ?? null });
+}
+
+export const fitsNotebook = ({ kind, studentIds }: Pick<Booking, 'kind' | 'studentIds'>) =>
+  kind === 'lesson' && studentIds.length === 1;

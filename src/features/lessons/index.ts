@@ -1,0 +1,11 @@
+export { EnterButton } from './components/EnterButton';
+export { LessonList, LessonRow } from './components/LessonRow';
+export { MoveDialog, type Move } from './components/MoveDialog';
+export { NoLessons } from './components/NoLessons';
+export { QuickStudentDialog } from './components/QuickStudentDialog';
+export { StudentLessons } from './components/StudentLessons';
+export { useCancelLessons } from './hooks/useCancelLessons';
+export { useStudentChoices, useTeacherChoices } from './hooks/useChoices';
+export { useMayRun, useOwnScope } from './hooks/useLessonAccess';
+export { useLessonLabels, type LessonLabel } from './hooks/useLessonLabels';
+export { timesOf } from './wording';
