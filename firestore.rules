@@ -199,8 +199,9 @@ service cloud.firestore {
     }
 
     function seesAsset(boardId, assetId) {
-      return isBoardMember(boardId)
-        || seesThumbnail(get(/databases/$(database)/documents/boards/$(boardId)).data, assetId);
+      return exists(/databases/$(database)/documents/boards/$(boardId)/members/$(request.auth.uid))
+        ? isBoardMember(boardId)
+        : seesThumbnail(get(/databases/$(database)/documents/boards/$(boardId)).data, assetId);
     }
 
     match /boards/{boardId}/assets/{assetId} {

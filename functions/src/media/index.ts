@@ -1,1 +1,3 @@
-export {};
+export { attachAssets } from './attachAssets';
+export { removeAsset } from './removeAsset';
+export { reserveMedia } from './reserveMedia';

@@ -1,3 +1,4 @@
 import type { BoardExtension } from '@/features/editor';
+import { useDocumentParts } from './hooks/useDocumentParts';
 
-export const documentsExtension: BoardExtension = {};
+export const documentsExtension: BoardExtension = { useParts: useDocumentParts };

@@ -1,3 +1,4 @@
 import type { BoardExtension } from '@/features/editor';
+import { useMathsParts } from './hooks/useMathsParts';
 
-export const mathsExtension: BoardExtension = {};
+export const mathsExtension: BoardExtension = { useParts: useMathsParts };

@@ -1,5 +1,98 @@
 import type { DocumentErrorCode } from '@/domain/errors/documents';
 
-export const documents = {} as const;
+export const documents = {
+  insert: {
+    file: 'PDF or image',
+    limits: 'PDFs up to {{pdf}} MB and {{pages}} pages, images up to {{image}} MB',
+    photos: 'Photo library',
+    camera: 'Take a photo',
+  },
+  drop: 'Drop a PDF or an image to insert it',
+  photoName: 'Your photo',
+  opening: 'Opening {{name}}…',
+  sending_one: 'Sending {{name}}…',
+  sending_other: 'Sending {{count}} files…',
+  waiting_one: '{{name}} will be sent when you’re back online.',
+  waiting_other: '{{count}} files will be sent when you’re back online.',
+  notInserted: '{{name}} wasn’t inserted. {{reason}}',
+  dismiss: 'Dismiss',
+  openSettings: 'Open Settings',
+  page: 'Page {{page}}',
+  image: 'Image',
+  placeholder: {
+    loading: 'Loading…',
+    onItsWay: 'On its way…',
+    offline: 'Shows when you’re back online',
+    failed: 'Can’t be shown on this device',
+  },
+  password: {
+    title: 'This PDF is protected',
+    message: 'Enter the password for {{name}}.',
+    label: 'Password',
+    hint: 'It isn’t stored. Everyone on this board will see the pages without it.',
+    open: 'Open',
+  },
+  choose: {
+    label: 'Pages to insert',
+    all: 'All {{count}} pages',
+    hint: 'Tap pages, or type them as 1-3, 7. The rest never leave this device.',
+    insertAll: 'Insert all {{count}} pages',
+    insertSome_zero: 'Insert pages',
+    insertSome_one: 'Insert 1 page',
+    insertSome_other: 'Insert {{count}} pages',
+  },
+  grid: {
+    earlier: 'Earlier pages',
+    later: 'Later pages',
+    showing: '{{first}}–{{last}} of {{total}}',
+  },
+  navigator: {
+    title: 'Pages',
+    previous: 'Previous page',
+    next: 'Next page',
+    position: 'Page {{page}} of {{total}}',
+    goTo: 'Go to page',
+    go: 'Go',
+    removeOne: 'Remove page {{page}}',
+    removeAll: 'Remove all pages',
+    removed_one: 'Page removed. Undo brings it back.',
+    removed_other: '{{count}} pages removed. Undo brings them back.',
+  },
+} as const;
 
-export const documentsErrors: Record<DocumentErrorCode, string> = {};
+export const documentsErrors: Record<DocumentErrorCode, string> = {
+  pdfTooLarge: 'This PDF is over the limit of {{megabytes}} MB. Split or compress it first.',
+  pdfTooLong: 'This PDF has {{pages}} pages, and the limit is {{most}}. Split it first.',
+  imageTooLarge: 'This image is over the limit of {{megabytes}} MB. Choose a smaller copy.',
+  pdfDamaged: 'This PDF is damaged and can’t be read. Download or save it again.',
+  imageDamaged:
+    'This image is damaged, or of a kind that this device can’t read. Save it as a JPEG or PNG.',
+  notPdfOrImage:
+    'Whatever its name says, this file is not a PDF or an image. Save it as one first.',
+  pdfPasswordNeeded: 'This PDF needs a password.',
+  pdfPasswordWrong: 'That password doesn’t open this PDF.',
+  invalidPages: 'Enter page numbers or ranges, such as 1-3, 7.',
+  pagesBeyondEnd: 'This PDF doesn’t have that many pages.',
+  photosRefused: 'Chalkhour isn’t allowed to see your photos. You can allow it in Settings.',
+  cameraRefused: 'Chalkhour isn’t allowed to use the camera. You can allow it in Settings.',
+  guestMediaFull:
+    'Guests can add {{files}} files, up to {{megabytes}} MB in all. Ask your teacher to add this one.',
+  mediaMissing: 'A PDF or image on this board hasn’t arrived yet. Try again when it shows.',
+  mediaIncomplete: 'The file didn’t arrive whole. Please try again.',
+  transferCancelled: 'This was cancelled.',
+  engineStopped: 'This document was too much for this device. Try again, or use a smaller file.',
+  nothingForPdf: 'There is nothing here to put in a PDF yet.',
+  latexInvalid: 'This isn’t valid LaTeX yet: {{reason}}',
+  latexEmpty: 'There is nothing to draw yet. Type inside the braces.',
+  latexUnknownLetter: 'Equations can’t show “{{letter}}”. Add it with the Text tool.',
+  latexNeedsPage: 'Numbered lines can’t go on the board. Leave out \\tag, or use “aligned”.',
+  mathsTooComplex: 'This is too much to draw in one piece. Split it into smaller ones.',
+  formulaInvalid: '“{{formula}}” isn’t a complete formula in x. Try one like y = 2x^2 - 3sin(x).',
+  formulaUnknownName: '“{{name}}” isn’t known. Use x, numbers, pi, e and functions such as sin.',
+  formulaAmbiguous: '“{{formula}}” could mean two things. Add brackets to show which.',
+  formulaOutOfView: 'No part of “{{formula}}” lies on these axes. Change their ranges.',
+  tooManyFormulas: 'One graph holds up to {{most}} functions.',
+  invalidAxisEnd:
+    'An axis can’t end at “{{typed}}”. Use a number up to a billion, such as -5 or 2pi.',
+  invalidAxisRange: '“{{name}} to” must be greater than “{{name}} from”, by at least 0.0001.',
+};

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import type { ElementOf } from '@/domain/board';
+import { useServices } from '@/services/context';
+import type { MediaPlace } from '@/services/media';
+import { useStoredPicture } from '../hooks/useStoredPicture';
+import { PicturePlaceholder } from './PicturePlaceholder';
+
+export function BoardImage({ element, place }: { element: ElementOf<'image'>; place: MediaPlace }) {
+  const { t } = useTranslation('documents');
+  const { media } = useServices();
+  const { assetId } = element.data;
+  const { result: uri, error } = useStoredPicture({ assetId, place }, assetId, () =>
+    media.getUrl(assetId, place),
+  );
+  if (!uri) return <PicturePlaceholder element={element} error={error} />;
+  return (
+    <Image
+      accessible
+      role="img"
+      aria-label={t('image')}
+      source={{ uri }}
+      resizeMode="stretch"
+      // Android would otherwise decode it at the size of the view, and blur it when zoomed.
+      resizeMethod="none"
+      fadeDuration={0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

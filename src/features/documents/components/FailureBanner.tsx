@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, Button } from '@/design-system';
+import { hasCode } from '@/domain/errors';
+import { describeError } from '@/services/i18n';
+import { openSettings } from '../device';
+import type { ImportFailure } from '../importer';
+
+export function FailureBanner({ name, error, retry, dismiss }: Omit<ImportFailure, 'id'>) {
+  const { t } = useTranslation(['documents', 'common']);
+  const reason = describeError(error);
+  const wasRefused = hasCode(error, 'cameraRefused', 'photosRefused', 'fileAccessDenied');
+  return (
+    <Banner tone="danger" message={name ? t('notInserted', { name, reason }) : reason}>
+      {wasRefused && openSettings && (
+        <Button variant="quietDanger" label={t('openSettings')} onPress={openSettings} />
+      )}
+      <Button variant="quietDanger" label={t('common:retry')} onPress={retry} />
+      <Button variant="quietDanger" label={t('dismiss')} onPress={dismiss} />
+    </Banner>
+  );
+}

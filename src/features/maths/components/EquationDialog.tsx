@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormDialog, FormText } from '@/components';
+import { withSnippet, type Caret } from '@/domain/maths/latex';
+import { equationSchema, type EquationSource } from '@/domain/maths/source';
+import { AS_TYPED, useMathsForm, type MathsDialogProps } from '../hooks/useMathsForm';
+import { FigurePreview } from './FigurePreview';
+import { Palette } from './Palette';
+
+const PREVIEW_HEIGHT = 112;
+
+export function EquationDialog({
+  initial,
+  color,
+  onSave,
+  ...dialog
+}: MathsDialogProps<EquationSource>) {
+  const { t } = useTranslation('maths', { keyPrefix: 'equation' });
+  const { form, preview } = useMathsForm(equationSchema, initial, onSave);
+  const caret = useRef<Caret>({ start: initial.latex.length, end: initial.latex.length });
+  // The field owns its caret, except just after a key of the palette has moved it.
+  const [movedCaret, setMovedCaret] = useState<Caret>();
+
+  function type(snippet: string) {
+    const next = withSnippet(form.getValues('latex'), caret.current, snippet);
+    form.setFocus('latex');
+    form.setValue('latex', next.text, { shouldDirty: true, shouldValidate: true });
+    caret.current = { start: next.caret, end: next.caret };
+    setMovedCaret(caret.current);
+  }
+
+  return (
+    <FormDialog title={t('title')} form={form} {...dialog}>
+      <FigurePreview preview={preview} color={color} height={PREVIEW_HEIGHT} />
+      <FormText
+        form={form}
+        name="latex"
+        label={t('label')}
+        placeholder={t('example')}
+        autoFocus
+        {...AS_TYPED}
+        selection={movedCaret}
+        onSelectionChange={({ nativeEvent }) => {
+          caret.current = nativeEvent.selection;
+          setMovedCaret(undefined);
+        }}
+      />
+      <Palette onKey={type} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { FormDialog, FormText } from '@/components';
+import { Row, Stack, useWideWindow } from '@/design-system';
+import { graphSchema, type GraphSource } from '@/domain/maths/source';
+import { AS_TYPED, useMathsForm, type MathsDialogProps } from '../hooks/useMathsForm';
+import { FigurePreview } from './FigurePreview';
+
+const PREVIEW_HEIGHT = { wide: 380, narrow: 260 };
+const AXES = [
+  ['xFrom', 'xTo'],
+  ['yFrom', 'yTo'],
+] as const;
+
+export function GraphDialog({ initial, color, onSave, ...dialog }: MathsDialogProps<GraphSource>) {
+  const { t } = useTranslation('maths', { keyPrefix: 'graph' });
+  const wide = useWideWindow();
+  const { form, preview } = useMathsForm(graphSchema, initial, onSave);
+  return (
+    <FormDialog title={t('title')} width="column" form={form} {...dialog}>
+      <Stack gap="lg" style={wide && { flexDirection: 'row-reverse' }}>
+        <Stack grow={wide}>
+          <FigurePreview
+            preview={preview}
+            color={color}
+            height={PREVIEW_HEIGHT[wide ? 'wide' : 'narrow']}
+          />
+        </Stack>
+        <Stack grow={wide}>
+          <FormText
+            form={form}
+            name="formulas"
+            label={t('label')}
+            placeholder={t('example')}
+            hint={t('hint')}
+            autoFocus
+            {...AS_TYPED}
+          />
+          {AXES.map((ends) => (
+            <Row key={ends[0]} gap="md" align="flex-start">
+              {ends.map((name) => (
+                <Stack key={name} grow>
+                  <FormText
+                    form={form}
+                    name={name}
+                    label={t(name)}
+                    keyboardType="numbers-and-punctuation"
+                    {...AS_TYPED}
+                  />
+                </Stack>
+              ))}
+            </Row>
+          ))}
+        </Stack>
+      </Stack>
+    </FormDialog>
+  );
+}

@@ -1,0 +1,18 @@
+import { answer } from '../../engine/page/answer';
+import { connectToApp } from '../../engine/page/host';
+import { compose } from './compose';
+import { extractPages } from './copyPages';
+import { close, measure, open } from './files';
+import { cleanImage } from './images';
+import { render } from './render';
+
+// pdf.js draws between animation frames, and a page that nobody sees is given none.
+window.requestAnimationFrame = (draw) => {
+  queueMicrotask(() => draw(performance.now()));
+  return 0;
+};
+
+const methods = { open, close, measure, render, extractPages, cleanImage, compose };
+export type DocumentMethods = typeof methods;
+
+const reply = connectToApp((request) => void answer(methods, request).then(reply));

@@ -1,0 +1,33 @@
+import { FirebaseError, type FirebaseApp } from 'firebase/app';
+import { Bytes, doc, getDoc, initializeFirestore, setDoc } from 'firebase/firestore/lite';
+import { AppError } from '@/domain/errors';
+import type { Fields } from '../firebase/database';
+import { toAppError } from '../firebase/errors';
+import type { FirestoreAddress } from '../settings';
+
+function explain(cause: unknown): never {
+  // This client's word for a request that got no answer.
+  const unanswered = cause instanceof FirebaseError && cause.code === 'unknown';
+  throw unanswered ? new AppError('offline', {}, { cause }) : toAppError(cause);
+}
+
+/**
+ * Firestore by plain requests. On the live channel a file would queue ahead of every stroke, and
+ * a write would wait for ever when offline.
+ */
+export function openChunkChannel(app: FirebaseApp, address?: FirestoreAddress) {
+  const db = initializeFirestore(app, { ...address });
+  const read = async (path: string) => (await getDoc(doc(db, path)).catch(explain)).data();
+  const write = (path: string, fields: Fields) => setDoc(doc(db, path), fields).catch(explain);
+  return {
+    read,
+    write,
+    writeChunk: (path: string, data: Uint8Array) =>
+      write(path, { data: Bytes.fromUint8Array(data) }),
+    async readChunk(path: string): Promise<Uint8Array> {
+      const data: unknown = (await read(path))?.data;
+      if (!(data instanceof Bytes)) throw new AppError('mediaMissing');
+      return data.toUint8Array();
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import type { MediaFile, MediaStore, Transfer } from './mediaStore';
+
+export interface OutgoingMedia {
+  boardId: string;
+  assetId: string;
+  file: MediaFile;
+  asThumbnail?: boolean;
+}
+
+/** The half of the store that every device shares. */
+export interface MediaCloud extends Pick<MediaStore, 'onArrival'> {
+  upload(outgoing: OutgoingMedia, transfer?: Transfer): Promise<void>;
+  download(assetId: string, boardId: string): Promise<MediaFile>;
+  /** Resolves with the ids that the first board does not hold. */
+  share(assetIds: readonly string[], fromBoardId: string, toBoardId: string): Promise<string[]>;
+  /** With no board, discards only an upload that no board holds. */
+  remove(assetId: string, boardId: string | null): Promise<void>;
+}

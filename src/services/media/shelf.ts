@@ -1,0 +1,67 @@
+import type { ByteStore } from '../storage/byteStore';
+import type { MediaFile } from './mediaStore';
+
+interface Facts extends Omit<MediaFile, 'bytes'> {
+  size: number;
+  keptAt: number;
+}
+
+/** Small JSON values in one folder of the device. */
+export function recordsIn<Value>(device: ByteStore, folder: string) {
+  async function read(name: string): Promise<Value | null> {
+    const bytes = await device.read(`${folder}/${name}`);
+    return bytes && (JSON.parse(new TextDecoder().decode(bytes)) as Value);
+  }
+  return {
+    read,
+    write: (name: string, value: Value) =>
+      device.write(`${folder}/${name}`, new TextEncoder().encode(JSON.stringify(value))),
+    remove: (name: string) => device.remove(`${folder}/${name}`),
+    async all(): Promise<[name: string, value: Value][]> {
+      const names = await device.list(folder);
+      const values = await Promise.all(names.map(read));
+      return names.flatMap((name, index) => (values[index] ? [[name, values[index]]] : []));
+    },
+  };
+}
+
+/** One project's or one account's files on the device. A file counts once its facts are written. */
+export function shelfAt(device: ByteStore, folder: string) {
+  const facts = recordsIn<Facts>(device, `${folder}/facts`);
+  const keyOf = (assetId: string) => `${folder}/files/${assetId}`;
+
+  async function remove(assetId: string) {
+    await facts.remove(assetId);
+    await device.remove(keyOf(assetId));
+  }
+
+  return {
+    folder,
+    remove,
+    async keep(assetId: string, { bytes, mimeType, pageCount }: MediaFile) {
+      if (await facts.read(assetId)) return;
+      await device.write(keyOf(assetId), bytes);
+      await facts.write(assetId, { mimeType, pageCount, size: bytes.length, keptAt: Date.now() });
+    },
+    async read(assetId: string): Promise<MediaFile | null> {
+      const known = await facts.read(assetId);
+      const bytes = known && (await device.read(keyOf(assetId)));
+      return known && bytes && { bytes, mimeType: known.mimeType, pageCount: known.pageCount };
+    },
+    async addressOf(assetId: string) {
+      const known = await facts.read(assetId);
+      return known && device.addressOf(keyOf(assetId), known.mimeType);
+    },
+    /** Drops the oldest files beyond `mostBytes`, except those that exist nowhere else. */
+    async trim(mostBytes: number, isOnlyCopy: (assetId: string) => boolean) {
+      const newestFirst = (await facts.all()).sort(([, a], [, b]) => b.keptAt - a.keptAt);
+      let total = 0;
+      for (const [assetId, { size }] of newestFirst) {
+        total += size;
+        if (total > mostBytes && !isOnlyCopy(assetId)) await remove(assetId);
+      }
+    },
+  };
+}
+
+export type Shelf = ReturnType<typeof shelfAt>;
