@@ -1,10 +1,65 @@
 // Usage: exportWeb <Expo project> <output folder>
 import { execFileSync } from 'node:child_process';
-import { resolve } from 'node:path';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { generateSW } from 'workbox-build';
+import { expo } from '../app.json';
+import { lightColors } from '../src/design-system/tokens/colors';
 
 const [project = '.', output = 'dist'] = process.argv.slice(2);
+const folder = resolve(output);
 
-execFileSync('expo', ['export', '-p', 'web', '--output-dir', resolve(output), project], {
-  stdio: 'inherit',
-  env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
-});
+const run = (command: string, args: string[]) =>
+  execFileSync(command, args, {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+  });
+
+function exportApp() {
+  // Metro's cache keeps old EXPO_PUBLIC values, which only the production entry reads.
+  const afresh = resolve(project) === resolve('.') ? ['--clear'] : [];
+  run('npm', ['run', '--silent', 'build:engines']);
+  run('expo', ['export', '-p', 'web', ...afresh, '--output-dir', folder, project]);
+}
+
+function addWebManifest() {
+  const manifest = {
+    name: expo.name,
+    description: expo.description,
+    start_url: '/',
+    display: 'standalone',
+    theme_color: expo.web.themeColor,
+    background_color: lightColors.ground,
+    icons: [{ src: '/icon.png', sizes: '1024x1024', type: 'image/png' }],
+  };
+  writeFileSync(join(folder, 'manifest.json'), JSON.stringify(manifest));
+  copyFileSync(expo.icon, join(folder, 'icon.png'));
+
+  const page = join(folder, 'index.html');
+  const links =
+    '<link rel="manifest" href="/manifest.json"><link rel="apple-touch-icon" href="/icon.png">';
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links}</head>`));
+}
+
+/** Keeps the whole app, the PDF engine included, so that all of it works with no network. */
+async function addServiceWorker() {
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    // The default leaves out any node_modules, which is where Expo puts the fonts.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 32 * 2 ** 20,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    navigateFallback: '/index.html',
+    swDest: join(folder, 'sw.js'),
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+exportApp();
+addWebManifest();
+void addServiceWorker();

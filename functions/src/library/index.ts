@@ -1,1 +1,3 @@
-export {};
+export { createBoard } from './createBoard';
+export { deleteBoard } from './deleteBoard';
+export { updateBoard } from './updateBoard';

@@ -1,8 +1,12 @@
 export type LibraryErrorCode =
   | 'fileAccessDenied'
   | 'fileNotSaved'
+  | 'projectNotSaved'
+  | 'boardInUse'
   | 'boardFileCorrupt'
   | 'boardFileTooNew'
   | 'boardFileTooLarge'
   | 'boardTooLargeForFile'
-  | 'nothingToExport';
+  | 'nothingToExport'
+  | 'pngFailed'
+  | 'templateEmpty';

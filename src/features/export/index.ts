@@ -1,3 +1,1 @@
-import type { BoardExtension } from '@/features/editor';
-
-export const exportExtension: BoardExtension = {};
+export { exportExtension } from './exportExtension';

@@ -1,3 +1,10 @@
-import type { FeatureRoutes } from '@/navigation';
+import { EVERYONE, type FeatureRoutes } from '@/navigation';
 
-export const projectsRoutes: FeatureRoutes = [];
+export const projectsRoutes: FeatureRoutes = [
+  {
+    name: 'LocalProjects',
+    path: 'projects',
+    viewers: EVERYONE,
+    load: () => import('./screens/LocalProjectsScreen'),
+  },
+];

@@ -1,3 +1,1 @@
-import type { BoardExtension } from '@/features/editor';
-
-export const replayExtension: BoardExtension = {};
+export { replayExtension } from './replayExtension';

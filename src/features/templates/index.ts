@@ -1,3 +1,2 @@
-import type { BoardExtension } from '@/features/editor';
-
-export const templatesExtension: BoardExtension = {};
+export { useTemplates } from './hooks/useTemplates';
+export { templatesExtension } from './templatesExtension';

@@ -1,1 +1,1 @@
-export const WebAppUpdates = () => null;
+export { WebAppUpdates } from './components/WebAppUpdates';

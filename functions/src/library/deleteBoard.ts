@@ -1,0 +1,22 @@
+import { AppError } from '@/domain/errors';
+import * as contracts from '@/domain/library/contracts';
+import { requireBoardAccess } from '../boards/access';
+import { destroyBoard } from '../boards/destroyBoard';
+import { db } from '../lib/admin';
+import { implement } from '../lib/implement';
+
+async function hasOpenLesson(boardId: string): Promise<boolean> {
+  const lessons = await db
+    .collection('lessons')
+    .where('boardId', '==', boardId)
+    .where('state', 'in', ['scheduled', 'live'])
+    .limit(1)
+    .get();
+  return !lessons.empty;
+}
+
+export const deleteBoard = implement(contracts.deleteBoard, async ({ boardId }, caller) => {
+  await requireBoardAccess(boardId, caller, 'teach');
+  if (await hasOpenLesson(boardId)) throw new AppError('boardInUse');
+  await destroyBoard(boardId);
+});

@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, useWideWindow } from '@/design-system';
+
+const NARROWEST_CELL = 200;
+const FEWEST_COLUMNS = 2;
+const HALF_GAP = space.md / 2;
+
+interface CardGridProps<Item> {
+  items: readonly Item[];
+  children: (item: Item) => ReactNode;
+}
+
+export function CardGrid<Item extends { id: string }>({ items, children }: CardGridProps<Item>) {
+  const [columns, setColumns] = useState(useWideWindow() ? 4 : FEWEST_COLUMNS);
+  return (
+    <View
+      role="list"
+      style={styles.grid}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen under another has no width.
+        if (layout.width === 0) return;
+        setColumns(Math.max(FEWEST_COLUMNS, Math.floor(layout.width / NARROWEST_CELL)));
+      }}
+    >
+      {items.map((item) => (
+        <View key={item.id} role="listitem" style={[styles.cell, { width: `${99.9 / columns}%` }]}>
+          {children(item)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
+  cell: { padding: HALF_GAP },
+});

@@ -1,0 +1,10 @@
+export { BoardCard } from './components/BoardCard';
+export { BoardResults } from './components/BoardResults';
+export { PreviewCard } from './components/PreviewCard';
+export { RecentBoards } from './components/RecentBoards';
+export { StudentBoards } from './components/StudentBoards';
+export { confirmDeletion } from './hooks/confirmDeletion';
+export { useBoardActions } from './hooks/useBoardActions';
+export { useBoardLists } from './hooks/useBoardLists';
+export { useMyBoards } from './hooks/useMyBoards';
+export { useNameDialog } from './hooks/useNameDialog';

@@ -1,0 +1,1 @@
+export { useProject } from './hooks/useProjects';

@@ -1,0 +1,67 @@
+import X from 'lucide-react-native/icons/x';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ErrorBanner } from '@/components';
+import { Button, Card, IconButton, Row, size, space, Stack, Text } from '@/design-system';
+import { Scene } from '@/domain/board';
+import type { ExtensionProps } from '@/features/editor';
+import { useDateFormats } from '@/state/session';
+import { useTimeline } from '../hooks/useTimeline';
+import { PastBoard } from './PastBoard';
+import { ReplayControls } from './ReplayControls';
+
+interface ReplayPanelProps extends ExtensionProps {
+  /** Shows the board as it stood at this time, and nothing later. */
+  asOf: number | undefined;
+  mayReplay: boolean;
+  mayRewind: boolean;
+  onClose: () => void;
+}
+
+export function ReplayPanel({ asOf, mayReplay, ...props }: ReplayPanelProps) {
+  const { board, editor, onClose } = props;
+  const { t } = useTranslation(['replay', 'common']);
+  const formats = useDateFormats();
+  const { data: timeline, error, isFetching, refetch } = useTimeline(board, asOf);
+  const title = asOf ? t('asItStood', { moment: formats.dayAndTime(new Date(asOf)) }) : t('title');
+  const Player = mayReplay ? ReplayControls : PastBoard;
+
+  useLayoutEffect(() => {
+    // Until the history arrives, today's board must not pass for an earlier one.
+    editor.showScene(asOf ? new Scene() : board.scene);
+    return () => editor.showScene(null);
+  }, [editor, board, asOf]);
+
+  return (
+    <Card floating gap="sm" role="region" aria-label={t('title')} style={styles.panel}>
+      <Row style={styles.titleRow}>
+        <Stack grow>
+          <Text variant="strong">{title}</Text>
+        </Stack>
+        <IconButton icon={X} label={t(asOf ? 'toPresent' : 'close')} onPress={onClose} />
+      </Row>
+      {isFetching && (
+        <Text role="status" color="muted">
+          {t('loading')}
+        </Text>
+      )}
+      <ErrorBanner error={error}>
+        <Button variant="quietDanger" label={t('common:retry')} onPress={() => refetch()} />
+      </ErrorBanner>
+      {timeline && <Player {...props} timeline={timeline} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.formColumn + 2 * space.huge,
+    padding: space.lg,
+  },
+  titleRow: { margin: -space.sm, marginLeft: 0 },
+});

@@ -1,0 +1,2 @@
+/** Phones get new releases from their store. */
+export const WebAppUpdates = () => null;
