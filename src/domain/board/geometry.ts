@@ -78,6 +78,9 @@ export function union(boxes: Iterable<Box>): Box | null {
   return all.minX === Infinity ? null : all;
 }
 
+export const boxAround = (points: readonly Point[]): Box | null =>
+  union(points.map((point) => boxBetween(point, point)));
+
 export const moveBy = (dx: number, dy: number): Transform => ({ scaleX: 1, scaleY: 1, dx, dy });
 
 export const scaleAbout = (anchor: Point, scaleX: number, scaleY = scaleX): Transform => ({

@@ -147,9 +147,13 @@ export class Scene {
   }
 
   private publish(change: SceneChange): void {
-    for (const old of change.removed) this.indexFor(old).remove(old);
+    // Removing one element costs about as much as indexing four afresh.
+    const afresh = change.removed.length * 4 > this.byId.size;
+    const entering = afresh ? [...this.byId.values()] : change.added;
+    if (!afresh) for (const old of change.removed) this.indexFor(old).remove(old);
     for (const index of [this.marks, this.pictures, this.papers]) {
-      index.load(change.added.filter((placed) => this.indexFor(placed) === index));
+      if (afresh) index.clear();
+      index.load(entering.filter((placed) => this.indexFor(placed) === index));
     }
     this.listeners.forEach((listener) => listener(change));
   }

@@ -4,6 +4,7 @@ import { documentsExtension } from '@/features/documents';
 import { exportExtension } from '@/features/export';
 import { mathsExtension } from '@/features/maths';
 import { notebookExtension } from '@/features/notebook';
+import { previewsExtension } from '@/features/previews';
 import { replayExtension } from '@/features/replay';
 import { sharingExtension } from '@/features/sharing';
 import { templatesExtension } from '@/features/templates';
@@ -22,4 +23,5 @@ export const EXTENSIONS: readonly BoardExtension[] = [
   notebookExtension,
   replayExtension,
   exportExtension,
+  previewsExtension,
 ];

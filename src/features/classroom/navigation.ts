@@ -1,3 +1,14 @@
-import type { FeatureRoutes } from '@/navigation';
+import { ACCOUNTS, EVERYONE, type FeatureRoutes } from '@/navigation';
 
-export const classroomRoutes: FeatureRoutes = [];
+const load = () => import('./screens/ClassroomScreen');
+
+export const classroomRoutes: FeatureRoutes = [
+  {
+    name: 'Board',
+    path: 'board/:boardId',
+    viewers: ['guest', ...ACCOUNTS],
+    fullWindow: true,
+    load,
+  },
+  { name: 'Project', path: 'project/:projectId', viewers: EVERYONE, fullWindow: true, load },
+];

@@ -40,6 +40,10 @@ export interface Editor {
   view: EditorView;
   /** Adds elements on top, as one step of undo, and returns them. */
   add(drafts: readonly Draft[]): BoardElement[];
+  /** Adds copies in the middle of the view, as one step of undo, and selects them. */
+  place(drafts: readonly Draft[]): BoardElement[];
+  /** Adds copies below all that is on the board, as one step of undo, and goes to them. */
+  append(drafts: readonly Draft[]): BoardElement[];
   /** Saves new, changed or deleted elements as one step of undo. */
   commit(elements: readonly BoardElement[]): void;
   selection(): BoardElement[];
@@ -49,6 +53,7 @@ export interface Editor {
   inkColor(): string;
   /** Shows another scene, read-only and without the tools, until called with null. */
   showScene(scene: Scene | null): void;
+  shownScene(): Scene;
 }
 
 /** A place on the board, with the pen's pressure from 0 to 1. */

@@ -1,3 +1,4 @@
+export { BoardEditor } from './components/BoardEditor';
 export type {
   BoardAction,
   BoardExtension,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { rounded } from '../drawing';
-import { boxBetween, centreOf, grow, transformPoint, union, type Point } from '../geometry';
+import { boxAround, boxBetween, centreOf, grow, transformPoint, type Point } from '../geometry';
 import { coordinate } from '../limits';
 import { scaledWidth, THINNEST_INK } from './inkWidth';
 import type { Kind, Look } from './kind';
@@ -74,9 +74,9 @@ function pathOf(look: Look<ShapeData>, origin: Point): string {
 
 export const shape: Kind<ShapeData> = {
   bounds(look) {
-    const body = boxBetween(look.data.from, look.data.to);
-    const head = look.data.shape === 'arrow' ? arrowHead(look) : [];
-    return grow(union([body, ...head.map((tip) => boxBetween(tip, tip))]) ?? body, look.width / 2);
+    const { shape, from, to } = look.data;
+    const withHead = shape === 'arrow' ? boxAround([from, ...arrowHead(look)]) : null;
+    return grow(withHead ?? boxBetween(from, to), look.width / 2);
   },
   transform: ({ data, width }, by) => ({
     data: { ...data, from: transformPoint(data.from, by), to: transformPoint(data.to, by) },

@@ -1,0 +1,3 @@
+const { configFor } = require('../expoProject');
+
+module.exports = configFor(__dirname).app;

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { STRIDE, type BoardElement, type Camera } from '@/domain/board';
+import type { BoardExtension, ExtensionProps } from '@/features/editor';
+import { WHEEL_ZOOM_PIXELS } from '@/features/editor/input/listeners.web';
+import type { OpenBoard } from '@/services/sync';
+
+interface GivenStroke {
+  color: string;
+  width: number;
+  points: [number, number, number][];
+}
+
+function elementsOf(strokes: GivenStroke[], board: OpenBoard): BoardElement[] {
+  const total = strokes.reduce((sum, { points }) => sum + points.length, 0);
+  // One buffer for all, as when a board is read from the device.
+  const packed = new Float32Array(total * STRIDE);
+  let end = 0;
+  return strokes.map(({ color, width, points }, z) => {
+    const start = end;
+    for (const point of points) {
+      packed[end++] = point[0];
+      packed[end++] = point[1];
+      packed[end++] = point[2];
+    }
+    return {
+      id: board.newId(),
+      kind: 'stroke',
+      data: { tool: 'pen', points: packed.subarray(start, end), hidden: [] },
+      color,
+      width,
+      z,
+      authorId: board.authorId,
+      updatedAt: 0,
+      deleted: false,
+      locked: false,
+    };
+  });
+}
+
+function useParts({ board, editor }: ExtensionProps) {
+  useEffect(() => {
+    const contestant = {
+      load: ({ strokes }: { strokes: GivenStroke[] }) => board.commit(elementsOf(strokes, board)),
+      setCamera: (camera: Camera) => editor.view.moveTo(camera),
+      wheelDeltaForZoom: (from: number, to: number) => WHEEL_ZOOM_PIXELS * Math.log(from / to),
+      strokeCount: () => board.scene.size,
+    };
+    Object.assign(window, { contestant });
+  }, [board, editor]);
+  return {};
+}
+
+/** Hands the editor to the peer comparison, as bench/peers/README.md describes. */
+export const contestantExtension: BoardExtension = { useParts };

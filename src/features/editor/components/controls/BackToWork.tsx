@@ -1,0 +1,33 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Button, shadow } from '@/design-system';
+import { useEditor, useShownScene } from '../../hooks/useEditor';
+import { latestWork } from '../../model/opening';
+
+/** The way back for someone who has panned into empty space. */
+export function BackToWork() {
+  const { t } = useTranslation('editor');
+  const { view } = useEditor();
+  const scene = useShownScene();
+  const visible = view.visibleFrom(useStore(view.rested));
+  const isLost = useSyncExternalStore(
+    scene.subscribe,
+    () => scene.bounds() !== null && !scene.hasAnythingIn(visible),
+  );
+  const goBack = () => {
+    const work = latestWork(scene);
+    if (work) view.steerToFit(work);
+  };
+  return (
+    isLost && (
+      <Button label={t('backToWork')} icon={LocateFixed} onPress={goBack} style={styles.button} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { position: 'absolute', top: '12%', alignSelf: 'center', boxShadow: shadow.floating },
+});

@@ -1,0 +1,62 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Grid from 'lucide-react-native/icons/grid-3x3';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import PenTool from 'lucide-react-native/icons/pen-tool';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Dialog, Menu, type MenuItem } from '@/components';
+import { IconButton, SwitchRow, useWideWindow, type Glyph } from '@/design-system';
+import { useCanEdit, useEditor, useEditorState } from '../../hooks/useEditor';
+import { usePreferences } from '../../model/preferences';
+import { PaperDialog } from './PaperDialog';
+import { ShortcutsDialog } from './ShortcutsDialog';
+
+function StylusDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('editor');
+  const stylusSeen = useEditorState((state) => state.stylusSeen);
+  const chosen = usePreferences((preferences) => preferences.stylusOnly);
+  return (
+    <Dialog title={t('stylus.title')} onClose={onClose}>
+      <SwitchRow
+        label={t('stylus.only')}
+        hint={t('stylus.hint')}
+        value={chosen ?? stylusSeen}
+        onChange={(stylusOnly) => usePreferences.setState({ stylusOnly })}
+      />
+    </Dialog>
+  );
+}
+
+const DIALOGS = { paper: PaperDialog, stylus: StylusDialog, shortcuts: ShortcutsDialog };
+type DialogName = keyof typeof DIALOGS;
+
+export function BoardMenu({ actions }: { actions: MenuItem[] }) {
+  const { t } = useTranslation('editor');
+  const { board } = useEditor();
+  const canEdit = useCanEdit();
+  const hasKeyboard = useWideWindow() && Platform.OS === 'web';
+  const [open, setOpen] = useState<DialogName | 'menu' | null>(null);
+  const close = () => setOpen(null);
+
+  const opening = (name: DialogName, icon: Glyph) => ({
+    label: t(`${name}.title`),
+    icon,
+    onPress: () => setOpen(name),
+  });
+  const mayChangePaper = canEdit && board.mayChange({ authorId: board.authorId, kind: 'paper' });
+  const items = [
+    ...actions,
+    mayChangePaper && opening('paper', Grid),
+    canEdit && opening('stylus', PenTool),
+    hasKeyboard && opening('shortcuts', Keyboard),
+  ];
+  const OpenDialog = open && open !== 'menu' && DIALOGS[open];
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('menu')} onPress={() => setOpen('menu')} />
+      {open === 'menu' && <Menu title={t('menu')} items={items} onClose={close} />}
+      {OpenDialog && <OpenDialog onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Menu } from '@/components';
+import { IconButton } from '@/design-system';
+import { useServices } from '@/services/context';
+import { useEditor, useParts } from '../../hooks/useEditor';
+import { paste, useClipboard } from '../../model/clipboard';
+import { gather } from '../../model/parts';
+
+function InsertMenu({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('editor');
+  const editor = useEditor();
+  const { media } = useServices();
+  const offered = gather(useParts(), ({ insert }) => insert);
+  const pasting = useClipboard(({ copied }) => copied !== null) && {
+    label: t('selection.paste'),
+    icon: ClipboardPaste,
+    onPress: () => paste(editor, media),
+  };
+  return <Menu title={t('insert')} items={[pasting, ...offered]} onClose={onClose} />;
+}
+
+export function InsertButton() {
+  const { t } = useTranslation('editor');
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon={Plus} label={t('insert')} onPress={() => setOpen(true)} />
+      {open && <InsertMenu onClose={() => setOpen(false)} />}
+    </>
+  );
+}

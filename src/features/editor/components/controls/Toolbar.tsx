@@ -1,0 +1,93 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/design-system';
+import { useEditor, useEditorState, useParts } from '../../hooks/useEditor';
+import { useRoomyToolbar } from '../../hooks/useRoomyToolbar';
+import { gather } from '../../model/parts';
+import { drawsInColor, usePreferences } from '../../model/preferences';
+import { TOOL_NAMES, TOOLS, type ToolName } from '../../tools';
+import { InsertButton } from './InsertButton';
+import { Pill, PillDivider } from './Pill';
+import { Swatches } from './Swatches';
+import { ToolButton } from './ToolButton';
+import { ToolOptions } from './ToolOptions';
+
+/** Pressing the tool in hand opens its options. Shapes open theirs at once, to choose which. */
+function OwnTool({ name, showsInk }: { name: ToolName; showsInk: boolean }) {
+  const { t } = useTranslation('editor');
+  const editor = useEditor();
+  const active = useEditorState(({ tool, guestTool }) => tool === name && !guestTool);
+  const ink = usePreferences((chosen) => (drawsInColor(name) ? chosen[name].color : undefined));
+  const press = () => {
+    const opens = active ? !editor.state.getState().optionsOpen : name === 'shape';
+    if (!active) editor.pickTool(name);
+    editor.showOptions(opens && name !== 'hand');
+  };
+  return (
+    <ToolButton
+      label={t(`tools.${name}`)}
+      icon={TOOLS[name].icon}
+      active={active}
+      ink={showsInk && active ? ink : undefined}
+      onPress={press}
+    />
+  );
+}
+
+export function GuestTools() {
+  const editor = useEditor();
+  const inHand = useEditorState(({ guestTool }) => guestTool);
+  return gather(useParts(), ({ tools }) => tools).map(({ name, label, icon }) => (
+    <ToolButton
+      key={name}
+      label={label}
+      icon={icon}
+      active={inHand === name}
+      onPress={() => editor.pickTool(editor.state.getState().tool, inHand === name ? null : name)}
+    />
+  ));
+}
+
+function OptionsButton({ open }: { open: boolean }) {
+  const { t } = useTranslation('editor');
+  const editor = useEditor();
+  const hasNone = useEditorState(({ tool, guestTool }) => tool === 'hand' || guestTool !== null);
+  return (
+    <IconButton
+      icon={SlidersHorizontal}
+      label={t('options')}
+      aria-expanded={open}
+      disabled={hasNone}
+      onPress={() => editor.showOptions(!open)}
+    />
+  );
+}
+
+/** Seven buttons fit a small phone. A wide window adds the hand, and colours a single tap away. */
+export function Toolbar() {
+  const { t } = useTranslation('editor');
+  const wide = useRoomyToolbar();
+  const optionsOpen = useEditorState((state) => state.optionsOpen);
+  return (
+    <View style={styles.frame}>
+      <Pill role="toolbar" aria-label={t('toolbar')}>
+        {TOOL_NAMES.filter((name) => wide || name !== 'hand').map((name) => (
+          <OwnTool key={name} name={name} showsInk={!wide} />
+        ))}
+        {wide && <GuestTools />}
+        <InsertButton />
+        {wide && (
+          <>
+            <PillDivider />
+            <Swatches count={4} />
+            <OptionsButton open={optionsOpen} />
+          </>
+        )}
+      </Pill>
+      {optionsOpen && <ToolOptions />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { alignSelf: 'center', maxWidth: '100%' } });

@@ -1,0 +1,55 @@
+import { useLayoutEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import type { Box } from '@/domain/board';
+import type { Viewport } from '../model/viewport';
+import type { Painter } from '../tiles/grid';
+import type { Sheet } from '../tiles/mosaic';
+import { Tiler } from '../tiles/tiler';
+import { URGENT_MS } from '../tiles/urgency';
+
+/** Something to be shown in tiles. */
+export interface TileSource {
+  paint: Painter;
+  /** Calls back with the places that must be painted again. */
+  subscribe?: (listener: (boxes: Box[]) => void) => () => void;
+  /** All that is in view is up to date. */
+  onWhole?: () => void;
+}
+
+/** Keeps tiles laid for a view, working only in frames where there is something to do. */
+export function useSheets(source: TileSource, view: Viewport, density: number): Sheet[] {
+  // A store, unlike state, is rendered within the frame that changed it.
+  const [shown] = useState(() => createStore<Sheet[]>(() => []));
+
+  useLayoutEffect(() => {
+    const tiler = new Tiler(source.paint, { density, urgentMs: URGENT_MS });
+    let frame: number | null = null;
+    const schedule = () => void (frame ??= requestAnimationFrame(advance));
+    function advance() {
+      frame = null;
+      const { sheets, isWhole, isFinished } = tiler.advance({
+        camera: view.camera.getState(),
+        visible: view.visibleBox(),
+        isResting: view.isResting,
+      });
+      if (sheets) shown.setState(sheets, true);
+      if (isWhole) source.onWhole?.();
+      if (!isFinished) schedule();
+    }
+    const stops = [
+      view.camera.subscribe(schedule),
+      view.rested.subscribe(schedule),
+      source.subscribe?.((boxes) => {
+        tiler.invalidate(boxes);
+        schedule();
+      }),
+    ];
+    schedule();
+    return () => {
+      stops.forEach((stop) => stop?.());
+      if (frame !== null) cancelAnimationFrame(frame);
+    };
+  }, [source, view, density, shown]);
+
+  return useStore(shown);
+}

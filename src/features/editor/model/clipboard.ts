@@ -1,0 +1,67 @@
+import { setStringAsync } from 'expo-clipboard';
+import { create } from 'zustand';
+import { boundsOfAll, LIMITS, overlaps, type BoardElement } from '@/domain/board';
+import { AppError } from '@/domain/errors';
+import { assetIdsOf } from '@/domain/library/assetIds';
+import { i18n } from '@/services/i18n';
+import type { MediaStore } from '@/services/media/mediaStore';
+import type { BoardPlace } from '@/services/sync';
+import { useSessionStore } from '@/state/session';
+import { showError } from '@/state/toast';
+import { addBeside } from './commands';
+import { usePreferences } from './preferences';
+import type { EditorSession } from './session';
+import { printable } from './typing';
+
+interface Copied {
+  elements: readonly BoardElement[];
+  from: BoardPlace;
+  /** What went on the device's clipboard. If that holds anything else, it was copied later. */
+  text: string;
+}
+
+/** Outlives a board, so that work can be pasted into another. */
+export const useClipboard = create<{ copied: Copied | null }>(() => ({ copied: null }));
+
+useSessionStore.subscribe(({ session }, before) => {
+  const owner = before.session?.uid;
+  if (owner && owner !== session?.uid) useClipboard.setState({ copied: null });
+});
+
+export function copySelection(editor: EditorSession): void {
+  const elements = editor.selection();
+  if (elements.length === 0) return;
+  const words = elements.flatMap((element) => (element.kind === 'text' ? element.data.text : []));
+  const text = words.join('\n') || i18n.t('clipboardText', { ns: 'editor' });
+  useClipboard.setState({ copied: { elements, from: editor.board.place, text } });
+  setStringAsync(text).catch(showError);
+}
+
+export async function paste(editor: EditorSession, media: MediaStore): Promise<void> {
+  const { copied } = useClipboard.getState();
+  const box = copied && boundsOfAll(copied.elements);
+  if (!copied || !box) return;
+  const { elements, from } = copied;
+  const { place } = editor.board;
+
+  if (from.id === place.id && overlaps(box, editor.view.clearBox())) {
+    useClipboard.setState({ copied: { ...copied, elements: addBeside(editor, elements) } });
+    return;
+  }
+  const assetIds = assetIdsOf(elements);
+  try {
+    if (from.id !== place.id && assetIds.length > 0) await media.copy(assetIds, from, place);
+    editor.place(elements.map((element) => ({ ...element, locked: false })));
+  } catch (error) {
+    showError(error);
+  }
+}
+
+/** Pastes text from another app as text, and otherwise what was last copied from a board. */
+export function pasteFromDevice(editor: EditorSession, media: MediaStore, pasted: string): void {
+  const text = printable(pasted).trimEnd();
+  if (!text || text === useClipboard.getState().copied?.text) return void paste(editor, media);
+  if (text.length > LIMITS.textLength) return showError(new AppError('tooLong'));
+  const { color, size } = usePreferences.getState().text;
+  editor.place([{ kind: 'text', data: { x: 0, y: 0, text, size }, color, width: 0 }]);
+}

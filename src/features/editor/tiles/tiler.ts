@@ -1,0 +1,171 @@
+import {
+  centreOf,
+  distance,
+  grow,
+  MIN_ZOOM,
+  overlaps,
+  scaleAbout,
+  transformBox,
+  union,
+  type Box,
+  type Camera,
+} from '@/domain/board';
+import { cellsOver, spanAt, TILE_PIXELS, type Cell, type Painter } from './grid';
+import { Mosaic, type Anchor, type Sheet } from './mosaic';
+import { Paintings } from './paintings';
+
+/** Milliseconds a frame for work that can wait. */
+const SPARE_MS = { moving: 3, resting: 5 };
+/** Showing a tile costs time after it is painted, in React and in the renderer. */
+const SHOWING_MS = { aTile: 0.25, aByte: 0.00003 };
+/** Tiles just out of view are laid only while all the bitmaps fit in this. */
+const MOST_BITMAP_BYTES = 128 * 2 ** 20;
+/** Layout is in 32-bit floats, which lose pixels this far from their origin. */
+const FURTHEST_PIXELS = 60_000;
+/** A tile enlarged more than this is too blurred to stand in for its parts. */
+const MOST_ENLARGEMENT = 4;
+const MOST_BOXES = 200;
+
+export interface Outlook {
+  camera: Camera;
+  visible: Box;
+  isResting: boolean;
+}
+
+export interface Progress {
+  /** Null if they are as they were. */
+  sheets: Sheet[] | null;
+  /** All that is in view is up to date, if not yet sharp. */
+  isWhole: boolean;
+  isFinished: boolean;
+}
+
+interface Device {
+  density: number;
+  /** Milliseconds a frame for filling gaps in view. */
+  urgentMs: number;
+}
+
+/** Decides, a frame at a time, which tiles show a board. */
+export class Tiler {
+  private readonly mosaic = new Mosaic();
+  private readonly paintings: Paintings;
+  private anchor: Anchor = { key: 0, x: 0, y: 0, zoom: 1 };
+  private deadline = 0;
+  private preparedFor: Camera | null = null;
+  private unprepared: Cell[] = [];
+
+  constructor(
+    paint: Painter,
+    private readonly device: Device,
+  ) {
+    this.paintings = new Paintings(paint);
+  }
+
+  invalidate(changed: readonly Box[]): void {
+    const all = union(changed);
+    if (!all) return;
+    const boxes = changed.length > MOST_BOXES ? [all] : changed;
+    const isTouched = (cell: Cell) => {
+      const reach = grow(cell, cell.span / TILE_PIXELS);
+      return boxes.some((box) => overlaps(box, reach));
+    };
+    this.paintings.forget(isTouched);
+    this.mosaic.outdate(isTouched);
+  }
+
+  /** Fills gaps first. Spare time sharpens what is in view, then readies what may come next. */
+  advance(outlook: Outlook): Progress {
+    const { visible, camera, isResting } = outlook;
+    const span = spanAt(camera.zoom);
+    const inView = cellsOver(visible, span);
+    this.moveAnchor(outlook);
+    this.evict(visible, span);
+
+    this.deadline = performance.now() + this.device.urgentMs;
+    const isWhole = inView.every(
+      (cell) => this.mosaic.covers(cell, visible) || this.show(cell, inView),
+    );
+
+    this.deadline += SPARE_MS[isResting ? 'resting' : 'moving'] - this.device.urgentMs;
+    const refresh = (cell: Cell) => this.mosaic.has(cell, this.anchor) || this.show(cell, inView);
+    const isFinished =
+      isWhole &&
+      inView.every(refresh) &&
+      this.neighbourhood(outlook, span).every(refresh) &&
+      (!isResting || this.prepareWiderViews(outlook, span));
+    return { sheets: this.mosaic.takeSheets(), isWhole, isFinished };
+  }
+
+  /** Tiles are laid afresh at each doubling of the zoom, and exactly once it rests. */
+  private moveAnchor({ camera, isResting }: Outlook): void {
+    const { anchor } = this;
+    const suits = isResting
+      ? anchor.zoom === camera.zoom
+      : spanAt(anchor.zoom) === spanAt(camera.zoom);
+    if (suits && distance(anchor, camera) * camera.zoom < FURTHEST_PIXELS) return;
+    const pixels = camera.zoom * this.device.density;
+    const snap = (value: number) => Math.round(value * pixels) / pixels;
+    this.anchor = { key: anchor.key + 1, x: snap(camera.x), y: snap(camera.y), zoom: camera.zoom };
+  }
+
+  private evict(visible: Box, span: number): void {
+    const near = grow(visible, span);
+    this.mosaic.remove(
+      ({ cell }, isOutdated) =>
+        cell.span > span * MOST_ENLARGEMENT ||
+        !overlaps(cell, isOutdated || cell.span > span ? visible : near),
+    );
+  }
+
+  /** False if time ran out. A larger tile gives way only to all its parts in view at once. */
+  private show(cell: Cell, inView: Cell[]): boolean {
+    if (performance.now() >= this.deadline) return false;
+    const larger = this.mosaic.around(cell);
+    const siblings = larger ? inView.filter((part) => overlaps(part, larger)) : [];
+    const paintings = [];
+    for (const part of new Set([cell, ...siblings])) {
+      const painting = this.paintings.get(part, this.deadline);
+      if (!painting) return false;
+      paintings.push(painting);
+    }
+    for (const painting of paintings) {
+      this.mosaic.lay({ ...painting, anchor: this.anchor });
+      if (painting.shapes.length === 0) continue;
+      this.deadline -= SHOWING_MS.aTile + painting.bytes * SHOWING_MS.aByte;
+    }
+    return true;
+  }
+
+  private neighbourhood({ camera, visible }: Outlook, span: number): Cell[] {
+    if (camera.zoom > this.anchor.zoom) return [];
+    const cells = cellsOver(grow(visible, span / 2), span);
+    const bytesEach = 4 * (span * this.anchor.zoom * this.device.density) ** 2;
+    return cells.length * bytesEach > MOST_BITMAP_BYTES ? [] : cells;
+  }
+
+  /** Paints what zooming out from here would uncover, and forgets all else. */
+  private prepareWiderViews({ camera, visible }: Outlook, span: number): boolean {
+    if (this.preparedFor !== camera) {
+      this.preparedFor = camera;
+      this.unprepared = [];
+      for (let wider = spanAt(MIN_ZOOM); wider >= span; wider /= 2) {
+        const furthestZoom = Math.max(MIN_ZOOM, (TILE_PIXELS / wider) * Math.SQRT1_2);
+        const zoomedOut = scaleAbout(centreOf(visible), camera.zoom / furthestZoom);
+        this.unprepared.push(
+          ...cellsOver(grow(transformBox(visible, zoomedOut), wider / 2), wider),
+        );
+      }
+      const wanted = new Set(this.unprepared.map(({ key }) => key));
+      this.paintings.forget(({ key }) => !wanted.has(key));
+    }
+    for (
+      let cell;
+      (cell = this.unprepared.at(-1)) && this.paintings.hasRoom;
+      this.unprepared.pop()
+    ) {
+      if (!this.paintings.get(cell, this.deadline)) return false;
+    }
+    return true;
+  }
+}
