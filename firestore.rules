@@ -93,7 +93,7 @@ service cloud.firestore {
     function seesSharedTemplates(practiceId) {
       return isStaff(practiceId)
         && get(practice(practiceId)).data.plan == 'organisation'
-        && get(practice(practiceId)).data.planStatus != 'cancelled';
+        && get(practice(practiceId)).data.planStatus == 'active';
     }
 
     // Staff keep a membership only while the team and the plan still give it to them.

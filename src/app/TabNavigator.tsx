@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useWideWindow } from '@/design-system';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Stack, useWideWindow } from '@/design-system';
 import { viewerOf, type TabParams } from '@/navigation';
 import { useSession } from '@/state/session';
 import { lazyScreen } from './lazyScreen';
@@ -8,12 +11,23 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** In a browser a covered tab would stay laid out, and within reach of the Tab key. */
+function ShownWhileFocused({ children }: { children: ReactNode }) {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Stack grow style={hidden && { display: 'none' }}>
+      {children}
+    </Stack>
+  );
+}
+
 export function TabNavigator() {
   const tabs = tabRoutesFor(viewerOf(useSession()));
   const wide = useWideWindow();
   return (
     <Tabs.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <ShownWhileFocused>{children}</ShownWhileFocused>}
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index]} />}
     >

@@ -1,23 +1,30 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Tag from 'lucide-react-native/icons/tag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuButton, type MenuItem } from '@/components';
-import { Avatar, Badge, ListRow } from '@/design-system';
+import { Dialog, MenuButton, type MenuItem } from '@/components';
+import { Avatar, Badge, Button, ListRow } from '@/design-system';
 import type { TeamMember } from '@/domain/organisation/practice';
 import { managesTeam } from '@/domain/organisation/staff';
+import { DefaultPackageSelect, dotted, usePackages } from '@/features/billing';
 import { useStaff } from '@/state/session';
 import { useTeamActions } from '../hooks/useTeamActions';
 
 export function MemberRow({ member }: { member: TeamMember }) {
-  const { t } = useTranslation('organisation');
+  const { t } = useTranslation(['organisation', 'common']);
   const staff = useStaff();
   const { setRole, remove, leave } = useTeamActions();
   const isMe = member.id === staff.member.id;
   const isAdmin = member.role === 'admin';
   const name = member.displayName;
+  const rate = usePackages().data?.find(({ id }) => id === member.defaultPackageId);
+  const [settingRate, setSettingRate] = useState(false);
+  const closeRate = () => setSettingRate(false);
 
+  const setRate = { label: t('team.setRate'), icon: Tag, onPress: () => setSettingRate(true) };
   const changeRole: MenuItem = isAdmin
     ? { label: t('team.makeTeacher'), icon: ShieldOff, onPress: () => setRole(member, 'teacher') }
     : { label: t('team.makeAdmin'), icon: ShieldCheck, onPress: () => setRole(member, 'admin') };
@@ -26,16 +33,30 @@ export function MemberRow({ member }: { member: TeamMember }) {
     : { label: t('team.remove'), icon: UserMinus, onPress: () => remove(member) };
 
   return (
-    <ListRow
-      title={isMe ? t('team.you', { name }) : name}
-      subtitle={member.email ?? undefined}
-      leading={<Avatar name={name} />}
-      trailing={isAdmin && <Badge tone="positive" label={t('team.admin')} />}
-      action={
-        managesTeam(staff) && (
-          <MenuButton title={name} items={[changeRole, { ...depart, destructive: true }]} />
-        )
-      }
-    />
+    <>
+      <ListRow
+        title={isMe ? t('team.you', { name }) : name}
+        subtitle={dotted(member.email, rate?.name)}
+        leading={<Avatar name={name} />}
+        trailing={isAdmin && <Badge tone="positive" label={t('team.admin')} />}
+        action={
+          managesTeam(staff) && (
+            <MenuButton
+              title={name}
+              items={[setRate, changeRole, { ...depart, destructive: true }]}
+            />
+          )
+        }
+      />
+      {settingRate && (
+        <Dialog
+          title={name}
+          onClose={closeRate}
+          footer={<Button label={t('common:done')} onPress={closeRate} />}
+        >
+          <DefaultPackageSelect member={member} />
+        </Dialog>
+      )}
+    </>
   );
 }
