@@ -1,1 +1,33 @@
-export type BillingErrorCode = never;
+export type AmountErrorCode =
+  | 'amountInvalid'
+  | 'amountAmbiguous'
+  | 'amountTooPrecise'
+  | 'amountTooLarge'
+  | 'amountOtherCurrency';
+
+export type BillingErrorCode =
+  | AmountErrorCode
+  | 'amountNegative'
+  | 'amountZero'
+  | 'currencyUnknown'
+  | 'dateInFuture'
+  | 'periodBackwards'
+  | 'periodTooFull'
+  | 'packageIsDefault'
+  | 'packageDeactivated'
+  | 'cannotStartLesson'
+  | 'cannotEndLesson'
+  | 'spanWidened'
+  | 'spanBackwards'
+  | 'spanInFuture'
+  | 'spanTooLong'
+  | 'postedDifferently'
+  | 'cannotReverse'
+  | 'feeNeedsCancellation'
+  | 'payerHasNoEmail'
+  | 'csvNotUtf8'
+  | 'csvNoHeader'
+  | 'csvNoRows'
+  | 'csvTooLarge'
+  | 'csvOpenQuote'
+  | 'csvRepeatedColumn';

@@ -1,3 +1,25 @@
-import type { BoardExtension } from '@/features/editor';
-
-export const lessonExtension: BoardExtension = {};
+export { AdjustmentButton } from './components/AccountActions';
+export { BalanceBadge, BalanceSummary, Standing } from './components/BalanceFigures';
+export { Columns } from './components/Columns';
+export { CurrencyTabs, useCurrencyChoice } from './components/CurrencyTabs';
+export { DefaultPackageSelect } from './components/DefaultPackageSelect';
+export { EndLessonDialog } from './components/EndLessonDialog';
+export { EntryRow, ReverseButton } from './components/EntryRow';
+export { ExportButton } from './components/ExportButton';
+export { Figures } from './components/Figures';
+export { CURRENCY_CHOICES } from './components/FormAmount';
+export { FormPackage } from './components/FormPackage';
+export { LessonBilling } from './components/LessonBilling';
+export { PeriodFields } from './components/PeriodFields';
+export { RecordRow } from './components/RecordRow';
+export { ShowMore } from './components/ShowMore';
+export { useMayPostFor, useSeesBalances } from './hooks/useBalances';
+export { useContactName } from './hooks/useContactName';
+export { useCsvExport } from './hooks/useCsvExport';
+export { useLiveLists, usePagedLists } from './hooks/useLiveLists';
+export { usePackages, useUsualCurrency } from './hooks/usePackages';
+export { usePeriod } from './hooks/usePeriod';
+export { useRecordScopes } from './hooks/useRecordScopes';
+export { useStartLesson } from './hooks/useStartLesson';
+export { lessonExtension } from './lessonExtension';
+export { dotted, ledgerDate } from './wording';

@@ -1,3 +1,10 @@
 import type { FeatureRoutes } from '@/navigation';
 
-export const importingRoutes: FeatureRoutes = [];
+export const importingRoutes: FeatureRoutes = [
+  {
+    name: 'ImportStudents',
+    path: 'import',
+    viewers: ['teacher'],
+    load: () => import('./screens/ImportScreen'),
+  },
+];

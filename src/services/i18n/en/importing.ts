@@ -1,1 +1,71 @@
-export const importing = {} as const;
+import type { Fault } from '@/domain/importing/readRow';
+
+const faults = {
+  nameMissing: 'The student’s name is missing.',
+  nameTooLong: 'A name is longer than 80 characters.',
+  parentNameMissing: 'Add the name of the parent whose address is {{value}}.',
+  emailInvalid: '“{{value}}” is not an e-mail address.',
+  currencyUnclear: '“{{value}}” does not say which currency it is. Use a code such as EUR or USD.',
+  basisUnclear: 'Write “hourly” or “per lesson” instead of “{{value}}”.',
+  rateNegative: 'The rate “{{value}}” is below zero.',
+  twoAmounts: 'Only one of these can be filled in: {{value}}.',
+  extraCells: '“{{value}}” is under no heading. A comma may have split a cell in two.',
+  repeatedStudent: '{{value}} is in an earlier row too.',
+  repeatedBalance:
+    '{{value}} has the same balance as a brother or sister, so it might be counted twice. Put the family’s total on one row.',
+  amountInvalid: '“{{value}}” is not an amount. Write it as 40 or 40.50.',
+  amountAmbiguous: '“{{value}}” could mean thousands or decimals. Write it as 1200 or as 1.20.',
+  amountTooPrecise: '“{{value}}” has more decimals than its currency does.',
+  amountTooLarge: '“{{value}}” is too large.',
+  amountOtherCurrency: '“{{value}}” is not in the currency of the rest of its row.',
+} as const satisfies Record<Fault, string>;
+
+export const importing = {
+  title: 'Import students',
+  intro:
+    'Bring in your students, parents, rates and opening balances from Excel, Numbers or Google Sheets. You see what will be added before anything is.',
+  choose: 'Choose a CSV file',
+  chooseAnother: 'Choose another file',
+  example: 'Get an example file',
+  exampleTitle: 'Chalkhour import example',
+  columnsTitle: 'Columns',
+  columnsHint: 'Only Student is needed. Their order does not matter, and others are left out.',
+  columns: [
+    { heading: 'Student', hint: 'Or First name and Last name', example: 'Leo Okafor' },
+    { heading: 'Email', hint: 'The student’s own', example: '' },
+    { heading: 'Parent', hint: 'Who pays. Siblings share one balance.', example: 'Grace Okafor' },
+    { heading: 'Parent email', hint: 'No mail is sent', example: 'grace@example.com' },
+    { heading: 'Rate', hint: 'Each rate becomes a package', example: '40.00' },
+    { heading: 'Basis', hint: 'Hourly, or per lesson', example: 'hourly' },
+    { heading: 'Currency', hint: 'A code such as EUR or GBP', example: 'EUR' },
+    { heading: 'Balance', hint: 'Negative when owed, or head it Owed', example: '-80.00' },
+  ],
+  assumed: {
+    currency: 'Currency, where the file names none',
+    basis: 'Rates, where the file does not say',
+  },
+  ignored: 'These columns are left out: {{headings}}.',
+  row: 'Row {{number}}',
+  paidBy: 'Paid by {{name}}',
+  groups: {
+    problems_one: '{{count}} row can’t be imported',
+    problems_other: '{{count}} rows can’t be imported',
+    new_one: '{{count}} new student',
+    new_other: '{{count}} new students',
+    known_one: '{{count}} is already here',
+    known_other: '{{count}} are already here',
+  },
+  hints: {
+    problems: 'Mend these in the spreadsheet and import it again. Nobody is added twice.',
+    new: 'Check who owes and who is in credit: an opening balance can only be reversed.',
+    known: 'Nothing about them changes, their rates and balances included.',
+  },
+  submit_zero: 'Nothing new to import',
+  submit_one: 'Import {{count}} student',
+  submit_other: 'Import {{count}} students',
+  done_zero: 'Everyone in this file was already here.',
+  done_one: '{{count}} student imported.',
+  done_other: '{{count}} students imported.',
+  seeStudents: 'See students',
+  faults,
+} as const;

@@ -1,0 +1,45 @@
+import { ratePackageSchema } from '@/domain/billing/ratePackage';
+import * as contracts from '@/domain/importing/contracts';
+import { Register } from '@/domain/importing/Register';
+import { mayChange } from '@/domain/organisation/staff';
+import { db } from '../lib/admin';
+import { listRows } from '../lib/documents';
+import { implement } from '../lib/implement';
+import { assertAdmin, requireStaff } from '../lib/staff';
+import { sha256 } from '../lib/throttle';
+import { contactsWith } from '../people/contacts';
+import { Intake } from './Intake';
+
+/** The same row always gets the same id, so it is known again after its student was renamed. */
+const idOf = (practiceId: string, { student, parent }: contracts.ImportRow) =>
+  sha256(JSON.stringify([practiceId, student, parent])).slice(0, 32);
+
+export const importStudents = implement(
+  contracts.importStudents,
+  ({ practiceId, rows }, { uid }) =>
+    db.runTransaction(async (transaction) => {
+      const staff = await requireStaff(uid, practiceId, transaction);
+      assertAdmin(staff);
+      const offers = db.collection('ratePackages').where('practiceId', '==', practiceId);
+      const [everyone, packages] = await Promise.all([
+        contactsWith('practiceId', practiceId, transaction),
+        listRows(ratePackageSchema, offers, transaction),
+      ]);
+      const takenIds = new Set(everyone.map(({ id }) => id));
+      const contacts = everyone.filter(({ teacherIds }) => mayChange(staff, teacherIds));
+      const register = new Register(contacts);
+      const intake = new Intake(staff, everyone, packages);
+
+      let added = 0;
+      for (const row of rows) {
+        const id = idOf(practiceId, row);
+        const admission = takenIds.has(id) ? null : register.admit(row);
+        if (admission?.status !== 'new') continue;
+        intake.add(id, row, admission.family);
+        added += 1;
+      }
+      intake.writeIn(transaction);
+      return { added };
+    }),
+  { memory: '512MiB' },
+);

@@ -1,0 +1,83 @@
+import type { Contact } from '../people/contact';
+import { folded } from '../search';
+import type { ImportRow, Person } from './contracts';
+
+/** A parent who is already a contact, or one whom the import will add. */
+export interface Family extends Person {
+  contact: Contact | null;
+  /** The opening balances that earlier rows gave it. */
+  openings: Set<string>;
+}
+
+export type Admission =
+  | { status: 'new'; family: Family | null }
+  | { status: 'known' | 'repeatedStudent' | 'repeatedBalance' };
+
+interface Enrolled extends Person {
+  family: Family | null;
+  fromFile: boolean;
+}
+
+const nameKey = ({ name }: Person) => folded(name).replace(/\s+/g, ' ');
+const emailsDiffer = (one: Person, other: Person) =>
+  Boolean(one.email && other.email && one.email !== other.email);
+
+function file<Item>(index: Map<string, Item[]>, key: string, item: Item): void {
+  index.set(key, [...(index.get(key) ?? []), item]);
+}
+
+/** Knows who is in a practice, so that the preview and the server agree on who is new. */
+export class Register {
+  private readonly familiesByName = new Map<string, Family[]>();
+  private readonly familiesByEmail = new Map<string, Family>();
+  private readonly students = new Map<string, Enrolled[]>();
+
+  constructor(contacts: readonly Contact[]) {
+    const families = new Map<string | null, Family>();
+    for (const contact of contacts.filter(({ kind }) => kind === 'parent')) {
+      families.set(contact.id, this.addFamily(contact, contact));
+    }
+    for (const student of contacts.filter(({ kind }) => kind === 'student')) {
+      const family = families.get(student.parentId) ?? null;
+      file(this.students, nameKey(student), { ...student, family, fromFile: false });
+    }
+  }
+
+  /** Rows are admitted in the file's order, since each is checked against those before it. */
+  admit({ student, parent, currency, openingMinor }: ImportRow): Admission {
+    const knownFamily = parent && this.findFamily(parent);
+    const namesake = this.students
+      .get(nameKey(student))
+      ?.find((other) =>
+        parent && other.family
+          ? other.family === knownFamily || nameKey(other.family) === nameKey(parent)
+          : !emailsDiffer(student, other),
+      );
+    if (namesake) return { status: namesake.fromFile ? 'repeatedStudent' : 'known' };
+
+    // Siblings' balances add up, but the same figure twice may be the family's, written on each row.
+    const opening = `${openingMinor} ${currency}`;
+    if (openingMinor !== 0 && knownFamily?.openings.has(opening)) {
+      return { status: 'repeatedBalance' };
+    }
+    const family = knownFamily ?? (parent && this.addFamily(parent, null));
+    family?.openings.add(opening);
+    file(this.students, nameKey(student), { ...student, family, fromFile: true });
+    return { status: 'new', family };
+  }
+
+  private findFamily(parent: Person): Family | undefined {
+    const namesakes = this.familiesByName.get(nameKey(parent));
+    return (
+      this.familiesByEmail.get(parent.email ?? '') ??
+      namesakes?.find((family) => !emailsDiffer(family, parent))
+    );
+  }
+
+  private addFamily({ name, email }: Person, contact: Contact | null): Family {
+    const family = { name, email, contact, openings: new Set<string>() };
+    file(this.familiesByName, nameKey(family), family);
+    if (email) this.familiesByEmail.set(email, family);
+    return family;
+  }
+}

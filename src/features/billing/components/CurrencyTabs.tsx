@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Select } from '@/components';
+import { Segmented } from '@/design-system';
+
+const MOST_TABS = 4;
+
+/** One of the currencies in use, which is the first until another is picked. */
+export function useCurrencyChoice(currencies: readonly string[]) {
+  const [picked, onChange] = useState('');
+  return { currencies, currency: currencies.includes(picked) ? picked : currencies[0], onChange };
+}
+
+/** Draws nothing unless there is a choice to make. */
+export function CurrencyTabs(props: ReturnType<typeof useCurrencyChoice>) {
+  const { currencies, currency, onChange } = props;
+  const { t } = useTranslation('billing');
+  if (!currency || currencies.length < 2) return null;
+  const Control = currencies.length > MOST_TABS ? Select : Segmented;
+  return (
+    <Control
+      label={t('currency')}
+      choices={currencies.map((value) => ({ value, label: value }))}
+      value={currency}
+      onChange={(value: string) => onChange(value)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { FormDialog, FormText, useSchemaForm } from '@/components';
+import { priceOf } from '@/domain/billing/charge';
+import { entryNote, postEntry, type Quote } from '@/domain/billing/contracts';
+import { plainAmount, positiveAmount } from '@/domain/billing/money';
+import type { Lesson } from '@/domain/lessons/lesson';
+import { useServerCall } from '@/services/api/hooks';
+import { useDateFormats } from '@/state/session';
+import { showToast } from '@/state/toast';
+import { amountFields, withAmount } from '../amountForm';
+import { FormAmount } from './FormAmount';
+
+const schema = withAmount(amountFields.extend({ note: entryNote }), positiveAmount);
+
+interface FeeDialogProps {
+  lesson: Lesson;
+  student: Quote['students'][number];
+  onClose: () => void;
+}
+
+export function FeeDialog({ lesson, student: { id, name, rate }, onClose }: FeeDialogProps) {
+  const { t } = useTranslation('billing');
+  const formats = useDateFormats();
+  const post = useServerCall(postEntry).mutateAsync;
+  const form = useSchemaForm(
+    schema,
+    {
+      amount: rate ? plainAmount(priceOf(rate, lesson.plannedMinutes), rate.currency) : '',
+      currency: rate?.currency,
+      note: t('lesson.feeNote', { date: formats.date(lesson.startAt) }),
+    },
+    async (fee) => {
+      await post({ type: 'lateCancellation', lessonId: lesson.id, studentId: id, ...fee });
+      showToast(t('lesson.feeCharged'));
+      onClose();
+    },
+  );
+
+  return (
+    <FormDialog
+      title={t('lesson.chargeFeeFor', { name })}
+      submitLabel={t('lesson.submitFee')}
+      form={form}
+      onClose={onClose}
+    >
+      <FormAmount form={form} hint={t('lesson.feeHint')} fixedCurrency={rate !== null} autoFocus />
+      <FormText form={form} name="note" label={t('note')} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { Card, Row, space, Text, type ColorName } from '@/design-system';
+
+export interface Figure {
+  label: string;
+  /** One for each currency. */
+  values: string[];
+  color?: ColorName;
+}
+
+/** Headline numbers, side by side as far as they fit. */
+export function Figures({ figures }: { figures: readonly Figure[] }) {
+  return (
+    <Row wrap gap="md" align="stretch">
+      {figures.map(({ label, values, color }) => (
+        <Card key={label} gap="none" role="group" aria-label={label} style={styles.figure}>
+          <Text variant="label" color="muted">
+            {label}
+          </Text>
+          {values.map((value) => (
+            <Text key={value} variant="title" color={color}>
+              {value}
+            </Text>
+          ))}
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, minWidth: 132, maxWidth: '100%', paddingVertical: space.lg },
+});

@@ -1,0 +1,52 @@
+import { Children, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Select } from '@/components';
+import { DateTimeField, Row, Stack } from '@/design-system';
+import { PERIOD_PRESETS, periodSchema, type PeriodPreset } from '@/domain/billing/period';
+import { describeFieldError } from '@/services/i18n';
+import type { PeriodChoice } from '../hooks/usePeriod';
+
+const CHOICES = [...(Object.keys(PERIOD_PRESETS) as PeriodPreset[]), 'custom' as const];
+
+/** Picks a period. Other filters go in as `children`, and share its rows. */
+export function PeriodFields({ choice, children }: { choice: PeriodChoice; children?: ReactNode }) {
+  const { t } = useTranslation('billing');
+  const { typed } = choice;
+  const issues = periodSchema.safeParse(typed).error?.issues;
+
+  const dates = (['from', 'to'] as const).map((end) => (
+    <Stack key={end} style={styles.field}>
+      <DateTimeField
+        mode="date"
+        label={t(`period.${end}`)}
+        error={describeFieldError(issues?.find(({ path }) => path[0] === end)?.message)}
+        value={typed[end]}
+        onChange={(date) => choice.type({ ...typed, [end]: date })}
+      />
+    </Stack>
+  ));
+
+  return (
+    <Stack>
+      <Row wrap gap="md" align="flex-start">
+        <Stack style={styles.field}>
+          <Select
+            label={t('period.label')}
+            choices={CHOICES.map((value) => ({ value, label: t(`period.${value}`) }))}
+            value={choice.preset}
+            onChange={choice.choose}
+          />
+        </Stack>
+        {Children.map(children, (field) => field && <Stack style={styles.field}>{field}</Stack>)}
+      </Row>
+      {choice.preset === 'custom' && (
+        <Row wrap gap="md" align="flex-start">
+          {dates}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 168, maxWidth: 480 } });

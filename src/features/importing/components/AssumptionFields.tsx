@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Select } from '@/components';
+import { Field, Row, Segmented, Stack } from '@/design-system';
+import { basisSchema } from '@/domain/billing/ratePackage';
+import type { Assumptions } from '@/domain/importing/readRow';
+import { CURRENCY_CHOICES } from '@/features/billing';
+
+interface AssumptionFieldsProps {
+  assumed: Assumptions;
+  onChange: (assumed: Assumptions) => void;
+}
+
+export function AssumptionFields({ assumed, onChange }: AssumptionFieldsProps) {
+  const { t } = useTranslation(['importing', 'billing']);
+  return (
+    <Row wrap gap="lg" align="flex-start">
+      <Stack style={styles.field}>
+        <Select
+          label={t('assumed.currency')}
+          choices={CURRENCY_CHOICES}
+          value={assumed.currency}
+          onChange={(currency) => onChange({ ...assumed, currency })}
+        />
+      </Stack>
+      <Stack style={styles.field}>
+        <Field label={t('assumed.basis')}>
+          <Segmented
+            label={t('assumed.basis')}
+            choices={basisSchema.options.map((value) => ({
+              value,
+              label: t(`billing:packages.${value}`),
+            }))}
+            value={assumed.basis}
+            onChange={(basis) => onChange({ ...assumed, basis })}
+          />
+        </Field>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 260 } });

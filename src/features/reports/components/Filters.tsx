@@ -1,0 +1,67 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceDialog, Select } from '@/components';
+import { useContacts } from '@/components/useContacts';
+import { PickerField } from '@/design-system';
+import { useContactName } from '@/features/billing';
+import { useTeam } from '../hooks/useTeam';
+
+interface FilterProps {
+  value: string | undefined;
+  onChange: (id: string | undefined) => void;
+}
+
+function StudentChoices({ value = '', onChange, onClose }: FilterProps & { onClose: () => void }) {
+  const { t } = useTranslation('reports');
+  const students = (useContacts().data ?? []).filter(({ kind }) => kind === 'student');
+  return (
+    <ChoiceDialog
+      title={t('filters.student')}
+      choices={[
+        { value: '', label: t('filters.allStudents') },
+        ...students.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      chosen={[value]}
+      onClose={onClose}
+      onPick={(id) => {
+        onChange(id || undefined);
+        onClose();
+      }}
+    />
+  );
+}
+
+/** Reads the list of students only when it is opened. */
+export function StudentFilter(filter: FilterProps) {
+  const { t } = useTranslation('reports');
+  const [open, setOpen] = useState(false);
+  const name = useContactName(filter.value ?? null) ?? '';
+  return (
+    <>
+      <PickerField
+        label={t('filters.student')}
+        text={filter.value ? name : t('filters.allStudents')}
+        icon={ChevronDown}
+        onPress={() => setOpen(true)}
+      />
+      {open && <StudentChoices {...filter} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function TeacherFilter({ value = '', onChange }: FilterProps) {
+  const { t } = useTranslation('reports');
+  const { members } = useTeam();
+  return (
+    <Select
+      label={t('filters.teacher')}
+      choices={[
+        { value: '', label: t('filters.allTeachers') },
+        ...members.map(({ id, displayName }) => ({ value: id, label: displayName })),
+      ]}
+      value={value}
+      onChange={(id) => onChange(id || undefined)}
+    />
+  );
+}
