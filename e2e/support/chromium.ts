@@ -12,6 +12,18 @@ function findChromium() {
   );
 }
 
+/** Chromium's own address bar and services cost each new window a second of processor time. */
+const UNUSED_FEATURES = [
+  'InitialWebUI',
+  'MediaRouter',
+  'OptimizationHints',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'Translate',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
@@ -21,6 +33,6 @@ export const launchOptions = {
     '--disable-quic',
     '--use-fake-device-for-media-stream',
     '--allow-loopback-in-peer-connection',
-    '--disable-features=WebRtcHideLocalIpsWithMdns',
+    `--disable-features=WebRtcHideLocalIpsWithMdns,${UNUSED_FEATURES.join()}`,
   ],
 };
