@@ -1,4 +1,5 @@
 export { createProfile } from './createProfile';
+export { deleteMyAccount } from './deleteMyAccount';
 export { previewLink } from './previewLink';
 export { redeemLink } from './redeemLink';
 export { requestLink } from './requestLink';

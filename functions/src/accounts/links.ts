@@ -7,6 +7,7 @@ import { AppError } from '@/domain/errors';
 import { documentId, instant } from '@/domain/fields';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { db } from '../lib/admin';
+import { deleteAll } from '../lib/bulk';
 import { findRow } from '../lib/documents';
 import { sha256, spend } from '../lib/throttle';
 import { appLink, trySendMail } from '../mail/send';
@@ -80,3 +81,6 @@ export async function requireOpenLink(code: string, within?: Transaction): Promi
 export function markLinkUsed(transaction: Transaction, code: string): void {
   transaction.update(db.doc(linkPath(code)), { used: true });
 }
+
+export const forgetLinksTo = (email: string) =>
+  deleteAll(db.collection('emailLinks').where('email', '==', email));

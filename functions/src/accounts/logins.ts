@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import type { Profile, ProfileChoices } from '@/domain/accounts/profile';
+import type { Profile } from '@/domain/accounts/profile';
 import { auth, db } from '../lib/admin';
-import { ensureProfile, findProfile } from './profiles';
+import { findProfile } from './profiles';
 
 export interface Login {
   uid: string;
@@ -14,13 +14,6 @@ export async function findLogin(email: string): Promise<Login | null> {
   const [user] = (await auth.getUsers([{ email }])).users;
   if (!user) return null;
   return { uid: user.uid, confirmed: user.emailVerified, profile: await findProfile(user.uid) };
-}
-
-/** For someone who has shown that the address is theirs. Returns the uid. */
-export async function createLogin(email: string, choices: ProfileChoices): Promise<string> {
-  const { uid } = await auth.createUser({ email, emailVerified: true });
-  await ensureProfile({ uid, email, emailVerified: true }, choices);
-  return uid;
 }
 
 /** Shuts out whoever registered an address that has turned out to be someone else's. */

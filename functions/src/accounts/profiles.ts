@@ -6,6 +6,7 @@ import {
   type ProfileChoices,
 } from '@/domain/accounts/profile';
 import { db } from '../lib/admin';
+import { updateAll } from '../lib/bulk';
 import { findRow, requireRow, type Stored } from '../lib/documents';
 import type { Caller } from '../lib/implement';
 import { openPractice } from '../organisation/openPractice';
@@ -38,3 +39,9 @@ export function ensureProfile(
     transaction.create(db.doc(profilePath(uid)), profile);
   });
 }
+
+export const lessonsTaughtBy = (uid: string) =>
+  db.collection('lessons').where('teacherId', '==', uid);
+
+export const renameOnLessons = (uid: string, teacherName: string) =>
+  updateAll(lessonsTaughtBy(uid), { teacherName });

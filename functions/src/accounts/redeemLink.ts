@@ -12,8 +12,8 @@ import { spreadAccess } from '../people/contacts';
 import { eraseAccount } from './eraseAccount';
 import { checkLink, openLink } from './grants';
 import { markLinkUsed, type Link } from './links';
-import { createLogin, findLogin, reclaimLogin, type Login } from './logins';
-import { requireProfile } from './profiles';
+import { findLogin, reclaimLogin, type Login } from './logins';
+import { ensureProfile, requireProfile } from './profiles';
 
 function assertRoleFits({ invitedBy, suggested }: Link, actual: ChosenRole) {
   if (invitedBy && suggested.role && suggested.role !== actual) {
@@ -21,12 +21,14 @@ function assertRoleFits({ invitedBy, suggested }: Link, actual: ChosenRole) {
   }
 }
 
-/** A new uid, so that nothing held by whoever had the address before opens the new account. */
+/** An unconfirmed login is replaced, so that nothing held by its maker opens the new account. */
 async function startAfresh(link: Link, previous: Login | null, choices?: ProfileChoices) {
   if (!choices) throw new AppError('required');
   assertRoleFits(link, choices.role);
-  if (previous) await eraseAccount(previous.uid);
-  const uid = await createLogin(link.email, choices);
+  if (previous && !previous.confirmed) await eraseAccount(previous.uid);
+  const owner = { email: link.email, emailVerified: true };
+  const { uid } = previous?.confirmed ? previous : await auth.createUser(owner);
+  await ensureProfile({ ...owner, uid }, choices);
   return { uid, offerPassword: link.grant.purpose !== 'signIn' };
 }
 

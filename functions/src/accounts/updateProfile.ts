@@ -5,14 +5,7 @@ import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
 import { findStaff, practicePath, teamPath } from '../lib/staff';
 import { contactsWith, spreadPracticeName } from '../people/contacts';
-import { requireProfile } from './profiles';
-
-async function renameOnLessons(teacherId: string, teacherName: string) {
-  const lessons = db.collection('lessons').where('teacherId', '==', teacherId);
-  const batch = db.batch();
-  for (const { ref } of (await lessons.select().get()).docs) batch.update(ref, { teacherName });
-  await batch.commit();
-}
+import { renameOnLessons, requireProfile } from './profiles';
 
 /** A name or a zone also goes wherever it is copied for others to read. */
 export const updateProfile = implement(contracts.updateProfile, async (changes, { uid }) => {

@@ -1,5 +1,5 @@
 import { escapeMarkup } from '@/domain/markup';
-import type { Block, Message } from './message';
+import type { Block, Fact, Message } from './message';
 
 // Mail apps drop style sheets, so each element carries its own style.
 const STYLES = {
@@ -26,7 +26,7 @@ const around = (tag: string, style: Style, ...html: string[]) =>
 const written = (tag: string, style: Style, text: string) =>
   around(tag, style, escapeMarkup(text).replaceAll('\n', '<br>'));
 
-const factRow = ([label, value]: [string, string]) =>
+const factRow = ([label, value]: Fact) =>
   `<tr>${written('td', 'label', label)}${written('td', 'value', value)}</tr>`;
 
 function blockAsHtml(block: Block): string {

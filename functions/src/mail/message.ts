@@ -1,8 +1,7 @@
+export type Fact = [label: string, value: string];
+
 /** A paragraph, a titled passage, or a table of labels and values. All of it is plain text. */
-export type Block =
-  | string
-  | { title: string; text: string }
-  | { title?: string; facts: [label: string, value: string][] };
+export type Block = string | { title: string; text: string } | { title?: string; facts: Fact[] };
 
 export interface Attachment {
   filename: string;

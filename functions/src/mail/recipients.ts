@@ -3,6 +3,7 @@ import { contactPath, contactSchema, payerOf, type Contact } from '@/domain/peop
 import { findRow } from '../lib/documents';
 
 export interface Recipient {
+  uid: string;
   contactId: string;
   email: string;
   name: string;
@@ -18,6 +19,7 @@ async function asRecipient(contact: Contact | null, students: readonly Contact[]
   if (!contact?.email || !profile) return [];
   const theirs = students.filter(({ id, parentId }) => [id, parentId].includes(contact.id));
   return {
+    uid: profile.id,
     contactId: contact.id,
     email: contact.email,
     name: profile.displayName,

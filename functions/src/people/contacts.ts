@@ -5,7 +5,9 @@ import { contactPath, contactSchema, type Contact } from '@/domain/people/contac
 import { withFamilyTies } from '@/domain/people/family';
 import { refreshViewers } from '../lessons/viewers';
 import { db } from '../lib/admin';
+import { updateAll } from '../lib/bulk';
 import { findRow, listRows, requireRow } from '../lib/documents';
+import { refreshWrapUpViewers } from '../wrapUp/wrapUps';
 
 export const findContact = (contactId: string, within?: Transaction) =>
   findRow(contactSchema, contactPath(contactId), within);
@@ -64,7 +66,7 @@ async function noteParentOf(uid: string) {
 export async function spreadAccess(contacts: Contact[]): Promise<void> {
   // One at a time, since brothers and sisters can share lessons.
   for (const student of contacts.filter(({ kind }) => kind === 'student')) {
-    await refreshViewers(student.id);
+    await Promise.all([refreshViewers(student.id), refreshWrapUpViewers(student)]);
     if (student.userId) await noteParentOf(student.userId);
   }
 }
@@ -78,11 +80,15 @@ export async function changeContacts(change: (transaction: Transaction) => Promi
   );
 }
 
-export async function spreadPracticeName(practiceId: string, practiceName: string): Promise<void> {
-  const batch = db.batch();
-  for (const contact of await contactsWith('practiceId', practiceId)) {
-    if (contact.practiceName === practiceName) continue;
-    batch.update(db.doc(contactPath(contact.id)), { practiceName });
-  }
-  await batch.commit();
-}
+export const spreadPracticeName = (practiceId: string, practiceName: string) =>
+  updateAll(db.collection('contacts').where('practiceId', '==', practiceId), { practiceName });
+
+/** Ledgers point at contacts, so a person is erased by emptying theirs. */
+export const anonymised = (contact: Contact): Contact => ({
+  ...contact,
+  name: `Former ${contact.kind}`,
+  email: null,
+  timezone: null,
+  userId: null,
+  invitedAt: null,
+});

@@ -4,7 +4,7 @@ import { AppError } from '@/domain/errors';
 import { isAdmin, type Staff } from '@/domain/organisation/staff';
 import type { Contact } from '@/domain/people/contact';
 import * as contracts from '@/domain/people/contracts';
-import { newContact } from '@/domain/people/family';
+import { mayReaddress, newContact } from '@/domain/people/family';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
 import { assertManagesTeam, assertMayChange, requireStaff, teamPath } from '../lib/staff';
@@ -32,16 +32,18 @@ async function openContact(
 }
 
 function edited(before: Contact, change: contracts.ContactChange): Contact {
-  const { newParent, parentId, packageId, teacherIds, ...common } = change;
-  const { newParent: _, ...all } = change;
-  const after = { ...before, ...(before.kind === 'student' ? all : common) };
+  const { newParent, ...fields } = change;
+  const { parentId, packageId, teacherIds, ...ofAnyone } = fields;
+  const after = { ...before, ...(before.kind === 'student' ? fields : ofAnyone) };
   // An invitation, accepted or not, holds only for the address that it was sent to.
   return after.email === before.email ? after : { ...after, userId: null, invitedAt: null };
 }
 
-/** Whoever chooses a payer, or a payer's address, chooses who reads that ledger. */
-const movesLedger = (before: Contact, after: Contact) =>
-  after.kind === 'parent' ? after.email !== before.email : after.parentId !== before.parentId;
+function checkPayer(staff: Staff, before: Contact, after: Contact) {
+  const relinked = after.parentId !== before.parentId && !isAdmin(staff);
+  const readdressed = after.email !== before.email && !mayReaddress(staff, before);
+  if (relinked || readdressed) throw new AppError('adminsManageFamilies');
+}
 
 async function checkPackage(transaction: Transaction, staff: Staff, packageId: string | null) {
   if (!isAdmin(staff)) throw new AppError('adminsManageFamilies');
@@ -63,9 +65,7 @@ export const saveContact = implement(contracts.saveContact, (change, { uid }) =>
     const { contact: before, isNew } = await openContact(transaction, staff, change);
     const after = edited(before, change);
 
-    if (!isNew && !isAdmin(staff) && movesLedger(before, after)) {
-      throw new AppError('adminsManageFamilies');
-    }
+    if (!isNew) checkPayer(staff, before, after);
     if (after.packageId !== before.packageId)
       await checkPackage(transaction, staff, after.packageId);
     if (!isDeepStrictEqual(after.teacherIds, before.teacherIds)) {
@@ -74,6 +74,7 @@ export const saveContact = implement(contracts.saveContact, (change, { uid }) =>
     }
     if (!after.parentId || after.parentId === before.parentId) return [after];
 
+    if (after.parentId === after.id) throw new AppError('notAllowed');
     const parent = { id: after.parentId, kind: 'parent', ...change.newParent } as const;
     return [after, (await openContact(transaction, staff, parent)).contact];
   }),

@@ -1,1 +1,3 @@
-export {};
+export { mailWrapUp } from './mailWrapUp';
+export { markHomework } from './markHomework';
+export { saveWrapUp } from './saveWrapUp';

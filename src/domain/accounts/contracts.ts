@@ -64,13 +64,6 @@ export const redeemLink = contract({
   output: z.object({ token: z.string(), offerPassword: z.boolean() }),
 });
 
-export const exportMyData = contract({
-  name: 'exportMyData',
-  audience: 'account',
-  input: z.null(),
-  output: z.record(z.string(), z.unknown()),
-});
-
 /** The person types their address, which shows that they mean it. */
 export const deleteMyAccount = contract({
   name: 'deleteMyAccount',

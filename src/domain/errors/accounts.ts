@@ -13,9 +13,11 @@ export type AccountErrorCode =
   | 'mailFailed'
   | 'notYourAddress'
   | 'centreNeedsAdmin'
+  | 'planStillRunning'
   | 'lessonStillLive'
   | 'contactNeedsEmail'
   | 'contactHasLogin'
   | 'adminsManageFamilies'
   | 'wrapUpTooEarly'
+  | 'wrapUpNotMailed'
   | 'pagesTooLarge';

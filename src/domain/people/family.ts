@@ -1,4 +1,5 @@
 import type { Practice } from '../organisation/practice';
+import { isAdmin, type Staff } from '../organisation/staff';
 import { childrenOf, type Contact } from './contact';
 
 export const newContact = (
@@ -18,6 +19,10 @@ export const newContact = (
   createdAt: new Date(),
   ...fields,
 });
+
+/** Whoever sets a payer's address chooses who reads that ledger, so only an admin may. */
+export const mayReaddress = (staff: Staff, { parentId }: Partial<Contact>) =>
+  isAdmin(staff) || Boolean(parentId);
 
 const distinct = (ids: (string | null | undefined)[]) =>
   [...new Set(ids)].filter((id) => id != null);

@@ -1,3 +1,18 @@
+import Users from 'lucide-react-native/icons/users';
 import type { FeatureRoutes } from '@/navigation';
 
-export const peopleRoutes: FeatureRoutes = [];
+export const peopleRoutes: FeatureRoutes = [
+  {
+    name: 'People',
+    path: 'students',
+    viewers: ['teacher'],
+    tabIcon: Users,
+    load: () => import('./screens/PeopleScreen'),
+  },
+  {
+    name: 'Contact',
+    path: 'contacts/:contactId',
+    viewers: ['teacher'],
+    load: () => import('./screens/ContactScreen'),
+  },
+];

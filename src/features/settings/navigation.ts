@@ -1,3 +1,12 @@
-import type { FeatureRoutes } from '@/navigation';
+import Settings from 'lucide-react-native/icons/settings';
+import { ACCOUNTS, type FeatureRoutes } from '@/navigation';
 
-export const settingsRoutes: FeatureRoutes = [];
+export const settingsRoutes: FeatureRoutes = [
+  {
+    name: 'Settings',
+    path: 'settings',
+    viewers: ACCOUNTS,
+    tabIcon: Settings,
+    load: () => import('./screens/SettingsScreen'),
+  },
+];

@@ -3,5 +3,6 @@ export type AccountParams = {
   SignIn: undefined;
   SignUp: undefined;
   EmailLink: { code?: string } | undefined;
+  Child: { studentId: string };
   Contact: { contactId: string };
 };

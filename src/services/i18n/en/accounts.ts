@@ -3,7 +3,7 @@ import type { AccountErrorCode } from '@/domain/errors/accounts';
 export const accounts = {
   timeZone: 'Time zone',
   welcome: {
-    headline: 'Teach the lesson. It bills itself.',
+    headline: 'Teach the lesson.\nIt bills itself.',
     pitch: 'An endless whiteboard with your worksheets, a call and a calendar built in.',
     signIn: 'Sign in',
     join: 'Join with code',
@@ -30,8 +30,8 @@ export const accounts = {
   },
   roles: { teacher: 'Teacher', parent: 'Parent', student: 'Student', admin: 'Admin' },
   roleHints: {
-    teacher: 'Schedule lessons, teach on the board and keep the books.',
-    parent: 'Follow your children’s lessons, reports and balance.',
+    teacher: 'Schedule, teach and bill your lessons.',
+    parent: 'Follow your children’s lessons and balance.',
     student: 'Join your lessons and keep your boards.',
   },
   signIn: {
@@ -102,13 +102,16 @@ export const accounts = {
     zoneHint: 'Every lesson is shown to you in this zone.',
     save: 'Save changes',
     saved: 'Your profile is saved.',
-    lessons: 'Lessons',
+    device: 'This device',
+    projects: 'Local projects',
+    projectsHint: 'Whiteboards kept here, which need no connection.',
     account: 'Account',
     password: 'Change password',
     passwordHint: 'We e-mail you a link to choose a new one.',
     download: 'Download my data',
     downloadHint: 'Your profile, people, lessons, records and payments in one file.',
     dataFile: 'My Chalkhour data',
+    signOut: 'Sign out',
     signOutHint: 'Local projects stay on this device.',
     delete: 'Delete my account',
     deleteHint: 'This cannot be undone.',
@@ -144,11 +147,14 @@ export const accountsErrors: Record<AccountErrorCode, string> = {
   notYourAddress: 'That isn’t the address of this account.',
   centreNeedsAdmin:
     'You are the only admin of {{centre}}. Make another teacher an admin, or remove the other teachers, first.',
+  planStillRunning: 'Cancel the plan of {{centre}} first, so that you aren’t charged for it again.',
   lessonStillLive: 'One of your lessons is still live. End it first.',
   contactNeedsEmail: 'Add an e-mail address first.',
   contactHasLogin: 'This person already has a login.',
   adminsManageFamilies:
-    'Only an admin can change a student’s parent or package, or a parent’s details.',
+    'Only an admin can change a student’s parent or package, or the address of someone who pays.',
   wrapUpTooEarly: 'A lesson can be wrapped up once it has ended.',
+  wrapUpNotMailed:
+    'The wrap-up is saved, but its e-mail couldn’t be sent. Send it again from the lesson.',
   pagesTooLarge: 'Today’s pages are too large to e-mail.',
 };

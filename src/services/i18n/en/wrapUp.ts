@@ -1,1 +1,36 @@
-export const wrapUp = {} as const;
+export const wrapUp = {
+  title: 'Wrap-up',
+  add: 'Add a wrap-up',
+  edit: 'Edit wrap-up',
+  empty: 'Add a summary, homework or notes of your own. The record stays as it is.',
+  fields: {
+    summary: 'Summary',
+    summaryExample: 'What you covered, and how it went',
+    homework: 'Homework',
+    homeworkExample: 'What to do before next time',
+    dueDate: 'Due date',
+    notes: 'Private notes',
+    notesHint: 'Only you can read these.',
+    mail: 'E-mail the family',
+    mailHint: 'To {{names}}, with today’s pages.',
+  },
+  mail: {
+    send: 'E-mail the family',
+    family: 'the family',
+    sentTo: 'E-mailed to {{names}}.',
+    sent: 'The wrap-up is on its way to {{names}}.',
+    sentWithoutPages: 'The wrap-up went to {{names}}, but today’s pages couldn’t be attached.',
+  },
+  homework: {
+    title: 'Homework',
+    due: 'Due {{day}}',
+    dueToday: 'Due today',
+    overdue: 'Was due {{day}}',
+    open: 'To do',
+    done: 'Done {{when}}',
+    waiting: 'Done, not sent yet',
+    markDone: 'Mark done',
+    undo: 'Not done yet',
+    openBoard: 'Open board',
+  },
+} as const;

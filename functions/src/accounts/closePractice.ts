@@ -1,0 +1,51 @@
+import { FieldValue, type Query } from 'firebase-admin/firestore';
+import { teamInvitationsPath } from '@/domain/accounts/links';
+import { profilePath } from '@/domain/accounts/profile';
+import { contactPath } from '@/domain/people/contact';
+import { destroyBoard } from '../boards/destroyBoard';
+import { db } from '../lib/admin';
+import { deleteAll, updateAll } from '../lib/bulk';
+import { practicePath, teamPath } from '../lib/staff';
+import { anonymised, contactsWith } from '../people/contacts';
+
+export const FORMER_TEACHER = 'Former teacher';
+
+const BOARDS_AT_ONCE = 20;
+
+export async function destroyBoards(boards: Query): Promise<void> {
+  const { docs } = await boards.select().limit(BOARDS_AT_ONCE).get();
+  await Promise.all(docs.map(({ id }) => destroyBoard(id)));
+  if (docs.length === BOARDS_AT_ONCE) await destroyBoards(boards);
+}
+
+/** A family with a login keeps its own names, so that it can still read its records. */
+async function retireContacts(practiceId: string) {
+  const batch = db.batch();
+  for (const contact of await contactsWith('practiceId', practiceId)) {
+    const { id, ...fields } = contact.viewerIds.length > 0 ? contact : anonymised(contact);
+    const retired = { practiceName: FORMER_TEACHER, packageId: null, invitedAt: null };
+    batch.set(db.doc(contactPath(id)), { ...fields, ...retired, archived: true });
+  }
+  await batch.commit();
+}
+
+/** Deletes the work of a practice whose only teacher is leaving, and keeps its ledgers. */
+export async function closePractice(practiceId: string, uid: string): Promise<void> {
+  const its = (name: string) => db.collection(name).where('practiceId', '==', practiceId);
+  await destroyBoards(its('boards'));
+  await deleteAll(its('lessons').where('state', 'in', ['scheduled', 'cancelled']));
+  await Promise.all([
+    // A title often names the student.
+    updateAll(its('lessons'), { title: 'Lesson' }),
+    deleteAll(its('wrapUps')),
+    deleteAll(its('ratePackages')),
+    deleteAll(db.collection(teamInvitationsPath(practiceId))),
+    retireContacts(practiceId),
+  ]);
+  await db
+    .batch()
+    .update(db.doc(practicePath(practiceId)), { name: FORMER_TEACHER })
+    .delete(db.doc(`${teamPath(practiceId)}/${uid}`))
+    .update(db.doc(profilePath(uid)), { practiceIds: FieldValue.arrayRemove(practiceId) })
+    .commit();
+}

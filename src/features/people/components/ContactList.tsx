@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, ListCard, ListRow, Row, Stack, Text } from '@/design-system';
+import { payerOf } from '@/domain/people/contact';
+import type { DirectoryEntry } from '@/domain/people/directory';
+import { BalanceBadge } from '@/features/billing';
+import { dotted } from '@/services/i18n/dotted';
+import { useAssignments, type Assignment } from '../hooks/useDirectory';
+import { namesOf } from '../wording';
+import { ContactAvatar } from './ContactAvatar';
+import { LoginBadge } from './LoginBadge';
+
+const PAGE = 40;
+const COLUMNS_FROM = 1200;
+
+function ContactRow(props: DirectoryEntry & Assignment) {
+  const { contact, relatives, packageName, teacherNames } = props;
+  const { t } = useTranslation('people');
+  const navigation = useNavigation();
+  const inColumns = useWindowDimensions().width >= COLUMNS_FROM;
+  const balance = <BalanceBadge payer={{ id: payerOf(contact), practiceId: contact.practiceId }} />;
+  const family =
+    relatives.length > 0 && t(`relatives.${contact.kind}`, { names: namesOf(relatives) });
+  const assignment = dotted(teacherNames, packageName);
+  return (
+    <ListRow
+      title={contact.name}
+      subtitle={dotted(
+        contact.archived && t('shelves.archived'),
+        family || contact.email,
+        !inColumns && teacherNames,
+      )}
+      leading={<ContactAvatar contact={contact} />}
+      trailing={
+        inColumns ? (
+          <>
+            <Text color="muted" numberOfLines={2} style={styles.assignment}>
+              {assignment}
+            </Text>
+            <Row style={styles.login}>
+              <LoginBadge contact={contact} />
+            </Row>
+            <Stack style={styles.balance}>{balance}</Stack>
+          </>
+        ) : (
+          balance
+        )
+      }
+      onPress={() => navigation.navigate('Contact', { contactId: contact.id })}
+    />
+  );
+}
+
+export function ContactList({ entries }: { entries: DirectoryEntry[] }) {
+  const { t } = useTranslation();
+  const assignmentOf = useAssignments();
+  const [shown, setShown] = useState(PAGE);
+  return (
+    <Stack>
+      <ListCard>
+        {entries.slice(0, shown).map((entry) => (
+          <ContactRow key={entry.contact.id} {...entry} {...assignmentOf(entry.contact)} />
+        ))}
+      </ListCard>
+      {entries.length > shown && (
+        <Button variant="quiet" label={t('showMore')} onPress={() => setShown(shown + PAGE)} />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  assignment: { width: 240 },
+  login: { width: 110 },
+  balance: { width: 140 },
+});

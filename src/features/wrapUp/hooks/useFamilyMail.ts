@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useContacts } from '@/components/useContacts';
+import type { Lesson } from '@/domain/lessons/lesson';
+import { mailWrapUp } from '@/domain/wrapUp/contracts';
+import { useServices } from '@/services/context';
+import { withTimeout } from '@/services/withTimeout';
+import { showError, showToast } from '@/state/toast';
+
+const PAGES_PATIENCE_MS = 45_000;
+
+/** The linked people whom the viewer knows by name. A cover teacher knows none of them. */
+function useRecipientNames({ viewerIds }: Lesson): string {
+  const { t } = useTranslation('wrapUp');
+  const { data: contacts = [] } = useContacts();
+  const names = viewerIds.map((uid) => contacts.find(({ userId }) => userId === uid)?.name);
+  return names.every(Boolean) ? names.join(', ') : t('mail.family');
+}
+
+/** Sends a saved wrap-up, with the lesson's pages if they can be made, and reports in a toast. */
+export function useFamilyMail(lesson: Lesson) {
+  const { t } = useTranslation('wrapUp');
+  const services = useServices();
+  const names = useRecipientNames(lesson);
+
+  async function send() {
+    const making = import('../lessonPages').then(({ lessonPages }) =>
+      lessonPages(services, lesson),
+    );
+    const pages = await withTimeout(making, PAGES_PATIENCE_MS).catch(() => undefined);
+    await services.server.call(mailWrapUp, { lessonId: lesson.id, pages: pages ?? null });
+    showToast(t(pages === undefined ? 'mail.sentWithoutPages' : 'mail.sent', { names }));
+  }
+
+  const { mutateAsync, isPending } = useMutation({ mutationFn: () => send().catch(showError) });
+  return {
+    names,
+    possible: lesson.viewerIds.length > 0,
+    busy: isPending,
+    send: () => mutateAsync(),
+  };
+}

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { useSchemaForm } from '@/components';
+import type { Lesson } from '@/domain/lessons/lesson';
+import { dateOf, shiftDate } from '@/domain/time';
+import { saveWrapUp, wrapUpTexts } from '@/domain/wrapUp/contracts';
+import { useServices } from '@/services/context';
+import { useDateFormats } from '@/state/session';
+import { useFamilyMail } from './useFamilyMail';
+
+const schema = wrapUpTexts.extend({ sendMail: z.boolean() });
+
+export type WrapUpValues = z.output<typeof schema>;
+export type WrapUpDraft = ReturnType<typeof useWrapUp>;
+
+/**
+ * A lesson's wrap-up as it is being typed. A dialog that also ends the lesson calls `validate`
+ * before that and `save` after it; one that does not, submits `form`.
+ */
+export function useWrapUp(lesson: Lesson, initial?: Partial<WrapUpValues>, onSaved?: () => void) {
+  const { server } = useServices();
+  const mail = useFamilyMail(lesson);
+  const inAWeek = shiftDate(dateOf(new Date(), useDateFormats().timeZone), 7);
+
+  async function store({ sendMail, ...texts }: WrapUpValues) {
+    const mails = sendMail && mail.possible;
+    const hasSomething = initial || mails || texts.summary || texts.homework || texts.notes;
+    if (hasSomething) await server.call(saveWrapUp, { ...texts, lessonId: lesson.id });
+    if (mails) await mail.send();
+    onSaved?.();
+  }
+
+  const sendMail = lesson.kind === 'lesson' && lesson.state === 'live';
+  const blank = { summary: '', homework: '', dueDate: inAWeek, notes: '', sendMail };
+  const form = useSchemaForm(schema, { ...blank, ...initial }, store);
+  return {
+    form,
+    mail,
+    dirty: form.dirty,
+    validate: () => form.trigger(undefined, { shouldFocus: true }),
+    save: () => store(schema.parse(form.getValues())),
+  };
+}

@@ -1,0 +1,4 @@
+export { Homework } from './components/Homework';
+export { LessonWrapUp } from './components/LessonWrapUp';
+export { WrapUpFields } from './components/WrapUpFields';
+export { useWrapUp } from './hooks/useWrapUp';
