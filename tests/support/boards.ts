@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { searchKeysOf } from '@/domain/library/searchKeys';
 import * as contracts from '@/domain/sharing/contracts';
 import { rebuildBoard } from '@/domain/sync/checkpoint';
 import { isOwnMark, storedEditSchema } from '@/domain/sync/edit';
@@ -10,6 +9,7 @@ import { SERVER_TIME } from '@/services/firebase/database';
 import { adminDb } from '../../dev/node/admin';
 import { clientWithToken, createClient } from '../../dev/node/client';
 import { runSweep } from '../../dev/stack/sweep';
+import { blankBoard } from './blankBoard';
 import { eventually } from './eventually';
 
 /** Makes `person` a member, as opening the board would. */
@@ -19,29 +19,8 @@ export const enter = (person, boardId, seat = 'none') =>
 /** A blank board that its owner has entered. `fields` override the board's own. */
 export async function createBoardFor(owner, fields = {}) {
   const boardId = randomUUID();
-  const { title = 'Fractions' } = fields;
-  await adminDb.doc(`boards/${boardId}`).set({
-    ownerId: owner.uid,
-    practiceId: owner.practiceId || null,
-    title,
-    searchKeys: searchKeysOf(title),
-    isTemplate: false,
-    templateSourceId: null,
-    sharedWithTeam: false,
-    lessonId: null,
-    notebookOf: null,
-    listing: 'listed',
-    studentIds: [],
-    studentLoginIds: [],
-    viewerIds: [],
-    defaultScope: 'own',
-    version: 0,
-    checkpoint: null,
-    thumbnailPath: null,
-    createdAt: new Date(),
-    updatedAt: new Date(),
-    ...fields,
-  });
+  const board = blankBoard({ ownerId: owner.uid, practiceId: owner.practiceId || null, ...fields });
+  await adminDb.doc(`boards/${boardId}`).set(board);
   await enter(owner, boardId);
   return boardId;
 }

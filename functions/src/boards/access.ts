@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
+import { hasActivePlan } from '@/domain/organisation/practice';
 import { managesTeam, seesTeam, type Staff } from '@/domain/organisation/staff';
 import { boardPath, boardSchema, isTaughtBy, type Board } from '@/domain/sharing/board';
 import type { Member } from '@/domain/sharing/member';
@@ -15,15 +16,12 @@ export type Grant = Pick<Member, 'role' | 'scope' | 'via' | 'practiceId' | 'invi
 const RUNS = { role: 'teacher', scope: 'all' } as const;
 const LOOKS = { role: 'colleague', scope: 'view' } as const;
 
-/** Shared templates are a paid feature, which a plan past due can still read. */
-export const sharesTemplates = ({ practice }: Staff) =>
-  practice.plan === 'organisation' && practice.planStatus !== 'cancelled';
-
 function staffGrant(board: Board, staff: Staff): Grant | null {
   const team = { practiceId: staff.practice.id, inviteId: null };
   if (isTaughtBy(board, staff.member.id)) return { ...team, ...RUNS, via: 'owner' };
   if (seesTeam(staff)) return { ...team, ...(managesTeam(staff) ? RUNS : LOOKS), via: 'admin' };
-  return board.sharedWithTeam && sharesTemplates(staff) ? { ...team, ...LOOKS, via: 'team' } : null;
+  const isShared = board.sharedWithTeam && hasActivePlan(staff.practice);
+  return isShared ? { ...team, ...LOOKS, via: 'team' } : null;
 }
 
 async function familyGrant(board: Board, caller: Caller, within?: Transaction) {

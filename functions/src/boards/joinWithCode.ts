@@ -12,12 +12,15 @@ import { addressOf, sha256, spend } from '../lib/throttle';
 import { findBoardAccess } from './access';
 import { expiryOf } from './codes';
 import { requireBoard } from './log';
-import { findMember } from './members';
+import { findMember, membersOf } from './members';
 import { removedAt } from './removals';
 import { CROWDED, leaseSeat } from './seats';
 
 /** Enough for a class behind one address to mistype, and nothing against 2^40 codes. */
 const WRONG_GUESSES = { action: 'join', most: 40, minutes: 10 };
+
+/** Seats are given back, so without this one visitor could make members without end. */
+const MOST_JOINS_A_CODE = 100;
 
 async function lookUp(code: string, request: CallableRequest): Promise<InviteCode> {
   const guess = await spend(WRONG_GUESSES, addressOf(request));
@@ -36,6 +39,15 @@ function uidFor({ boardId, studentId }: InviteCode, caller: Caller | null): stri
   return `guest-${randomUUID()}`;
 }
 
+async function isClosedTo(uid: string, code: InviteCode): Promise<boolean> {
+  const [removed, joined] = await Promise.all([
+    removedAt(code.boardId, uid),
+    membersOf(code.boardId).where('inviteId', '==', code.inviteId).count().get(),
+  ]);
+  const wasRemovedSince = removed !== null && removed > code.createdAt;
+  return code.closed || wasRemovedSince || joined.data().count >= MOST_JOINS_A_CODE;
+}
+
 async function newMember(
   transaction: Transaction,
   code: InviteCode,
@@ -46,8 +58,7 @@ async function newMember(
   const uid = uidFor(code, caller);
   const onAnotherDevice = code.studentId && (await findMember(boardId, uid, transaction));
   if (onAnotherDevice) return onAnotherDevice;
-  const removed = await removedAt(boardId, uid, transaction);
-  if (code.closed || (removed && removed > code.createdAt)) throw new AppError('codeClosed');
+  if (await isClosedTo(uid, code)) throw new AppError('codeClosed');
   const { defaultScope: scope } = await requireBoard(boardId, transaction);
   return { uid, boardId, name, role: 'guest', scope, via: 'code', practiceId: null, inviteId };
 }

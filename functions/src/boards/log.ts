@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
-import { byStacking, isPicture, type BoardElement } from '@/domain/board';
+import { byStacking, type BoardElement } from '@/domain/board';
 import { boardPath, boardSchema, type Board } from '@/domain/sharing/board';
 import { rebuildBoard } from '@/domain/sync/checkpoint';
 import {
@@ -45,9 +45,6 @@ export async function readVersionsOf({ id, checkpoint }: Board): Promise<Version
 export async function readLiveElements(boardId: string): Promise<BoardElement[]> {
   return liveElementsOf(await readVersionsOf(await requireBoard(boardId))).sort(byStacking);
 }
-
-export const assetIdsOf = (elements: readonly BoardElement[]) =>
-  elements.filter(isPicture).map(({ data }) => data.assetId);
 
 /** The same marks as new elements by `authorId`, stamped now. */
 export function asNewElements(elements: readonly BoardElement[], authorId: string): BoardElement[] {

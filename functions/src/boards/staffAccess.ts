@@ -1,7 +1,7 @@
+import { hasActivePlan } from '@/domain/organisation/practice';
 import { seesTeam } from '@/domain/organisation/staff';
 import { db } from '../lib/admin';
 import { findStaff } from '../lib/staff';
-import { sharesTemplates } from './access';
 import { activeCodes, revokeCodes } from './codes';
 import { dismissAll, listMembers } from './members';
 
@@ -24,7 +24,8 @@ export async function reviewTeamAccess(practiceId: string): Promise<void> {
   const visitors = await listMembers(staffIn(practiceId).where('via', 'in', ['admin', 'team']));
   for (const uid of new Set(visitors.map((member) => member.uid))) {
     const staff = await findStaff(uid, practiceId);
-    const holds = (via: string) => staff && (via === 'admin' ? seesTeam : sharesTemplates)(staff);
+    const holds = (via: string) =>
+      staff && (via === 'admin' ? seesTeam(staff) : hasActivePlan(staff.practice));
     await dismissAll(visitors.filter((member) => member.uid === uid && !holds(member.via)));
   }
 }

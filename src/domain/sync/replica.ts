@@ -4,6 +4,8 @@ import type { Steps } from './steps';
 
 const SHOWN_A_STEP = 64;
 
+const later = (one: Version | undefined, other: Version) => (supersedes(other, one) ? other : one);
+
 /** One device's view of a board: the saved versions, with its own unsaved ones lying over them. */
 export class Replica {
   readonly scene = new Scene();
@@ -15,10 +17,7 @@ export class Replica {
   }
 
   latest(id: string): Version | undefined {
-    const saved = this.saved.get(id);
-    const later = (best: Version | undefined, next: Version) =>
-      supersedes(next, best) ? next : best;
-    return this.unsaved.get(id)?.reduce(later, saved) ?? saved;
+    return this.overlaid(id, this.saved.get(id));
   }
 
   allVersions(): BoardElement[] {
@@ -29,12 +28,24 @@ export class Replica {
   /** Says whether the version is new here. The scene follows on `show`. */
   readonly merge = (version: Version): boolean => mergeVersion(this.saved, version);
 
-  /** Brings the scene up to date on these versions' elements, or on all. */
-  *show(versions: readonly Version[] = [...this.saved.values()]): Steps {
+  /** Brings the scene up to date on these versions' elements. */
+  *show(versions: readonly Version[]): Steps {
     for (let start = 0; start < versions.length; start += SHOWN_A_STEP) {
       yield;
       this.refresh(versions.slice(start, start + SHOWN_A_STEP));
     }
+  }
+
+  /** As `show` for every saved version, without looking each one up again. */
+  *showAll(): Steps {
+    const elements: BoardElement[] = [];
+    for (const version of this.saved.values()) {
+      elements.push((this.overlaid(version.element.id, version) ?? version).element);
+      if (elements.length < SHOWN_A_STEP) continue;
+      this.scene.apply(elements.splice(0));
+      yield;
+    }
+    this.scene.apply(elements);
   }
 
   /** Merges and shows in one go, so that a person's own change appears whole. */
@@ -66,6 +77,10 @@ export class Replica {
   forgetSaved(): void {
     this.saved.clear();
     this.scene.replaceAll(this.allVersions());
+  }
+
+  private overlaid(id: string, saved: Version | undefined): Version | undefined {
+    return this.unsaved.get(id)?.reduce(later, saved) ?? saved;
   }
 
   private refresh(versions: readonly Version[]): void {

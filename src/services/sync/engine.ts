@@ -21,7 +21,7 @@ function hasSomethingToShow({ current, barred, sync, unsaved }: BoardStatus) {
   if (current) return true;
   if (!barred && sync !== 'offline') return false;
   if (unsaved > 0) return true;
-  return barred ?? 'boardNotOnDevice';
+  return barred === 'removedFromBoard' ? 'notAllowed' : (barred ?? 'boardNotOnDevice');
 }
 
 export async function startEngine(around: Surroundings): Promise<Engine> {

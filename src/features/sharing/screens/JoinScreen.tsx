@@ -1,24 +1,38 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ErrorBanner, FormText, Screen } from '@/components';
+import { ErrorBanner, FormText, useGoBack, useGoHome } from '@/components';
 import { Button, Stack, typography } from '@/design-system';
+import { EntranceForm } from '@/features/auth';
 import type { ScreenProps } from '@/navigation';
-import { useSession } from '@/state/session';
+import { useSession, type Session } from '@/state/session';
 import { GuestBoardCard } from '../components/GuestBoardCard';
 import { useJoinForm } from '../hooks/useJoinForm';
+
+/** This screen is a visitor's too, so it would otherwise stay after a guest has left. */
+function useHomeOnLeaving({ status }: Session): void {
+  const goHome = useGoHome();
+  const before = useRef(status);
+  useEffect(() => {
+    if (before.current === 'guest' && status === 'visitor') goHome();
+    before.current = status;
+  }, [status, goHome]);
+}
 
 export default function JoinScreen({ route }: ScreenProps<'Join'>) {
   const { t } = useTranslation('sharing');
   const session = useSession();
   const linkedCode = route.params?.code;
   const form = useJoinForm(linkedCode);
+  const goBack = useGoBack();
   const isGuest = session.status === 'guest';
+  useHomeOnLeaving(session);
 
   return (
-    <Screen
-      width="formColumn"
+    <EntranceForm
       title={t('join.title')}
-      subtitle={t(session.status === 'account' ? 'join.subtitleSignedIn' : 'join.subtitle')}
+      onBack={isGuest ? undefined : goBack}
+      intro={t(session.status === 'account' ? 'join.subtitleSignedIn' : 'join.subtitle')}
     >
       {isGuest && !form.busy && <GuestBoardCard guest={session} />}
       <Stack gap="lg">
@@ -51,7 +65,7 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>) {
           onPress={form.submit}
         />
       </Stack>
-    </Screen>
+    </EntranceForm>
   );
 }
 

@@ -1,14 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { BoardElement } from '@/domain/board';
-import { boardPath, boardSchema, type Board } from '@/domain/sharing/board';
+import type { Board } from '@/domain/sharing/board';
 import type { StoredEdit } from '@/domain/sync/edit';
 import { versionsOf, type Version } from '@/domain/sync/merge';
 import { readEdit } from '@/domain/sync/packedEdit';
 import { Replica } from '@/domain/sync/replica';
 import type { Steps } from '@/domain/sync/steps';
+import { boardById } from '../../api/boards.api';
 import type { Unsubscribe } from '../../firebase/database';
-import { BoardCopy } from '../device/boardCopy';
+import { BoardCopy, type Standing } from '../device/boardCopy';
 import { ALL_SAVED, type KeptBoard } from '../keptBoard';
 import type { BoardStatus } from '../openBoard';
 import { inSlices, inTurn } from '../pacing';
@@ -21,7 +22,6 @@ import { readHistory } from './history';
 import { Room } from './room';
 import { Sender } from './sender';
 
-type Standing = Pick<BoardStatus, 'details' | 'role' | 'scope'>;
 const UNKNOWN: Standing = { details: null, role: 'guest', scope: 'view' };
 
 /** Ties together one account's copy of a board, its queue, and its connection to the server. */
@@ -105,10 +105,10 @@ export class CloudBoard implements KeptBoard {
       stopFeed ??= followEdits(context, copy, details.checkpoint, { hear, onCurrent, onError });
       this.publish();
     };
-    const stopDetails = context.database.watch(
-      { document: boardPath(context.boardId), schema: boardSchema },
-      { next: ({ data, fromCache }) => data && !fromCache && takeDetails(data), error: onError },
-    );
+    const stopDetails = context.database.watch(boardById(context.boardId), {
+      next: ({ data, fromCache }) => data && !fromCache && takeDetails(data),
+      error: onError,
+    });
     this.attend(true);
     return () => {
       this.current = false;
@@ -118,10 +118,15 @@ export class CloudBoard implements KeptBoard {
     };
   }
 
+  /** The room is watched only by a member with a screen. */
   private attend(following = this.following): void {
     this.following = following;
-    if (following && this.seated) this.leaveRoom ??= this.presence.watch();
-    else this.leaveRoom = void this.leaveRoom?.();
+    if (following && this.seated) {
+      this.leaveRoom ??= this.presence.watch();
+    } else {
+      this.leaveRoom?.();
+      this.leaveRoom = undefined;
+    }
   }
 
   private readonly onCurrent = (current: boolean): void => {
@@ -186,8 +191,7 @@ export class CloudBoard implements KeptBoard {
       refused: queue.inState('refused').length > 0,
       barred: connection.barred,
     };
-    if (current && standing.details)
-      void copy.summarise({ ...standing, details: standing.details });
+    if (current) void copy.summarise(standing);
     if (!shallow(status, this.status.getState())) this.status.setState(status, true);
   };
 }

@@ -1,5 +1,6 @@
-import { memberPath, memberSchema, type Member } from '@/domain/sharing/member';
-import type { DocumentSnapshot, Unsubscribe } from '../../firebase/database';
+import type { Member } from '@/domain/sharing/member';
+import { membershipOf } from '../../api/sharing.api';
+import type { Unsubscribe } from '../../firebase/database';
 import type { BoardStatus } from '../openBoard';
 import type { ServerClock } from '../serverClock';
 import type { BoardContext } from '../surroundings';
@@ -90,21 +91,34 @@ export class Connection {
 
   private watchMembership(): void {
     const { database, boardId, uid } = this.context;
-    this.stopWatching = database.watch(
-      { document: memberPath(boardId, uid), schema: memberSchema },
-      { next: (snapshot) => this.takeMembership(snapshot), error: this.recover },
-    );
+    const membership = membershipOf(boardId, uid);
+    let isStale = false;
+    const stop = database.watch(membership, {
+      next: ({ data, fromCache }) => {
+        isStale = fromCache;
+        // The cache also answers first on a good connection. A read fails only when there is none.
+        if (fromCache) database.get(membership).catch(() => isStale && this.loseContact());
+        else this.takeMembership(data);
+      },
+      error: this.recover,
+    });
+    this.stopWatching = () => {
+      isStale = false;
+      stop();
+    };
   }
 
-  private takeMembership({ data, fromCache }: DocumentSnapshot<Member>): void {
-    const isBack = this.reachable === false && !fromCache;
-    this.reachable = !fromCache;
-    if (!fromCache) {
-      this.member = data;
-      if (data) this.stopFollowing ??= this.listener.follow();
-      else this.unfollow();
-      if (!data || isBack) void this.admission.ask();
-    }
+  private loseContact(): void {
+    this.reachable = false;
+    this.listener.onChange();
+  }
+
+  private takeMembership(member: Member | null): void {
+    if (!member || this.reachable === false) void this.admission.ask();
+    this.reachable = true;
+    this.member = member;
+    if (member) this.stopFollowing ??= this.listener.follow();
+    else this.unfollow();
     this.listener.onChange();
   }
 

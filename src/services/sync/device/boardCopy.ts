@@ -7,6 +7,7 @@ import type { Replica } from '@/domain/sync/replica';
 import { MINUTE_MS } from '@/domain/time';
 import type { ByteStore } from '../../storage/byteStore';
 import { boardLog, summaryKey } from '../keys';
+import type { BoardStatus } from '../openBoard';
 import { inSlices, inTurn } from '../pacing';
 import type { BoardContext } from '../surroundings';
 import { DeviceLog } from './deviceLog';
@@ -15,7 +16,7 @@ const standingSchema = z.object({ details: boardSchema, role: boardRole, scope: 
 const summarySchema = z.object({ standing: standingSchema, cursor: z.number() });
 
 /** What a screen needs to know about a board with no server to ask. */
-export type Standing = z.infer<typeof standingSchema>;
+export type Standing = Pick<BoardStatus, 'details' | 'role' | 'scope'>;
 
 export async function readSummary(bytes: ByteStore, key: string) {
   const stored = await bytes.read(key);
@@ -30,7 +31,7 @@ export async function readSummary(bytes: ByteStore, key: string) {
 export class BoardCopy {
   /** Every edit up to this server time is merged. */
   cursor = 0;
-  private summary = '';
+  private summary: { standing: Standing; cursor: number } | undefined;
   private readonly log: DeviceLog;
   private readonly inOrder = inTurn();
 
@@ -64,16 +65,17 @@ export class BoardCopy {
   async takeCheckpoint(parts: readonly Uint8Array[], through: number): Promise<void> {
     let sound = true;
     for (const part of parts) sound &&= await inSlices(readVersions(part, this.replica.merge));
-    await inSlices(this.replica.show());
+    await inSlices(this.replica.showAll());
     void this.log.appendPacked(parts);
     if (sound) this.cursor = Math.max(this.cursor, through);
   }
 
   /** Written after the versions that its cursor vouches for, and only when it has changed. */
   async summarise(standing: Standing): Promise<void> {
-    const summary = JSON.stringify({ standing, cursor: this.cursor - (this.cursor % MINUTE_MS) });
-    if (summary === this.summary) return;
-    this.summary = summary;
+    const cursor = this.cursor - (this.cursor % MINUTE_MS);
+    if (standing === this.summary?.standing && cursor === this.summary.cursor) return;
+    this.summary = { standing, cursor };
+    const summary = JSON.stringify(this.summary);
     const versionsKept = this.keep([]);
     await this.inOrder(async () => {
       await versionsKept;

@@ -43,7 +43,7 @@ export class DeviceLog {
       read.forEach((sound, name) => soundness.set(name, sound));
       complete = read.size === names.length;
     }
-    await inSlices(replica.show());
+    await inSlices(replica.showAll());
 
     const names = [...soundness.keys()];
     const mostlySuperseded = count > 2 * replica.size + MOST_SMALL_FILES;

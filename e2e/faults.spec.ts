@@ -1,0 +1,144 @@
+import { setScope } from '@/domain/sharing/contracts';
+import { PORTS } from '../dev/addresses';
+import { createPerson } from '../dev/node/client';
+import { createBoardFor, createGuest, liveElementsOn } from '../tests/support/boards';
+import {
+  boardReady,
+  devTools,
+  drawLine,
+  expectInk,
+  hasInk,
+  penOf,
+  pointsBetween,
+  syncState,
+  waitForSaved,
+} from './support/board';
+import { signInAs } from './support/devices';
+import { button, expect, test } from './support/test';
+
+const SERVERS = new RegExp(`:(${PORTS.firestore}|${PORTS.functions}|${PORTS.auth})/`);
+
+/** The app's own files stay within reach, as they do for an installed app. */
+async function cutNetwork(page) {
+  await page.context().route(SERVERS, (route) => route.abort('internetdisconnected'));
+  await page.context().setOffline(true);
+  await expect(syncState(page)).toHaveText('Offline');
+  await page.context().setOffline(false);
+}
+
+async function restoreNetwork(page) {
+  await page.context().setOffline(true);
+  await page.context().unroute(SERVERS);
+  await page.context().setOffline(false);
+}
+
+const drawAt = (page, y) => drawLine(page, { x: 400, y }, { x: 700, y });
+const inkAt = (page, y) => expectInk(page, { x: 500, y });
+const serverHas = (boardId, count) =>
+  expect.poll(async () => (await liveElementsOn(boardId)).length).toBe(count);
+
+async function teacherAtBoard(device) {
+  const teacher = await createPerson('teacher');
+  const boardId = await createBoardFor(teacher);
+  const path = `/board/${boardId}`;
+  const page = await device({ as: teacher, path });
+  await waitForSaved(page);
+  return { teacher, boardId, path, page };
+}
+
+test('faults: offline work in two tabs survives a closed page and a restart', async ({
+  device,
+}) => {
+  const { boardId, path, page } = await teacherAtBoard(device);
+  await drawAt(page, 250);
+  await serverHas(boardId, 1);
+  await cutNetwork(page);
+
+  const tab = await page.context().newPage();
+  await tab.goto(path);
+  await boardReady(tab);
+  await drawAt(page, 300);
+  await drawAt(tab, 350);
+  const pen = await penOf(tab);
+  const points = pointsBetween({ x: 400, y: 400 }, { x: 700, y: 400 });
+  await Promise.all([pen.down(points[0]), ...points.map(pen.move)]);
+  await inkAt(tab, 400);
+  await tab.close();
+
+  await page.reload();
+  await expect(syncState(page)).toHaveText('Offline');
+  for (const y of [250, 300, 350]) await inkAt(page, y);
+  await serverHas(boardId, 1);
+
+  await restoreNetwork(page);
+  await waitForSaved(page);
+  // The unfinished stroke is kept if the closing page had time to store it.
+  await serverHas(boardId, (await hasInk(page, { x: 500, y: 400 })) ? 4 : 3);
+});
+
+test('faults: a queue waits through another person’s visit', async ({ device }) => {
+  const { teacher, boardId, path, page } = await teacherAtBoard(device);
+  await cutNetwork(page);
+  await drawAt(page, 300);
+  await inkAt(page, 300);
+
+  const stranger = await createPerson('teacher');
+  await page.goto('about:blank');
+  await restoreNetwork(page);
+  await signInAs(page, stranger, path);
+  await expect(page.getByText('You don’t have access to this')).toBeVisible();
+  await serverHas(boardId, 0);
+
+  await signInAs(page, teacher);
+  await serverHas(boardId, 1);
+});
+
+test('faults: refused work stays on the device, and can become a local project', async ({
+  device,
+}) => {
+  const teacher = await createPerson('teacher');
+  const boardId = await createBoardFor(teacher);
+  const guest = await createGuest(teacher, boardId);
+  const page = await device({ as: guest, path: `/board/${boardId}` });
+  await waitForSaved(page);
+  await cutNetwork(page);
+  await drawAt(page, 300);
+  await teacher.call(setScope, { boardId, uid: guest.uid, scope: 'view' });
+
+  await restoreNetwork(page);
+  await expect(page.getByRole('alert')).toContainText('didn’t accept some of your changes');
+  await expect(syncState(page)).toHaveText('Not saved');
+  await button(page, 'Save as a local project').click();
+  await button(page, 'Open').click();
+  await expect(page.getByText('Fractions (my copy)')).toBeVisible();
+  await inkAt(page, 300);
+  await serverHas(boardId, 0);
+});
+
+test('faults: a full device shows a lasting warning, and saves once there is room', async ({
+  device,
+}) => {
+  const { boardId, page } = await teacherAtBoard(device);
+  const session = await devTools(page);
+  const { origin } = new URL(page.url());
+  await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  await page.evaluate(() => {
+    for (let size = 2 ** 22, key = 0; size >= 1; key++) {
+      try {
+        localStorage.setItem(`filler${key}`, 'x'.repeat(size));
+      } catch {
+        size /= 2;
+      }
+    }
+  });
+
+  await drawAt(page, 300);
+  await serverHas(boardId, 1);
+  await expect(page.getByRole('alert')).toContainText('storage is full');
+  await expect(syncState(page)).toHaveText('Not saved');
+
+  await session.send('Storage.overrideQuotaForOrigin', { origin });
+  await page.evaluate(() => localStorage.removeItem('filler0'));
+  await waitForSaved(page);
+  await expect(page.getByRole('alert')).toBeHidden();
+});

@@ -1,0 +1,154 @@
+import { deepStrictEqual, ok } from 'node:assert';
+import { readFrames } from '@/domain/sync/frames';
+import { readEdit, readElements } from '@/domain/sync/packedEdit';
+import { finish } from '@/domain/sync/steps';
+import { strokeElement } from '../board';
+import { CLOUD_BOARD, SimulatedDevice } from './device';
+import { SimulatedServer } from './server';
+
+const MINUTE = 60_000;
+const EVENTS = 50;
+
+const nameOf = ({ id, updatedAt, z, deleted }) => `${id}@${updatedAt}/${z}${deleted ? 'x' : ''}`;
+const namesOf = (elements) => elements.map(nameOf).sort();
+
+function queuedElements(key, bytes) {
+  const elements = [];
+  const take = (block) => elements.push(...finish(readElements(block)));
+  if (key.includes('/queues/')) finish(readFrames(bytes, take));
+  return elements;
+}
+
+/** The merge rule as the design words it, written apart from the app's. */
+function expectedBoard(edits) {
+  const ranked = edits
+    .flatMap(({ id, at, elements }) =>
+      elements.map((element) => ({ element, id, capped: Math.min(element.updatedAt, at) })),
+    )
+    .sort(
+      (a, b) =>
+        a.capped - b.capped || a.element.updatedAt - b.element.updatedAt || (a.id < b.id ? -1 : 1),
+    );
+  return [...new Map(ranked.map(({ element }) => [element.id, element])).values()];
+}
+
+function eventsIn(world, server) {
+  const fresh = () => ({ z: world.between(1, 1e9) });
+  const draw = (_device, { board }) => {
+    const stroke = () => strokeElement({ ...fresh(), id: board.newId(), authorId: board.authorId });
+    if (board?.mayChange(stroke()))
+      board.commit(Array.from({ length: world.between(1, 3) }, stroke));
+  };
+  const change = (_device, { board }) => {
+    // The same few elements again and again, so that changes really do clash.
+    const target = board && world.pick(board.allVersions().filter(board.mayChange).slice(0, 4));
+    if (target) board.commit([{ ...target, ...fresh(), deleted: world.chance(0.3) }]);
+  };
+  const restart = (device, page) => {
+    page.kill();
+    device.launch();
+  };
+  const reopen = (_device, page) => {
+    if (!page.board) return;
+    page.board.close();
+    page.board = null;
+    page.engine.open(CLOUD_BOARD).then(
+      (board) => (page.board = board),
+      (error) => (page.failure = error),
+    );
+  };
+  const setScope = ({ uid }) => server.admit(uid, world.pick([null, 'view', 'own', 'all', 'all']));
+  return [
+    ...Array(6).fill(draw),
+    ...Array(6).fill(change),
+    restart,
+    restart,
+    reopen,
+    setScope,
+    (device) => device.pages.size < 2 && device.launch(),
+    (device) => device.setOnline(!device.online),
+    (device) => device.setOnline(true),
+    (device) => (device.full = world.chance(0.4)),
+    (device) => (device.clockError = world.pick([-10, 0, 10]) * MINUTE),
+    () => server.pack(),
+  ];
+}
+
+function createDevice(world, server, uid) {
+  const device = new SimulatedDevice(server, uid);
+  device.badLuck = world.pick([0, 0.05, 0.2]);
+  device.clockError = world.pick([-10, 0, 10]) * MINUTE;
+  device.stored = [];
+  device.onStored = (key, bytes) => device.stored.push(...queuedElements(key, bytes));
+  server.admit(uid, 'all');
+  return device;
+}
+
+async function mendEverything(world, server, devices) {
+  for (const device of devices) {
+    Object.assign(device, { badLuck: 0, full: false });
+    device.setOnline(true);
+  }
+  await world.pass(MINUTE + 10_000);
+  for (const { uid } of devices)
+    if (server.member(uid) || world.chance(0.5)) server.admit(uid, 'all');
+  await world.pass(1000);
+  for (const device of devices) device.latest = device.launch();
+  await world.pass(15_000);
+}
+
+function checkNothingIsLost(device, edits) {
+  const waiting = [...device.files].flatMap(([key, bytes]) => queuedElements(key, bytes));
+  const kept = new Set(namesOf([...edits.flatMap(({ elements }) => elements), ...waiting]));
+  deepStrictEqual(
+    namesOf(device.stored).filter((name) => !kept.has(name)),
+    [],
+  );
+}
+
+function checkEqual(board, expected) {
+  deepStrictEqual(namesOf(board.allVersions()), namesOf(expected));
+  deepStrictEqual(namesOf(board.scene.all()), namesOf(expected.filter(({ deleted }) => !deleted)));
+}
+
+/** Random work and random faults; then all must agree, with nothing lost. Returns the edits made. */
+export async function runChaos(world, deviceCount) {
+  const server = new SimulatedServer(world);
+  const uids = Array.from({ length: deviceCount }, (_, i) => (i ? `guest${i}` : 'teacher'));
+  const devices = uids.map((uid) => createDevice(world, server, uid));
+  const events = eventsIn(world, server);
+  for (const device of devices) if (world.chance(0.8)) device.launch();
+  await world.pass(1000);
+
+  for (let count = 0; count < EVENTS; count++) {
+    const device = world.pick(devices);
+    world.pick(events)(device, world.pick([...device.pages]) ?? device.launch());
+    await world.pass(world.chance(0.02) ? 6 * MINUTE : world.pick([0, 3, 10, 60, 400, 2500]));
+  }
+  await mendEverything(world, server, devices);
+
+  const edits = server.edits().map((edit) => finish(readEdit(edit)));
+  const expected = expectedBoard(edits);
+  for (const device of devices) {
+    checkNothingIsLost(device, edits);
+    if (!server.member(device.uid)) {
+      deepStrictEqual(
+        [...device.files.keys()].filter((key) => !key.includes('/queues/')),
+        [],
+      );
+      continue;
+    }
+    ok(device.latest.board, `${device.uid} cannot open the board: ${device.latest.failure}`);
+    for (const page of device.pages) {
+      const status = page.board?.status.getState();
+      if (status && !status.barred) {
+        checkEqual(page.board, expected);
+        deepStrictEqual([device.uid, status.sync, status.refused], [device.uid, 'saved', false]);
+      }
+      page.kill();
+    }
+    device.setOnline(false);
+    checkEqual((await device.open()).board, expected);
+  }
+  return edits.length;
+}
