@@ -1,6 +1,14 @@
+import { createPerson } from '../../dev/node/client';
+import { createBoardFor, createGuest } from '../../tests/support/boards';
 import { button, expect } from './test';
 
-export const WITH_DEVICES = { permissions: ['camera', 'microphone'] };
+export async function boardWith(...guestNames) {
+  const teacher = await createPerson('teacher', { name: 'Maya Torres' });
+  const boardId = await createBoardFor(teacher);
+  const guests = [];
+  for (const name of guestNames) guests.push(await createGuest(teacher, boardId, name));
+  return { teacher, guests, boardId, path: `/board/${boardId}` };
+}
 
 /** Runs in the page: keeps hold of its connections, and confines them to loopback. */
 function watchConnections(iceTransportPolicy) {
@@ -21,7 +29,12 @@ function watchConnections(iceTransportPolicy) {
 
 /** Opens a board on a new device whose calls can be measured. */
 export async function callDevice(device, person, path, { relayOnly = false, ...options } = {}) {
-  const page = await device({ as: person, path, ...WITH_DEVICES, ...options });
+  const page = await device({
+    as: person,
+    path,
+    permissions: ['camera', 'microphone'],
+    ...options,
+  });
   await page.evaluate(watchConnections, relayOnly ? 'relay' : 'all');
   return page;
 }
@@ -53,6 +66,8 @@ export const received = (page) =>
         return {
           frames: inbound('video')?.framesDecoded ?? 0,
           energy: inbound('audio')?.totalAudioEnergy ?? 0,
+          packets:
+            (inbound('audio')?.packetsReceived ?? 0) + (inbound('video')?.packetsReceived ?? 0),
           route: report.get(pair?.localCandidateId)?.candidateType,
         };
       }),
@@ -66,11 +81,15 @@ async function flowing(page) {
   const after = await received(page);
   const growing = (figure, least) =>
     after.filter((now, index) => now[figure] - before[index]?.[figure] > least).length;
-  return { video: growing('frames', 0), sound: growing('energy', 0.001) };
+  return {
+    video: growing('frames', 0),
+    sound: growing('energy', 0.001),
+    anything: growing('packets', 0),
+  };
 }
 
 export const expectFlowing = (page, expected) =>
-  expect.poll(() => flowing(page), { timeout: 60_000, intervals: [0] }).toEqual(expected);
+  expect.poll(() => flowing(page), { timeout: 60_000, intervals: [0] }).toMatchObject(expected);
 
 export const expectPicture = (page, name) =>
   expect(tile(page, name).locator('video')).toHaveJSProperty('readyState', 4, { timeout: 60_000 });

@@ -43,7 +43,11 @@ export async function startCoturn(folder) {
   const exited = once(relay, 'exit');
   const kill = () => relay.kill('SIGKILL');
   process.once('exit', kill);
-  await eventually(() => once(connect(PORT, LOOPBACK).end(), 'connect'));
+  await eventually(async () => {
+    const socket = connect(PORT, LOOPBACK);
+    await once(socket, 'connect');
+    socket.destroy();
+  });
   return async function stop() {
     kill();
     await exited;

@@ -1,21 +1,21 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, IconButton, Row, size, space, Text } from '@/design-system';
+import { Card, IconButton, Row, space, Stack } from '@/design-system';
 import type { Call } from '../hooks/useCall';
-import { useChat } from '../hooks/useChat';
+import { useChat, type Chat } from '../hooks/useChat';
+import { usePanelShape } from '../hooks/usePanelShape';
 import type { CallProps } from './callProps';
+import { CallStatus } from './CallStatus';
 import { ChatButton } from './ChatButton';
 import { ChatPanel } from './ChatPanel';
-import { Clock } from './Clock';
 import { DevicesButton } from './DevicesButton';
 import { DeviceToggle } from './DeviceToggle';
 import { DragHandle } from './Movable';
 import { Tiles } from './Tiles';
-import { usePanelShape } from './usePanelShape';
+import { UnreadMessage } from './UnreadMessage';
 
 interface CallPanelProps extends CallProps {
   call: Call;
@@ -23,84 +23,74 @@ interface CallPanelProps extends CallProps {
   onToggle: () => void;
 }
 
-function Status({ call: { health, joinedAt }, collapsed }: CallPanelProps) {
-  const { t } = useTranslation('call');
-  const troubled = health === 'reconnecting' || health === 'noRoute';
+type ShapeProps = CallPanelProps & { chat: Chat };
+
+function Essentials({ session, chat }: ShapeProps) {
   return (
-    <Row gap="xs" style={styles.status}>
-      <Icon glyph={GripVertical} color="muted" size={size.smallIcon} />
-      {!(collapsed && troubled) && <Clock read={() => Date.now() - joinedAt} />}
-      <Text
-        role="status"
-        aria-live="polite"
-        variant={troubled ? 'label' : 'caption'}
-        color={troubled ? 'danger' : 'muted'}
-        numberOfLines={1}
-        style={styles.health}
-      >
-        {health && (troubled || !collapsed) ? t(`health.${health}`) : ''}
-      </Text>
-    </Row>
+    <>
+      <DeviceToggle session={session} kind="microphone" />
+      <DeviceToggle session={session} kind="camera" />
+      <ChatButton chat={chat} />
+    </>
   );
 }
 
-/** The call once joined: its tiles and controls, or collapsed, a pill. */
-export function CallPanel(props: CallPanelProps) {
-  const { board, session, call, collapsed, onToggle } = props;
+function Collapsed(props: ShapeProps) {
   const { t } = useTranslation('call');
-  const { compact, width } = usePanelShape();
-  const chat = useChat(board);
-  const microphone = <DeviceToggle session={session} kind="microphone" />;
-
-  const pill = (
+  return (
     <Card floating gap="none" style={styles.pill}>
-      <DragHandle style={styles.shrinking}>
-        <Status {...props} />
+      <DragHandle>
+        <CallStatus brief call={props.call} />
       </DragHandle>
-      {microphone}
-      <DeviceToggle session={session} kind="camera" />
-      <ChatButton chat={chat} />
-      <IconButton icon={ChevronDown} label={t('expand')} onPress={onToggle} />
+      <Essentials {...props} />
+      <IconButton icon={ChevronDown} label={t('expand')} onPress={props.onToggle} />
     </Card>
   );
+}
 
-  const panel = (
-    <Card floating gap="none" style={[styles.shrinking, { width }]}>
+function Expanded(props: ShapeProps) {
+  const { board, session, call, onToggle } = props;
+  const { t } = useTranslation('call');
+  const { compact, width } = usePanelShape();
+  const leave = () => call.send({ type: 'leave' });
+  return (
+    <Card floating gap="none" style={[styles.panel, { width }]}>
       <DragHandle>
         <Row gap="none" justify="space-between">
-          <Status {...props} />
+          <CallStatus call={call} />
           <IconButton icon={ChevronUp} label={t('collapse')} onPress={onToggle} />
         </Row>
         <Tiles board={board} session={session} compact={compact} />
       </DragHandle>
       <Row gap="none" justify="space-between" style={styles.controls}>
-        {microphone}
-        <DeviceToggle session={session} kind="camera" />
-        <ChatButton chat={chat} />
+        <Essentials {...props} />
         <DevicesButton session={session} />
-        <IconButton
-          icon={PhoneOff}
-          variant="danger"
-          label={t('leave')}
-          onPress={() => call.send({ type: 'leave' })}
-        />
+        <IconButton icon={PhoneOff} variant="danger" label={t('leave')} onPress={leave} />
       </Row>
     </Card>
   );
+}
 
+/** The call once joined: its tiles and controls or, collapsed, a pill. */
+export function CallPanel(props: CallPanelProps) {
+  const { board, collapsed } = props;
+  const { t } = useTranslation('call');
+  const chat = useChat(board);
+  const Shape = collapsed ? Collapsed : Expanded;
   return (
-    <Row role="region" aria-label={t('title')} align="flex-start" style={styles.frame}>
+    <Row role="region" aria-label={t('title')} align="stretch" style={styles.frame}>
       {chat.isOpen && <ChatPanel board={board} chat={chat} />}
-      {collapsed ? pill : panel}
+      <Stack gap="sm" align="flex-end" style={styles.frame}>
+        <Shape {...props} chat={chat} />
+        <UnreadMessage board={board} chat={chat} />
+      </Stack>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { pointerEvents: 'box-none' },
-  shrinking: { flexShrink: 1 },
-  pill: { flexDirection: 'row', flexShrink: 1 },
-  status: { flexShrink: 1, minHeight: size.target, paddingLeft: space.sm },
-  health: { flexShrink: 1, marginLeft: space.xs },
+  frame: { flexShrink: 1, pointerEvents: 'box-none' },
+  panel: { flexShrink: 1, maxWidth: '100%' },
+  pill: { flexDirection: 'row', maxWidth: '100%' },
   controls: { padding: space.xs },
 });

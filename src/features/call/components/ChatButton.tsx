@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { IconButton, radius, space, Text, themedStyles } from '@/design-system';
 import type { Chat } from '../hooks/useChat';
 
-export function ChatButton({ chat: { isOpen, unread, toggle } }: { chat: Chat }) {
+export function ChatButton({ chat }: { chat: Chat }) {
+  const { isOpen, toggle } = chat;
+  const unread = chat.unread.length;
   const { t } = useTranslation('call');
   const styles = useStyles();
   return (

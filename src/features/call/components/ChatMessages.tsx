@@ -19,7 +19,7 @@ function Bubble({ board, message }: { board: OpenBoard; message: ChatMessage }) 
   return (
     <View style={[styles.bubble, own && styles.own]}>
       <Text variant="tiny" color="muted" numberOfLines={1}>
-        {own ? t('you') : name} · {when}
+        {when} · {own ? t('you') : name}
       </Text>
       <Text selectable>{message.text}</Text>
     </View>

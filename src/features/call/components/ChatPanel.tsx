@@ -7,8 +7,8 @@ import { Card, Heading, IconButton, Row, space, TextField } from '@/design-syste
 import { LONGEST_MESSAGE } from '@/domain/call/chat';
 import type { OpenBoard } from '@/services/sync';
 import type { Chat } from '../hooks/useChat';
+import { usePanelShape } from '../hooks/usePanelShape';
 import { ChatMessages } from './ChatMessages';
-import { usePanelShape } from './usePanelShape';
 
 /** Beside the tiles where there is room, so that the board stays usable; otherwise a dialog. */
 export function ChatPanel({ board, chat }: { board: OpenBoard; chat: Chat }) {
@@ -54,6 +54,11 @@ export function ChatPanel({ board, chat }: { board: OpenBoard; chat: Chat }) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 300, paddingHorizontal: space.md, paddingBottom: space.md },
+  card: {
+    alignSelf: 'flex-start',
+    width: 300,
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+  },
   title: { marginLeft: space.xs, marginRight: -space.sm },
 });

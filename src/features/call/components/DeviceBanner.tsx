@@ -1,9 +1,10 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import VideoOff from 'lucide-react-native/icons/video-off';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { Banner, Button } from '@/design-system';
+import { Banner, Button, IconButton, Row } from '@/design-system';
 import { DEVICE_KINDS } from '@/services/call/transport';
 import type { SessionProps } from './callProps';
 import { SettingsLink } from './SettingsLink';
@@ -24,16 +25,20 @@ export function DeviceBanner({ session }: SessionProps) {
 
   const fault = failed.some((kind) => status[kind] === 'refused') ? 'refused' : 'unavailable';
   const tryAgain = () => failed.forEach((kind) => session.turn(kind, true));
+  const doWithout = () => failed.forEach((kind) => session.turn(kind, false));
   return (
     <Banner
       icon={first === 'camera' ? VideoOff : MicOff}
       message={t(`faults.${fault}.${failed.length > 1 ? 'both' : first}`)}
     >
-      {fault === 'refused' ? (
-        <SettingsLink onReturn={tryAgain} />
-      ) : (
-        <Button variant="quiet" label={t('faults.tryAgain')} onPress={tryAgain} />
-      )}
+      <Row gap="none">
+        {fault === 'refused' ? (
+          <SettingsLink onReturn={tryAgain} />
+        ) : (
+          <Button variant="quiet" label={t('faults.tryAgain')} onPress={tryAgain} />
+        )}
+        <IconButton icon={X} label={t('faults.dismiss')} onPress={doWithout} />
+      </Row>
     </Banner>
   );
 }

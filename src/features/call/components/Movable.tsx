@@ -56,15 +56,16 @@ export function Movable({ children }: { children: ReactNode }) {
   );
 }
 
-export function DragHandle(props: ViewProps) {
+export function DragHandle({ style, ...rest }: ViewProps) {
   return (
     <GestureDetector gesture={use(DragContext)}>
-      <View collapsable={false} {...props} />
+      <View collapsable={false} style={[styles.handle, style]} {...rest} />
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   area: { ...StyleSheet.absoluteFill, alignItems: 'flex-end', pointerEvents: 'box-none' },
-  panel: { maxWidth: '100%', flexShrink: 1 },
+  panel: { maxWidth: '100%', flexShrink: 1, pointerEvents: 'box-none' },
+  handle: { flexShrink: 1 },
 });

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Heading, Row, space, Stack, Text } from '@/design-system';
 import type { Call } from '../hooks/useCall';
+import { usePanelShape } from '../hooks/usePanelShape';
 import type { CallProps } from './callProps';
 import { DevicesButton } from './DevicesButton';
 import { DeviceToggle } from './DeviceToggle';
 import { MicrophoneLevel } from './MicrophoneLevel';
 import { DragHandle } from './Movable';
 import { OwnTile } from './OwnTile';
-import { usePanelShape } from './usePanelShape';
 
 interface PreviewProps extends CallProps {
   call: Call;
@@ -22,7 +22,7 @@ export function Preview({ board, session, call, callers }: PreviewProps) {
   const situation = call.offline ? t('unavailable') : (callers ?? t('preview.private'));
 
   return (
-    <Card floating gap="xs" role="region" aria-label={t('title')} style={[styles.card, { width }]}>
+    <Card floating gap="sm" role="region" aria-label={t('title')} style={[styles.card, { width }]}>
       <DragHandle style={compact ? styles.beside : styles.above}>
         <View style={compact ? styles.smallTile : styles.largeTile}>
           <OwnTile board={board} session={session} />
@@ -57,12 +57,12 @@ export function Preview({ board, session, call, callers }: PreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { maxWidth: '100%', padding: space.sm },
-  beside: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  card: { flexShrink: 1, maxWidth: '100%', padding: space.sm },
+  beside: { flexDirection: 'row', height: 84, gap: space.xs },
   above: { gap: space.md },
-  smallTile: { width: 112, height: 84 },
+  smallTile: { width: 112 },
   largeTile: { height: 160 },
-  words: { paddingHorizontal: space.sm },
+  words: { justifyContent: 'center', paddingHorizontal: space.sm },
   level: { paddingRight: space.sm },
   join: { flex: 1 },
 });

@@ -46,7 +46,11 @@ export function Tile(props: TileProps) {
     >
       {picture || <View style={styles.placeholder}>{placeholder}</View>}
       <Row gap="xs" style={styles.caption}>
-        {muted && <MicOff aria-hidden color={fixedColors.onVideo} size={12} />}
+        {muted && (
+          <View aria-hidden>
+            <MicOff color={fixedColors.onVideo} size={12} />
+          </View>
+        )}
         <Text variant="tiny" numberOfLines={1} style={styles.ink}>
           {caption}
         </Text>

@@ -10,10 +10,14 @@ import { OwnTile } from './OwnTile';
 import { PeerTile } from './PeerTile';
 
 /** A strip across a small window, and a column down the side of a large one. */
-function cellFor(tiles: number, compact: boolean) {
+function gridFor(tiles: number, compact: boolean) {
   const columns = compact ? Math.min(tiles, 4) : Math.min(Math.ceil(tiles / 2), 2);
-  const height = compact ? (tiles <= 2 ? 104 : 76) : columns === 1 ? 160 : 100;
-  return { width: `${100 / columns}%`, height } as const;
+  const rows = Math.ceil(tiles / columns);
+  const rowHeight = compact ? (columns <= 2 ? 104 : 76) : columns === 1 ? 160 : 100;
+  return {
+    height: rows * rowHeight,
+    share: { width: `${100 / columns}%`, height: `${100 / rows}%` },
+  } as const;
 }
 
 export function Tiles({ compact, ...call }: CallProps & { compact: boolean }) {
@@ -24,11 +28,12 @@ export function Tiles({ compact, ...call }: CallProps & { compact: boolean }) {
     call.session.company,
     useShallow(({ peers }) => peers.map(({ uid }) => uid).filter((uid) => !inView.includes(uid))),
   );
-  const cell = [styles.cell, cellFor(inView.length + 1, compact)];
+  const { height, share } = gridFor(inView.length + 1, compact);
+  const cell = [styles.cell, share];
 
   return (
     <>
-      <View style={styles.grid}>
+      <View style={[styles.grid, { height }]}>
         {inView.map((uid) => (
           <View key={uid} style={cell}>
             <PeerTile {...call} uid={uid} />
@@ -48,7 +53,14 @@ export function Tiles({ compact, ...call }: CallProps & { compact: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', padding: space.xs / 2 },
+  // In a short window the tiles give way, so that the controls never reach the board's tools.
+  grid: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    padding: space.xs / 2,
+  },
   cell: { padding: space.xs / 2 },
   others: { paddingHorizontal: space.sm, paddingBottom: space.xs },
 });

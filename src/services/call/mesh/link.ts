@@ -45,6 +45,7 @@ export function openLink({ onChange, onBroken, ...signalling }: LinkOptions) {
     recovery.stop();
     senders.close();
     stopSound?.();
+    if (far.picture) platform.release(far.picture);
     connection.close();
   }
 
@@ -78,7 +79,7 @@ export function openLink({ onChange, onBroken, ...signalling }: LinkOptions) {
 
   return {
     far: () => far,
-    hear: negotiation.hear,
+    hear: (proposal: Proposal) => closed || negotiation.hear(proposal),
     retryNow: () => closed || recovery.retryNow(),
     share(outgoing: Outgoing, note: Pick<PeerNote, 'speaking' | 'wantsVideo'>) {
       if (far.link === null) return;

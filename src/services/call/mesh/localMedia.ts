@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { inTurn } from '../../sync/pacing';
 import { platform } from '../platform';
 import { DEVICE_KINDS, type Device, type DeviceKind, type Devices } from '../transport';
 import { capture, type Captured, type Wishes } from './capture';
-import { inTurn } from './inTurn';
 import { watchVoice } from './voice';
 
 type Source = Device & { track: MediaStreamTrack | null };
@@ -26,7 +26,7 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
     speaking: false,
     loudspeaker: platform.setLoudspeaker && true,
   }));
-  const enqueue = inTurn(onError);
+  const enqueue = inTurn();
   let stopWatchingVoice: (() => void) | null = null;
   let closed = false;
 
@@ -73,7 +73,7 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
       kinds.forEach((kind) => free(kind, on[kind] ? 'starting' : 'off'));
       const results = await capture(kinds, wishes);
       await Promise.all(results.map((result) => adopt(...result)));
-    });
+    }).catch(onError);
 
   function restart(kind: DeviceKind, wish: MediaTrackConstraints) {
     wishes[kind] = wish;

@@ -1,5 +1,5 @@
 import { MOST_CANDIDATES, type Signal } from '@/domain/call/signalling';
-import { inTurn } from './inTurn';
+import { inTurn } from '../../sync/pacing';
 
 export type Proposal = Pick<Signal, 'round' | 'sdp' | 'candidates'>;
 
@@ -16,7 +16,8 @@ interface NegotiationOptions {
 /** The offers, answers and candidates of one connection. */
 export function negotiate(connection: RTCPeerConnection, options: NegotiationOptions) {
   const { offers, configuration, send, onAgreed } = options;
-  const enqueue = inTurn(options.onError);
+  const queue = inTurn();
+  const enqueue = (step: () => Promise<void>) => void queue(step).catch(options.onError);
   let ours: Proposal = { round: 0, sdp: '', candidates: [] };
   let theirs = { round: 0, candidatesAdded: 0 };
 

@@ -4,7 +4,7 @@ import {
   type LinkSample,
   type VideoQuality,
 } from '@/domain/call/videoQuality';
-import { inTurn } from './inTurn';
+import { inTurn } from '../../sync/pacing';
 
 const SAMPLE_EVERY_MS = 2000;
 const TRY_VIDEO_AGAIN_MS = 15_000;
@@ -36,8 +36,9 @@ async function supply(
 
 /** What we send over one connection. On a weak link it gives up the video to keep the sound. */
 export function openSenders(connection: RTCPeerConnection, onPauseChange: () => void) {
+  const queue = inTurn();
   // A step fails only if its track or the connection has just closed, and then a later one follows.
-  const enqueue = inTurn(() => {});
+  const enqueue = (step: () => Promise<void>) => void queue(step).catch(() => {});
   let sent: Partial<Outgoing> = {};
   let samples: LinkSample[] = [];
   let pausedAt: number | null = null;

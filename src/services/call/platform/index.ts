@@ -3,7 +3,7 @@ import InCallManager from 'react-native-incall-manager';
 import { i18n } from '../../i18n';
 import { prepareSystem } from './background';
 import { meter } from './nativeMeter';
-import { connect, mediaDevices, nativeTrack } from './nativeRtc';
+import { connect, mediaDevices, release } from './nativeRtc';
 import { TrackView } from './TrackView';
 import type { RtcPlatform } from './types';
 
@@ -39,10 +39,7 @@ export const platform: RtcPlatform = {
     stream.release(false);
     return tracks;
   },
-  release(track) {
-    track.stop();
-    nativeTrack(track).release();
-  },
+  release,
   // The microphone follows the sound's route, which is the system's to choose.
   listDevices: async (kind) => (kind === 'camera' ? listCameras() : []),
   meter,

@@ -26,7 +26,11 @@ function play(sound: MediaStreamTrack) {
   audio.autoplay = true;
   audio.srcObject = new MediaStream([sound]);
   document.body.append(audio);
+  // Safari holds sound back from a page that captures nothing, until the next tap.
+  const resume = () => audio.paused && audio.play().catch(() => {});
+  document.addEventListener('pointerup', resume);
   return () => {
+    document.removeEventListener('pointerup', resume);
     audio.srcObject = null;
     audio.remove();
   };

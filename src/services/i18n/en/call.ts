@@ -59,6 +59,7 @@ export const call = {
       camera: 'Audio only: your camera is missing, or another app is using it.',
     },
     tryAgain: 'Try again',
+    dismiss: 'Dismiss',
   },
   settings: {
     open: 'Open settings',
@@ -84,7 +85,6 @@ export const call = {
     message: 'Message',
     send: 'Send',
     sending: 'Sending…',
-    arrived: '{{name}}: {{text}}',
   },
   countdown: {
     message: 'Nobody is in the call, so this lesson will end by itself.',

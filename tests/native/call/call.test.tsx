@@ -1,0 +1,182 @@
+import { backgroundService, emit, inCall, webRtc } from './webRtcModule';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createStore } from 'zustand';
+import { callExtension } from '@/features/call';
+import { openMeshSession } from '@/services/call/mesh/session';
+import { openFakeSession } from '../../../dev/standIns/callTransport';
+import { renderInApp } from '../render';
+
+jest.mock('react-native-webrtc/lib/commonjs/Logger');
+jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: 'VideoView' }));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: {
+    requestCameraPermissionsAsync: jest.fn(),
+    requestMicrophonePermissionsAsync: jest.fn(),
+  },
+}));
+
+const MEMBERS = [
+  { uid: 'a-maya', name: 'Maya', role: 'teacher' },
+  { uid: 'b-leo', name: 'Leo', role: 'guest' },
+];
+
+function allowDevices(granted) {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
+  Camera.requestMicrophonePermissionsAsync.mockResolvedValue({ granted });
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(granted);
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(granted ? 'granted' : 'denied');
+}
+
+/** Firestore with Leo in the call, answering every offer. */
+function databaseWithLeo() {
+  const observers = {};
+  const deliver = (name, data) => observers[name].next({ data, fromCache: false });
+  return {
+    watchList({ collection }, observer) {
+      const name = collection.split('/').at(-1);
+      observers[name] = observer;
+      deliver(name, name === 'callers' ? [{ id: 'b-leo', session: 'his', mutes: {} }] : []);
+      return () => {};
+    },
+    async set(_, { body }) {
+      await Promise.resolve();
+      if (body)
+        deliver('signals', [{ from: 'b-leo', body: { ...JSON.parse(body), sdp: 'his answer' } }]);
+    },
+    update: jest.fn(async () => {}),
+    remove: jest.fn(async () => {}),
+  };
+}
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+const views = (type) => screen.UNSAFE_queryAllByType(type).map(({ props }) => props);
+
+async function openPreview(open = openMeshSession) {
+  const board = {
+    place: { kind: 'board', id: 'board' },
+    authorId: 'a-maya',
+    now: Date.now,
+    members: createStore(() => MEMBERS),
+    status: createStore(() => ({ sync: 'saved', barred: null, role: 'teacher' })),
+  };
+  function Board() {
+    const { topBar, banner, overlay } = callExtension.useParts({ board });
+    return (
+      <GestureHandlerRootView>
+        {topBar}
+        {banner}
+        {overlay}
+      </GestureHandlerRootView>
+    );
+  }
+  const backend = { database: databaseWithLeo(), server: { call: async () => [] } };
+  const callTransport = { open: async (...place) => open(backend, ...place) };
+  renderInApp(Board, { services: { ...backend, callTransport } });
+  await press('Call');
+  return backend.database;
+}
+
+/** Joins, and plays the native side's part in connecting to Leo. */
+async function joinLeo() {
+  await press('Join call');
+  await screen.findByText('Leo');
+  const [pcId] = webRtc.createDataChannel.mock.lastCall;
+  const note = { microphone: true, speaking: false, video: 'on', wantsVideo: true };
+  await act(async () => {
+    emit('peerConnectionStateChanged', { pcId, connectionState: 'connected' });
+    emit('dataChannelStateChanged', { reactTag: `notes ${pcId}`, state: 'open' });
+    emit('dataChannelReceiveMessage', { reactTag: `notes ${pcId}`, data: JSON.stringify(note) });
+  });
+  return pcId;
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('a phone with no permissions joins listen-only, and links to its settings', async () => {
+  allowDevices(false);
+  Linking.openSettings.mockResolvedValue();
+  await openPreview();
+  await screen.findByText(/^Listen-only/);
+  await joinLeo();
+
+  expect(webRtc.getUserMedia).not.toHaveBeenCalled();
+  expect(views('RTCVideoView')).toMatchObject([{ mirror: false }]);
+  expect(backgroundService.start.mock.calls).toMatchObject(
+    Platform.OS === 'android' ? [[{ foregroundServiceType: ['mediaPlayback'] }]] : [],
+  );
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a phone previews, joins, flips its camera, routes its sound, recovers and leaves', async () => {
+  allowDevices(true);
+  const database = await openPreview();
+  await screen.findByRole('progressbar', { value: { now: 50 } });
+  expect(views('RTCVideoView')).toMatchObject([{ mirror: true }]);
+
+  const pcId = await joinLeo();
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+  expect(inCall.start).toHaveBeenCalledWith('video', true, '');
+  expect(views('VideoView')).toEqual([]);
+  expect(webRtc.senderReplaceTrack).toHaveBeenCalledWith(pcId, 'audio sender', 'microphone');
+  expect(webRtc.senderSetParameters.mock.lastCall[2].encodings).toMatchObject([
+    { maxBitrate: 600_000 },
+  ]);
+
+  await press('Flip camera');
+  await waitFor(() =>
+    expect(webRtc.senderReplaceTrack).toHaveBeenLastCalledWith(
+      pcId,
+      'video sender',
+      'environment camera',
+    ),
+  );
+  await press('Camera and sound');
+  await screen.findByText('Back camera');
+  await press('Loudspeaker', 'switch');
+  expect(inCall.setForceSpeakerphoneOn).toHaveBeenCalledWith(-1);
+  await press('Close');
+
+  await act(async () =>
+    emit('peerConnectionStateChanged', { pcId, connectionState: 'disconnected' }),
+  );
+  expect(screen.queryByText('Connected')).toBeNull();
+  await waitFor(
+    () =>
+      expect(webRtc.peerConnectionCreateOffer).toHaveBeenLastCalledWith(pcId, {
+        IceRestart: 'true',
+      }),
+    { timeout: 20_000 },
+  );
+
+  await press('Leave call');
+  await waitFor(() => expect(inCall.stop).toHaveBeenCalled());
+  const released = webRtc.mediaStreamTrackRelease.mock;
+  expect(released.calls.flat()).toEqual(['user camera', 'microphone', 'environment camera']);
+  expect(webRtc.mediaStreamRelease.mock.invocationCallOrder.at(-1)).toBeLessThan(
+    released.invocationCallOrder.at(-1),
+  );
+  expect(webRtc.peerConnectionClose).toHaveBeenCalledTimes(
+    webRtc.peerConnectionInit.mock.calls.length,
+  );
+  expect(database.update.mock.lastCall[1]).toMatchObject({ left: true });
+  expect(database.remove).toHaveBeenCalledWith('boards/board/callers/a-maya');
+});
+
+test('in Expo Go, the stand-in shows the camera and a clip without touching WebRTC', async () => {
+  allowDevices(true);
+  await openPreview((_, place) => openFakeSession(place));
+  await press('Join call');
+  await press('Mute Leo');
+  await screen.findByLabelText('Leo, muted');
+  expect([views('CameraView').length, views('VideoView').length]).toEqual([1, 1]);
+  expect(webRtc.peerConnectionInit).not.toHaveBeenCalled();
+});
