@@ -28,3 +28,9 @@ export function withSnippet(text: string, { start, end }: Caret, snippet: string
   const onward = wrapped && after ? after.indexOf('{}') + 1 || after.length : 0;
   return { text: head + (after ?? '') + text.slice(end), caret: head.length + onward };
 }
+
+/** Out of the braces that the caret is in, and into any that follow at once. */
+export function nextSlot(text: string, { end }: Caret): number {
+  const closing = /\}\^?\{?|\\right./.exec(text.slice(end));
+  return closing ? end + closing.index + closing[0].length : text.length;
+}

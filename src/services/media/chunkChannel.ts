@@ -5,9 +5,11 @@ import type { Fields } from '../firebase/database';
 import { toAppError } from '../firebase/errors';
 import type { FirestoreAddress } from '../settings';
 
+/** The codes for a request, or the refresh of its token, that got no answer. */
+const UNANSWERED = ['unknown', 'auth/network-request-failed'];
+
 function explain(cause: unknown): never {
-  // This client's word for a request that got no answer.
-  const unanswered = cause instanceof FirebaseError && cause.code === 'unknown';
+  const unanswered = cause instanceof FirebaseError && UNANSWERED.includes(cause.code);
   throw unanswered ? new AppError('offline', {}, { cause }) : toAppError(cause);
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { AppError } from '@/domain/errors';
 import { readAxis } from '@/domain/maths/axis';
 import { readFormula, splitFormulas } from '@/domain/maths/formula';
-import { displayLatex, SLOT, withSnippet } from '@/domain/maths/latex';
+import { displayLatex, nextSlot, SLOT, withSnippet } from '@/domain/maths/latex';
 import { trace } from '@/domain/maths/trace';
 
 const { sin, cos, sqrt, PI } = Math;
@@ -81,6 +81,7 @@ test('axes are marked in round numbers, or in π', () => {
 
 test('copied LaTeX loses its delimiters, and the palette wraps a selection', () => {
   expect(displayLatex('$$20% x²$$')).toBe('20\\% x^{2}');
+  expect(nextSlot('\\frac{1}{}', { start: 7, end: 7 })).toBe(9);
   const fraction = `\\frac{${SLOT}}{}`;
   expect(withSnippet('a+b', { start: 3, end: 3 }, fraction)).toEqual({
     text: 'a+b\\frac{}{}',

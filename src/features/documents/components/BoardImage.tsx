@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import type { ElementOf } from '@/domain/board';
 import { useServices } from '@/services/context';
 import type { MediaPlace } from '@/services/media';
@@ -13,18 +13,17 @@ export function BoardImage({ element, place }: { element: ElementOf<'image'>; pl
   const { result: uri, error } = useStoredPicture({ assetId, place }, assetId, () =>
     media.getUrl(assetId, place),
   );
-  if (!uri) return <PicturePlaceholder element={element} error={error} />;
+  if (!uri) return <PicturePlaceholder name={t('image')} error={error} />;
   return (
-    <Image
-      accessible
-      role="img"
-      aria-label={t('image')}
-      source={{ uri }}
-      resizeMode="stretch"
-      // Android would otherwise decode it at the size of the view, and blur it when zoomed.
-      resizeMethod="none"
-      fadeDuration={0}
-      style={StyleSheet.absoluteFill}
-    />
+    <View accessible role="img" aria-label={t('image')} style={StyleSheet.absoluteFill}>
+      <Image
+        source={{ uri }}
+        resizeMode="stretch"
+        // Android would otherwise decode it at the size of the view, and blur it when zoomed.
+        resizeMethod="none"
+        fadeDuration={0}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }

@@ -66,7 +66,7 @@ export function BoardPage(props: PictureProps & { element: PageElement; place: M
   const wanted = picturesOfPage(element, scale, visible);
   const whole = useLayer(place, assetId, wanted.whole, visible ? RANK.inView : RANK.nearby);
   const detail = useLayer(place, assetId, wanted.detail, RANK.detail);
-  if (!whole.result) return <PicturePlaceholder element={element} error={whole.error} />;
+  if (!whole.result) return <PicturePlaceholder name={t('page', { page })} error={whole.error} />;
   return (
     <View accessible role="img" aria-label={t('page', { page })} style={styles.page}>
       <SteadyImage layer={whole.result} />

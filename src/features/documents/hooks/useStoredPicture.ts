@@ -4,7 +4,9 @@ import { hasCode } from '@/domain/errors';
 import { useServices } from '@/services/context';
 import type { MediaPlace } from '@/services/media';
 
-const OFFLINE_RETRY_MS = 5000;
+const RETRY_MS = 5000;
+/** The system may kill the engine for no fault of the file's, but not time after time. */
+const ENGINE_RESTARTS = 2;
 
 /** Loads a picture of a stored file, and again when that arrives or the network may be back. */
 export function useStoredPicture<Picture>(
@@ -20,10 +22,11 @@ export function useStoredPicture<Picture>(
 
   useEffect(() => {
     if (boardId && hasCode(error, 'mediaMissing')) return media.onArrival(assetId, boardId, retry);
-    if (!hasCode(error, 'offline', 'timedOut')) return;
-    const timer = setTimeout(retry, OFFLINE_RETRY_MS);
+    const mayRestart = hasCode(error, 'engineStopped') && attempt < ENGINE_RESTARTS;
+    if (!mayRestart && !hasCode(error, 'offline', 'timedOut')) return;
+    const timer = setTimeout(retry, RETRY_MS);
     return () => clearTimeout(timer);
-  }, [error, media, assetId, boardId]);
+  }, [error, attempt, media, assetId, boardId]);
 
   return latest;
 }

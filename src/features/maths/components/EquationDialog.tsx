@@ -1,7 +1,8 @@
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog, FormText } from '@/components';
-import { withSnippet, type Caret } from '@/domain/maths/latex';
+import { nextSlot, withSnippet, type Caret } from '@/domain/maths/latex';
 import { equationSchema, type EquationSource } from '@/domain/maths/source';
 import { AS_TYPED, useMathsForm, type MathsDialogProps } from '../hooks/useMathsForm';
 import { FigurePreview } from './FigurePreview';
@@ -21,12 +22,16 @@ export function EquationDialog({
   // The field owns its caret, except just after a key of the palette has moved it.
   const [movedCaret, setMovedCaret] = useState<Caret>();
 
+  function moveCaret(position: number) {
+    form.setFocus('latex');
+    caret.current = { start: position, end: position };
+    setMovedCaret(caret.current);
+  }
+
   function type(snippet: string) {
     const next = withSnippet(form.getValues('latex'), caret.current, snippet);
-    form.setFocus('latex');
     form.setValue('latex', next.text, { shouldDirty: true, shouldValidate: true });
-    caret.current = { start: next.caret, end: next.caret };
-    setMovedCaret(caret.current);
+    moveCaret(next.caret);
   }
 
   return (
@@ -39,6 +44,11 @@ export function EquationDialog({
         placeholder={t('example')}
         autoFocus
         {...AS_TYPED}
+        action={{
+          icon: ArrowRightToLine,
+          label: t('nextSlot'),
+          onPress: () => moveCaret(nextSlot(form.getValues('latex'), caret.current)),
+        }}
         selection={movedCaret}
         onSelectionChange={({ nativeEvent }) => {
           caret.current = nativeEvent.selection;

@@ -6,9 +6,14 @@ import { close, measure, open } from './files';
 import { cleanImage } from './images';
 import { render } from './render';
 
-// pdf.js draws between animation frames, and a page that nobody sees is given none.
+// pdf.js draws between animation frames, and a page that nobody sees is given none, and slow timers.
 window.requestAnimationFrame = (draw) => {
-  queueMicrotask(() => draw(performance.now()));
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => {
+    port1.close();
+    draw(performance.now());
+  };
+  port2.postMessage(null);
   return 0;
 };
 

@@ -77,7 +77,7 @@ export const documentsErrors: Record<DocumentErrorCode, string> = {
   cameraRefused: 'Chalkhour isn’t allowed to use the camera. You can allow it in Settings.',
   guestMediaFull:
     'Guests can add {{files}} files, up to {{megabytes}} MB in all. Ask your teacher to add this one.',
-  mediaMissing: 'A PDF or image on this board hasn’t arrived yet. Try again when it shows.',
+  mediaMissing: 'A PDF or image on this board hasn’t arrived yet. Wait for it, or delete it.',
   mediaIncomplete: 'The file didn’t arrive whole. Please try again.',
   transferCancelled: 'This was cancelled.',
   engineStopped: 'This document was too much for this device. Try again, or use a smaller file.',

@@ -8,6 +8,7 @@ export const maths = {
     description: 'From a palette, or in LaTeX',
     edit: 'Edit equation',
     label: 'LaTeX',
+    nextSlot: 'Move to the next part',
     example: 'x^2 + \\frac{1}{2}',
   },
   graph: {
