@@ -61,6 +61,8 @@ export const dayStart = (date: string, timeZone: string) =>
 export const shiftDate = (date: string, days: number) =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
+export const dayOfMonth = (date: string) => Number(date.slice(8));
+
 export const daysBetween = (from: string, to: string) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 

@@ -1,9 +1,9 @@
 import * as logger from 'firebase-functions/logger';
 import { byStart, type Lesson } from '@/domain/lessons/lesson';
 import { newsFor, type LessonUpdate, type News } from '@/domain/lessons/news';
-import { placeOf } from '@/domain/time';
 import { familyRecipients, type Recipient } from '../mail/recipients';
 import { trySendMail } from '../mail/send';
+import { writeMoment, writeNames } from '../mail/wording';
 import { calendarFile, lessonLink } from './calendarFile';
 import { studentsIn, studentsOf } from './students';
 
@@ -20,7 +20,7 @@ const HEADLINES: Record<News, string> = {
 };
 
 const whenIs = ({ startAt, plannedMinutes }: Lesson, timeZone: string) =>
-  `${startAt.toLocaleString('en-GB', { dateStyle: 'full', timeStyle: 'short', timeZone })}, ${plannedMinutes} min`;
+  `${writeMoment(startAt, timeZone)}, ${plannedMinutes} min`;
 
 async function tell({ email, students, timezone }: Recipient, updates: LessonUpdate[]) {
   const studentIds = students.map(({ id }) => id);
@@ -34,12 +34,9 @@ async function tell({ email, students, timezone }: Recipient, updates: LessonUpd
   const what = items.length === 1 ? first.after.title : `${items.length} ${first.after.kind}s`;
   const teachers = [...new Set(items.map(({ after }) => after.teacherName))].join(' and ');
   const facts = items.map(({ before, after, news }): [string, string] => {
-    const names = studentsOf(news === 'cancelled' ? (before ?? after) : after, students);
+    const attending = studentsOf(news === 'cancelled' ? (before ?? after) : after, students);
     const was = news === 'moved' && before ? ` (was ${whenIs(before, timezone)})` : '';
-    return [
-      `${after.title}, ${names.map(({ name }) => name).join(' and ')}`,
-      whenIs(after, timezone) + was,
-    ];
+    return [`${after.title}, ${writeNames(attending)}`, whenIs(after, timezone) + was];
   });
 
   await trySendMail({
@@ -47,7 +44,7 @@ async function tell({ email, students, timezone }: Recipient, updates: LessonUpd
     subject: `${HEADLINES[first.news]}: ${what} with ${teachers}`,
     blocks: [{ facts }],
     action: { label: 'Open in Chalkhour', url: lessonLink(first.after) },
-    footnote: `Times are for ${placeOf(timezone)}. Open the attached file to update your calendar.`,
+    footnote: 'Open the attached file to update your calendar.',
     attachments: [await calendarFile(items)],
   });
 }

@@ -7,7 +7,6 @@ const formats = dateFormatsIn('UTC');
 
 export const weekdayOf = (date: string) => formats.weekday(new Date(date));
 export const longDayOf = (date: string) => formats.longDay(new Date(date));
-export const dayNumberOf = (date: string) => Number(date.slice(8));
 export const clockAt = (minutes: number) => formats.time(new Date(minutes * MINUTE_MS));
 
 /** "March 2027" or, for a week that lies in two months, "Mar – Apr 2027". */

@@ -8,4 +8,4 @@ export { useCancelLessons } from './hooks/useCancelLessons';
 export { useStudentChoices, useTeacherChoices } from './hooks/useChoices';
 export { useMayRun, useOwnScope } from './hooks/useLessonAccess';
 export { useLessonLabels, type LessonLabel } from './hooks/useLessonLabels';
-export { timesOf } from './wording';
+export { timeElsewhere, timesOf } from './wording';

@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Section } from '@/design-system';
-import { mayChange } from '@/domain/organisation/staff';
 import { LessonList, NoLessons } from '@/features/lessons';
-import { useOptionalStaff } from '@/state/session';
+import { useMayScheduleFor } from '../hooks/useMayScheduleFor';
 import { longDayOf } from '../labels';
 import type { ViewProps } from '../view';
 
 export function DayAgenda({ period: { date }, days, teacherId }: ViewProps) {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const staff = useOptionalStaff();
+  const mayScheduleFor = useMayScheduleFor();
   const lessons = days.on(date).map(({ lesson }) => lesson);
   const day = longDayOf(date);
-  const offer = staff && mayChange(staff, [teacherId ?? staff.member.id]) && { date, teacherId };
+  const offer = mayScheduleFor(teacherId) && { date, teacherId };
   return (
     <Section
       title={day}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, Row, size, space, Text, themedStyles, Touchable } from '@/design-system';
-import { dayNumberOf, longDayOf, weekdayOf } from '../labels';
+import { dayOfMonth } from '@/domain/time';
+import { longDayOf, weekdayOf } from '../labels';
 
 const MOST_DOTS = 4;
 
@@ -23,7 +24,7 @@ export function DayNumber({ date, isToday, chosen, faint }: DayNumberProps) {
         color={chosen ? 'onPrimary' : isToday ? 'onAccent' : ordinary}
         maxFontSizeMultiplier={1.3}
       >
-        {dayNumberOf(date)}
+        {dayOfMonth(date)}
       </Text>
     </View>
   );

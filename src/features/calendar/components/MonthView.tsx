@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useNow, useToday } from '@/components/useNow';
 import { Card, Row, space, Stack, Text, useWideWindow } from '@/design-system';
 import { daysOfWeek, monthOfDate } from '@/domain/lessons/period';
+import { useMayScheduleFor } from '../hooks/useMayScheduleFor';
 import { weekdayOf } from '../labels';
 import type { ViewProps } from '../view';
 import { DayAgenda } from './DayAgenda';
@@ -10,9 +12,18 @@ import { MonthCell } from './MonthCell';
 
 /** The month, with the chosen day's lessons beside it or below it. */
 export function MonthView(props: ViewProps) {
-  const { period, weeks, days, swipe, onChange } = props;
+  const { period, weeks, days, teacherId, swipe, onChange } = props;
+  const navigation = useNavigation();
+  const maySchedule = useMayScheduleFor()(teacherId);
   const wide = useWideWindow();
   const [now, today] = [useNow(), useToday()];
+
+  // A wide month's empty cell is an empty slot. On a phone it only turns the list below it.
+  function choose(date: string) {
+    onChange({ view: 'month', date });
+    const isFree = !days.loading && days.on(date).length === 0;
+    if (wide && isFree && maySchedule) navigation.navigate('ScheduleLesson', { date, teacherId });
+  }
 
   function cellOf(date: string) {
     const day = {
@@ -20,7 +31,7 @@ export function MonthView(props: ViewProps) {
       isToday: date === today.date,
       chosen: date === period.date,
       faint: monthOfDate(date) !== monthOfDate(period.date),
-      onPress: () => onChange({ view: 'month', date }),
+      onPress: () => choose(date),
     };
     return wide ? (
       <MonthCell key={date} {...day} days={days} now={now} />

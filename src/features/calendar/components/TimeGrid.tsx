@@ -5,12 +5,12 @@ import { ScrollView, View } from 'react-native';
 import { useNow } from '@/components/useNow';
 import { themedStyles } from '@/design-system';
 import { DAY_MINUTES, minutesOf, sideBySide, type Stretch } from '@/domain/lessons/dayLayout';
-import { mayChange } from '@/domain/organisation/staff';
 import { wallClockOf } from '@/domain/time';
 import { MoveDialog, type Move } from '@/features/lessons';
 import { dotted } from '@/services/i18n/dotted';
-import { useDateFormats, useOptionalStaff } from '@/state/session';
+import { useDateFormats } from '@/state/session';
 import type { CalendarDays } from '../hooks/useCalendarDays';
+import { useMayScheduleFor } from '../hooks/useMayScheduleFor';
 import { longDayOf } from '../labels';
 import { FreeSlots } from './FreeSlots';
 import { GUTTER, HourLines } from './HourLines';
@@ -56,7 +56,7 @@ export function TimeGrid({ columns, days, hourHeight }: TimeGridProps) {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const styles = useStyles();
-  const staff = useOptionalStaff();
+  const mayScheduleFor = useMayScheduleFor();
   const now = useNow();
   const clock = wallClockOf(now, useDateFormats().timeZone);
   const [width, setWidth] = useState(0);
@@ -89,7 +89,7 @@ export function TimeGrid({ columns, days, hourHeight }: TimeGridProps) {
       >
         {columns.map(({ date, teacherId, teacherName }, column) => (
           <View key={column} style={styles.column}>
-            {staff && mayChange(staff, [teacherId ?? staff.member.id]) && (
+            {mayScheduleFor(teacherId) && (
               <FreeSlots
                 label={dotted(t('scheduleOn', { day: longDayOf(date) }), teacherName)}
                 minuteHeight={minuteHeight}

@@ -11,9 +11,10 @@ import { useWideWindow } from '@/design-system';
 import { stepPeriod, weeksOf, type Period } from '@/domain/lessons/period';
 import { mayChange, seesTeam } from '@/domain/organisation/staff';
 import { placeOf } from '@/domain/time';
-import { useOwnScope } from '@/features/lessons';
+import { timeElsewhere, useOwnScope } from '@/features/lessons';
 import { useOpenTab } from '@/navigation';
 import { taughtBy, visibleTo } from '@/services/api/lessons.api';
+import { deviceTimeZone } from '@/services/device/locale';
 import { deviceFirstWeekday } from '@/services/device/week';
 import { useAccount } from '@/state/session';
 import { CalendarToolbar } from '../components/CalendarToolbar';
@@ -45,7 +46,7 @@ export default function CalendarScreen() {
   const openTab = useOpenTab();
   const { staff, profile } = useAccount();
   const teachersView = useWideWindow() ? 'week' : 'day';
-  const { date } = useToday();
+  const { date, from } = useToday();
   const [period, setPeriod] = useState<Period>({ view: staff ? teachersView : 'month', date });
   const [withCancelled, setWithCancelled] = useState(false);
   const [takingHoliday, setTakingHoliday] = useState(false);
@@ -55,6 +56,9 @@ export default function CalendarScreen() {
   const days = useCalendarDays(scope, weeks, withCancelled);
   const swipe = useSwipe(useCallback((steps) => setPeriod((old) => stepPeriod(old, steps)), []));
   const PeriodView = period.view === 'month' ? MonthView : HoursView;
+
+  const zone = t('zone', { place: placeOf(profile.timezone) });
+  const awayFromZone = timeElsewhere(from, profile.timezone, deviceTimeZone()) !== null;
 
   const menu = [
     changeable && {
@@ -71,7 +75,7 @@ export default function CalendarScreen() {
     {
       icon: Globe,
       label: t('changeZone'),
-      description: t('zone', { place: placeOf(profile.timezone) }),
+      description: zone,
       onPress: () => openTab('Settings'),
     },
   ];
@@ -80,6 +84,7 @@ export default function CalendarScreen() {
   return (
     <Screen
       title={t('title')}
+      subtitle={awayFromZone ? zone : undefined}
       width="wideColumn"
       scroll={false}
       actions={

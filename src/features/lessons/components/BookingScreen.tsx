@@ -35,7 +35,7 @@ export function BookingScreen({ title, form, plan, buttons, children }: BookingS
         </>
       }
     >
-      <Row wrap gap="lg" align="flex-start">
+      <Row wrap gap="lg" align="stretch">
         {children}
       </Row>
     </Screen>

@@ -1,68 +1,86 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useNow } from '@/components/useNow';
-import { ListCard, ListRow, Stack, Text } from '@/design-system';
+import { ListCard, ListRow, radius, space, Stack, Text, themedStyles } from '@/design-system';
 import { standingOf, type Lesson } from '@/domain/lessons/lesson';
+import { dateOf, dayOfMonth } from '@/domain/time';
 import { dotted } from '@/services/i18n/dotted';
 import { useDateFormats } from '@/state/session';
 import { useLessonLabels } from '../hooks/useLessonLabels';
+import { timesOf } from '../wording';
 import { StandingBadge } from './StandingBadge';
+
+function Hour({ lesson }: { lesson: Lesson }) {
+  const { t } = useTranslation('lessons');
+  const styles = useStyles();
+  return (
+    <Stack gap="none" style={styles.hour}>
+      <Text variant="strong">{useDateFormats().time(lesson.startAt)}</Text>
+      <Text variant="caption" color="muted">
+        {t('minutes', { count: lesson.plannedMinutes })}
+      </Text>
+    </Stack>
+  );
+}
+
+function DateTile({ lesson }: { lesson: Lesson }) {
+  const { shortMonth, timeZone } = useDateFormats();
+  return (
+    <Stack gap="none" align="center" style={useStyles().tile}>
+      <Text variant="heading">{dayOfMonth(dateOf(lesson.startAt, timeZone))}</Text>
+      <Text variant="tiny" color="muted">
+        {shortMonth(lesson.startAt)}
+      </Text>
+    </Stack>
+  );
+}
 
 interface LessonRowProps {
   lesson: Lesson;
   /** For a list whose heading already names the day. */
   hideDay?: boolean;
-  /** Takes the place of the title and the teacher. */
+  /** Takes the place of the line under the name. */
   note?: string;
   /** Takes the place of the badge. */
   action?: ReactNode;
 }
 
 export function LessonRow({ lesson, hideDay, note, action }: LessonRowProps) {
-  const { t } = useTranslation('lessons');
   const navigation = useNavigation();
   const formats = useDateFormats();
   const standing = standingOf(lesson, useNow());
   const { name, detail } = useLessonLabels([lesson])(lesson);
+  const when = !hideDay && `${formats.weekday(lesson.startAt)} ${timesOf(lesson, formats)}`;
+  const badge = standing === 'scheduled' ? undefined : <StandingBadge standing={standing} />;
   return (
     <ListRow
       title={name}
-      subtitle={dotted(!hideDay && formats.day(lesson.startAt), note ?? detail)}
-      leading={
-        <Stack gap="none" style={styles.time}>
-          <Text variant="strong" color={standing === 'scheduled' ? 'primary' : 'text'}>
-            {formats.time(lesson.startAt)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {t('minutes', { count: lesson.plannedMinutes })}
-          </Text>
-        </Stack>
-      }
-      trailing={
-        action || standing === 'scheduled' ? undefined : <StandingBadge standing={standing} />
-      }
+      subtitle={note ?? dotted(when, detail)}
+      leading={hideDay ? <Hour lesson={lesson} /> : <DateTile lesson={lesson} />}
+      trailing={action ? undefined : badge}
       action={action}
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
     />
   );
 }
 
-export function LessonList({
-  lessons,
-  hideDay,
-}: {
-  lessons: readonly Lesson[];
-  hideDay?: boolean;
-}) {
+export function LessonList(props: { lessons: readonly Lesson[]; hideDay?: boolean }) {
   return (
     <ListCard>
-      {lessons.map((lesson) => (
-        <LessonRow key={lesson.id} lesson={lesson} hideDay={hideDay} />
+      {props.lessons.map((lesson) => (
+        <LessonRow key={lesson.id} lesson={lesson} hideDay={props.hideDay} />
       ))}
     </ListCard>
   );
 }
 
-const styles = StyleSheet.create({ time: { minWidth: 56 } });
+const useStyles = themedStyles((colors) => ({
+  hour: { minWidth: 56 },
+  tile: {
+    minWidth: 48,
+    padding: space.xs,
+    borderRadius: radius.field,
+    backgroundColor: colors.sunken,
+  },
+}));

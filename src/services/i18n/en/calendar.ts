@@ -17,7 +17,7 @@ export const calendar = {
   showCancelled: 'Show cancelled lessons',
   hideCancelled: 'Hide cancelled lessons',
   changeZone: 'Change time zone',
-  zone: 'Times are shown for {{place}}.',
+  zone: '{{place}} time',
   holiday: {
     title: 'Take a holiday',
     hint: 'Cancels the lessons between two days.',

@@ -1,0 +1,61 @@
+import { startLesson } from '@/domain/billing/contracts';
+import { boundsOf } from '@/domain/board';
+import { changeLesson } from '@/domain/lessons/contracts';
+import { sectionsAmong } from '@/domain/lessons/sections';
+import { revokeInviteCode } from '@/domain/sharing/contracts';
+import { createPerson } from '../../../dev/node/client';
+import { strokeElement } from '../../support/board';
+import * as boards from '../../support/boards';
+import { bookLesson } from '../../support/lessons';
+import { addStudent } from '../../support/people';
+
+let teacher, leo;
+
+beforeAll(async () => {
+  teacher = await createPerson('teacher');
+  leo = await addStudent(teacher);
+});
+
+const inNotebook = (choices?) =>
+  bookLesson(teacher, { studentIds: [leo.id], inNotebook: true, withCall: false, ...choices });
+
+test('each lesson opens one dated section, with its template, in the student’s one notebook', async () => {
+  const templateId = await boards.createBoardFor(teacher, { isTemplate: true });
+  await boards.writeElements(teacher, templateId, boards.drawnBy(teacher, [strokeElement()]));
+  const [first, second] = await Promise.all([inNotebook(), inNotebook({ templateId })]);
+  expect(second.boardId).toBe(first.boardId);
+
+  const start = ({ id }) => teacher.call(startLesson, { lessonId: id });
+  await start(first);
+  await Promise.all([start(second), start(second)]);
+  await start(first);
+
+  const elements = await boards.liveElementsOn(first.boardId);
+  const sections = sectionsAmong(elements);
+  expect(sections.map(({ lessonId }) => lessonId)).toEqual([first.id, second.id]);
+  expect(sections[1].heading).toMatch(/^\d+ \w+ \d{4} · Maths$/);
+  const strokes = elements.filter(({ kind }) => kind === 'stroke');
+  expect(strokes).toHaveLength(1);
+  expect(boundsOf(strokes[0]).minY).toBeGreaterThan(sections[1].y);
+});
+
+test('no other student is let into a notebook', async () => {
+  const mia = await addStudent(teacher, { name: 'Mia' });
+  const { id: lessonId } = await inNotebook();
+  for (const attempt of [
+    () => inNotebook({ studentIds: [leo.id, mia.id] }),
+    () => teacher.call(changeLesson, { lessonId, changes: { studentIds: [leo.id, mia.id] } }),
+    () => teacher.call(changeLesson, { lessonId, changes: { studentIds: [mia.id] } }),
+  ]) {
+    await expect(attempt()).rejects.toMatchObject({ code: 'notebookForOne' });
+  }
+});
+
+test('its code is the same person on every device, until it is revoked', async () => {
+  const { boardId } = await inNotebook();
+  const { code } = await boards.inviteTo(teacher, boardId, { lasts: 'term' });
+  const tablet = await boards.joinAsGuest(code);
+  expect((await boards.joinAsGuest(code)).uid).toBe(tablet.uid);
+  await teacher.call(revokeInviteCode, { code });
+  await expect(boards.joinAsGuest(code)).rejects.toMatchObject({ code: 'codeRevoked' });
+});
