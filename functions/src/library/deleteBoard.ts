@@ -16,7 +16,9 @@ async function hasOpenLesson(boardId: string): Promise<boolean> {
 }
 
 export const deleteBoard = implement(contracts.deleteBoard, async ({ boardId }, caller) => {
-  await requireBoardAccess(boardId, caller, 'teach');
+  const { board, grant } = await requireBoardAccess(boardId, caller, 'teach');
+  const onlyCovers = board.ownerId !== caller.uid && grant.via !== 'admin';
+  if (onlyCovers) throw new AppError('notAllowed');
   if (await hasOpenLesson(boardId)) throw new AppError('boardInUse');
   await destroyBoard(boardId);
 });

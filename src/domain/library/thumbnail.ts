@@ -1,13 +1,4 @@
-import {
-  boundsOf,
-  centreOf,
-  clamp,
-  grow,
-  heightOf,
-  isPicture,
-  widthOf,
-  type Scene,
-} from '../board';
+import { boundsOf, centreOf, clamp, grow, heightOf, widthOf, type Scene } from '../board';
 import type { Framing } from './artwork';
 
 const PIXELS_WIDE = 480;
@@ -15,14 +6,6 @@ const ASPECT = 3 / 2;
 const MARGIN = 32;
 /** In board units. Any wider and handwriting is a blur, and a large board would be slow to draw. */
 const WIDEST = 2400;
-
-/** The latest mark or, on a board with none, the first page. */
-function focusOf(scene: Scene) {
-  const elements = scene.all().filter(({ kind }) => kind !== 'paper');
-  const top = elements.at(-1);
-  const focus = top && isPicture(top) ? elements[0] : top;
-  return focus ? centreOf(boundsOf(focus)) : { x: 0, y: 0 };
-}
 
 /** Centres what fits; of what does not, shows the part around `focus`. */
 function startOf(from: number, to: number, length: number, focus: number): number {
@@ -35,7 +18,8 @@ export function thumbnailFraming(scene: Scene): Framing {
   const fitting = Math.max(widthOf(all), heightOf(all) * ASPECT);
   const width = clamp(fitting <= WIDEST ? fitting : widthOf(all), PIXELS_WIDE, WIDEST);
   const height = width / ASPECT;
-  const focus = focusOf(scene);
+  const latest = scene.latestMark();
+  const focus = latest ? centreOf(boundsOf(latest)) : { x: all.minX, y: all.minY };
   const minX = startOf(all.minX, all.maxX, width, focus.x);
   const minY = startOf(all.minY, all.maxY, height, focus.y);
   return {

@@ -2,9 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, useWideWindow } from '@/design-system';
 
-const NARROWEST_CELL = 200;
+const NARROWEST_CELL = 210;
 const FEWEST_COLUMNS = 2;
 const HALF_GAP = space.md / 2;
+/** In per cent: a hair under the whole, so that rounding never wraps a row's last card. */
+const ROW = 99.9;
 
 interface CardGridProps<Item> {
   items: readonly Item[];
@@ -24,7 +26,7 @@ export function CardGrid<Item extends { id: string }>({ items, children }: CardG
       }}
     >
       {items.map((item) => (
-        <View key={item.id} role="listitem" style={[styles.cell, { width: `${99.9 / columns}%` }]}>
+        <View key={item.id} role="listitem" style={[styles.cell, { width: `${ROW / columns}%` }]}>
           {children(item)}
         </View>
       ))}

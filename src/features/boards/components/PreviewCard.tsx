@@ -1,8 +1,9 @@
 import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MenuButton } from '@/components';
 import { Badge, Card, radius, size, space, Text, Touchable } from '@/design-system';
-import { useEditedLabel } from '../hooks/useEditedLabel';
+import { useDateFormats } from '@/state/session';
 import { Thumbnail, type ThumbnailProps } from './Thumbnail';
 
 export interface PreviewCardProps extends ThumbnailProps {
@@ -16,12 +17,15 @@ export interface PreviewCardProps extends ThumbnailProps {
 /** A project, a board or a template in a grid. */
 export function PreviewCard(props: PreviewCardProps) {
   const { title, editedAt, badge, actions = [], onPress, ...thumbnail } = props;
-  const edited = useEditedLabel()(editedAt);
+  const { t } = useTranslation('library');
+  const { date, time } = useDateFormats();
+  const isToday = date(editedAt) === date(new Date());
+  const when = isToday ? t('today', { time: time(editedAt) }) : date(editedAt);
   const hasActions = actions.some(Boolean);
   return (
     <Card gap="none" style={styles.card}>
       <Touchable
-        aria-label={[title, edited, badge && badge.label].filter(Boolean).join(', ')}
+        aria-label={[title, t('edited', { when }), badge && badge.label].filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.body}
       >
@@ -39,7 +43,7 @@ export function PreviewCard(props: PreviewCardProps) {
           color="muted"
           style={[styles.date, hasActions && styles.besideMenu]}
         >
-          {edited}
+          {when}
         </Text>
       </Touchable>
       {hasActions && (

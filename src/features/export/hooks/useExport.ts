@@ -22,10 +22,8 @@ export function useExport(board: OpenBoard, editor: Editor, onDone: () => void) 
     // A large board holds the thread for a moment, so the sheet first shows that it is working.
     await afterNextPaint();
     const title = await titleOf(board);
-    const content = await write(
-      { media, place: board.place, scene: board.scene, title, view: editor.view },
-      job,
-    );
+    const subject = { media, place: board.place, scene: editor.shownScene() };
+    const content = await write({ ...subject, title, view: editor.view }, job);
     stopIfCancelled(job.signal);
     await shareFile({ title, extension, content });
     onDone();

@@ -1,15 +1,17 @@
 import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
-import { boundsOf, overlaps } from '@/domain/board';
+import { boundsOf, heightOf, overlaps } from '@/domain/board';
 import { Playback } from '@/domain/replay/playback';
 import type { Step, Timeline } from '@/domain/replay/timeline';
 import type { Editor } from '@/features/editor';
 
 const STEP_MS = 250;
+const ABOVE_THE_PANEL = 0.65;
 
 function bringIntoView({ view }: Editor, step: Step | undefined) {
   if (!step || step.element.deleted || step.element.kind === 'paper') return;
   const box = boundsOf(step.element);
-  if (overlaps(view.clearBox(), box)) return;
+  const clear = view.clearBox();
+  if (overlaps({ ...clear, maxY: clear.minY + heightOf(clear) * ABOVE_THE_PANEL }, box)) return;
   view.fit(box, { maxZoom: view.camera.getState().zoom, animate: true });
 }
 

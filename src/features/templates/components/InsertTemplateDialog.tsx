@@ -30,7 +30,7 @@ export function InsertTemplateDialog(props: ExtensionProps & { onClose: () => vo
     const elements = await boards.borrow(from, latestElementsOf);
     await media.copy(assetIdsOf(elements), from, board.place, job);
     stopIfCancelled(job.signal);
-    editor.place(elements);
+    editor.append(elements);
     onClose();
   });
 
