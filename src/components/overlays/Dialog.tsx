@@ -3,5 +3,5 @@ import { Sheet, type SheetProps } from './Sheet';
 
 /** Open for as long as it is mounted. To open one from another, render it inside the first. */
 export function Dialog(props: SheetProps) {
-  return <Sheet {...props} above={<Notices />} />;
+  return <Sheet {...props} above={<Notices overDialog />} />;
 }

@@ -9,7 +9,7 @@ const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
  * The toast and the open question. The app and every dialog hold one of these and only the newest
  * draws, since nothing outside a modal shows above it and iOS presents a modal only from the last.
  */
-export function Notices() {
+export function Notices({ overDialog = false }: { overDialog?: boolean }) {
   const id = useId();
   useEffect(() => {
     useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -18,7 +18,7 @@ export function Notices() {
   if (!useLayers(({ ids }) => ids.at(-1) === id)) return null;
   return (
     <>
-      <ToastView />
+      <ToastView atTop={overDialog} />
       <QuestionSheet />
     </>
   );

@@ -8,7 +8,7 @@ import { hideToast, useToastStore } from '@/state/toast';
 const SHOWN_MS = { brief: 4000, needsReading: 8000 };
 const ABOVE_BARS = 88;
 
-export function ToastView() {
+export function ToastView({ atTop }: { atTop: boolean }) {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
 
@@ -23,8 +23,9 @@ export function ToastView() {
 
   if (!toast) return null;
   const { message, tone, action } = toast;
+  const place = atTop ? { top: insets.top + space.sm } : { bottom: insets.bottom + ABOVE_BARS };
   return (
-    <View style={[styles.frame, { bottom: insets.bottom + ABOVE_BARS }]}>
+    <View style={[styles.frame, place]}>
       <View style={[styles.toast, !action && styles.untouchable]}>
         <Banner message={message} tone={tone} icon={tone === 'positive' ? CircleCheck : undefined}>
           {action && (

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { tooltipRef } from './tooltipRef';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -14,6 +15,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({ style, disabled, ...rest }: TouchableProps) {
   return (
     <Pressable
+      ref={tooltipRef(rest['aria-label'])}
       role="button"
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}

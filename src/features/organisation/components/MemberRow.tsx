@@ -9,7 +9,8 @@ import { Dialog, MenuButton, type MenuItem } from '@/components';
 import { Avatar, Badge, Button, ListRow } from '@/design-system';
 import type { TeamMember } from '@/domain/organisation/practice';
 import { managesTeam } from '@/domain/organisation/staff';
-import { DefaultPackageSelect, dotted, usePackages } from '@/features/billing';
+import { DefaultPackageSelect, usePackages } from '@/features/billing';
+import { dotted } from '@/services/i18n/dotted';
 import { useStaff } from '@/state/session';
 import { useTeamActions } from '../hooks/useTeamActions';
 
