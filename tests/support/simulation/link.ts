@@ -1,6 +1,9 @@
 import { AppError } from '@/domain/errors';
 import { matches } from './server';
 
+/** How long after its request a write may be committed. */
+export const LATEST_COMMIT_MS = 90_000;
+
 const NEVER = () => new Promise(() => {});
 
 /**
@@ -81,7 +84,7 @@ export class SimulatedLink {
       const { writes, resolve, reject } = this.writes[0];
       await this.travel();
       const requestedAt = world.now;
-      if (device.misfortune()) await world.sleep(world.between(100, 60_000));
+      if (device.misfortune()) await world.sleep(world.between(100, LATEST_COMMIT_MS));
       let refusal = device.misfortune() ? new AppError('timedOut') : null;
       try {
         if (!refusal) this.server.commit(device.uid, writes, requestedAt);

@@ -9,12 +9,12 @@ import { blankBoard } from '../blankBoard';
 
 export const BOARD_ID = 'board';
 const BOARD = `boards/${BOARD_ID}`;
-const OPERATORS = { '==': (a, b) => a === b, '!=': (a, b) => a !== b, '>': (a, b) => a > b };
 
 const split = (path) => [path.slice(0, path.lastIndexOf('/')), path.split('/').at(-1)];
 
-export const matches = (row, { where = [] }) =>
-  where.every(([field, operator, value]) => OPERATORS[operator](row[field], value));
+export const matches = (row, { where = [], startAfter }) =>
+  (!startAfter || row.at > startAfter[0]) &&
+  where.every(([field, operator, value]) => (row[field] === value) === (operator === '=='));
 
 /** One board's documents, under the same rules as Firestore applies to them. */
 export class SimulatedServer {

@@ -76,7 +76,7 @@ export async function inWorld(seed, story) {
   const cancel = (timer) => timer && (timer.cancelled = true);
   let worked = 0;
   const fakes = {
-    setTimeout: (run, ms = 0) => world.after(ms, run),
+    setTimeout: (run, ms = 0) => world.after(Math.max(ms, 1), run),
     setInterval: (run, ms) => world.every(ms, run),
     clearTimeout: cancel,
     clearInterval: cancel,

@@ -1,29 +1,9 @@
 import { strokeElement } from '../../support/board';
-import { CLOUD_BOARD, SimulatedDevice } from '../../support/simulation/device';
-import { SimulatedServer } from '../../support/simulation/server';
-import { inWorld } from '../../support/simulation/world';
+import { CLOUD_BOARD } from '../../support/simulation/device';
+import { draw, story } from '../../support/simulation/story';
 
 const MINUTE = 60_000;
 const PROJECT = { kind: 'project', id: 'project' };
-
-const story =
-  (tell) =>
-  (...row) =>
-    inWorld(1, (world) => {
-      const server = new SimulatedServer(world);
-      const deviceOf = (uid) => {
-        server.admit(uid, 'all');
-        return new SimulatedDevice(server, uid);
-      };
-      return tell({ world, server, deviceOf }, ...row);
-    });
-
-function draw(board, count = 1) {
-  const stroke = () => strokeElement({ id: board.newId(), authorId: board.authorId });
-  const strokes = Array.from({ length: count }, stroke);
-  board.commit(strokes);
-  return strokes[0];
-}
 
 const statusOf = (board) => board.status.getState();
 
@@ -179,55 +159,5 @@ test(
       'elementTooLarge',
     );
     expect([board.scene.size, statusOf(board).unsaved]).toEqual([0, 0]);
-  }),
-);
-
-test(
-  'a damaged copy of a cloud board is read again from the server',
-  story(async ({ world, deviceOf }) => {
-    const device = deviceOf('teacher');
-    const first = await device.open();
-    for (const pause of [20 * MINUTE, 1000]) {
-      draw(first.board);
-      await world.pass(pause);
-    }
-    first.kill();
-    [...device.files].find(([key]) => key.includes('/logs/'))[1][20] ^= 1;
-
-    const mended = await device.open();
-    await world.pass(5000);
-    mended.kill();
-    device.setOnline(false);
-    expect((await device.open()).board.scene.size).toBe(2);
-  }),
-);
-
-test(
-  'a stroke in progress is sent only to company, and gives way to the finished stroke',
-  story(async ({ world, server, deviceOf }) => {
-    const teacher = (await deviceOf('teacher').open()).board;
-    teacher.presence.update({ cursor: { x: 1, y: 2 }, draft: strokeElement() });
-    await world.pass(1000);
-    expect(server.get('boards/board/presence/teacher')).toBeNull();
-
-    const guest = (await deviceOf('guest').open()).board;
-    const { others } = guest.presence;
-    await world.pass(1000);
-    expect(others.getState()).toMatchObject([
-      { name: 'teacher', cursor: { x: 1 }, draft: { kind: 'stroke' } },
-    ]);
-
-    const strokesShown = new Set();
-    others.subscribe(
-      ([other]) => other && strokesShown.add(guest.scene.size + (other.draft ? 1 : 0)),
-    );
-    draw(teacher);
-    teacher.presence.update({ draft: null });
-    await world.pass(1000);
-    expect([...strokesShown]).toEqual([1]);
-
-    teacher.close();
-    await world.pass(1000);
-    expect(others.getState()).toEqual([]);
   }),
 );

@@ -89,7 +89,7 @@ export function CodeCard({ invite, boardTitle }: { invite: InviteCode; boardTitl
           {spacedCode(code)}
         </Text>
         <Row>
-          <Stack grow>
+          <Stack grow style={styles.note}>
             <Text variant="caption" color="muted">
               {closed
                 ? t('invite.closed')
@@ -105,12 +105,8 @@ export function CodeCard({ invite, boardTitle }: { invite: InviteCode; boardTitl
 }
 
 const useStyles = themedStyles((colors) => ({
-  plate: {
-    backgroundColor: colors.sunken,
-    borderRadius: radius.card,
-    padding: space.sm,
-    paddingLeft: space.lg + space.xs,
-  },
-  code: { letterSpacing: 4, paddingTop: space.xl, paddingBottom: space.md, paddingRight: space.sm },
+  plate: { backgroundColor: colors.sunken, borderRadius: radius.card, padding: space.sm },
+  code: { letterSpacing: 4, paddingTop: space.xl, paddingBottom: space.md },
+  note: { paddingLeft: space.md },
   share: { flexGrow: 1 },
 }));

@@ -9,7 +9,7 @@ import { useRefusedWork } from '../hooks/useRefusedWork';
 function RefusedBanner({ board }: { board: OpenBoard }) {
   const { t } = useTranslation(['sharing', 'errors', 'common']);
   const { saveAsProject, isSaving, discard } = useRefusedWork(board);
-  const isBarred = useStore(board.status, ({ barred }) => barred !== null);
+  const mayDraw = useStore(board.status, ({ scope }) => scope !== 'view');
   return (
     <Banner tone="danger" message={t('errors:editRefused')}>
       <Row wrap gap="none" justify="flex-end" style={styles.actions}>
@@ -19,7 +19,7 @@ function RefusedBanner({ board }: { board: OpenBoard }) {
           busy={isSaving}
           onPress={saveAsProject}
         />
-        {!isBarred && (
+        {mayDraw && (
           <Button variant="plain" label={t('common:retry')} onPress={board.retryRefused} />
         )}
         <Button variant="quietDanger" label={t('refused.discard')} onPress={discard} />

@@ -49,5 +49,6 @@ export function useJoinForm(linkedCode = '') {
     if (linkedCode) setValue('code', linkedCode);
   }, [linkedCode, setValue]);
 
-  return { ...form, busy: form.busy || joined !== null };
+  const hasJoined = joined !== null;
+  return { ...form, hasJoined, busy: form.busy || hasJoined };
 }

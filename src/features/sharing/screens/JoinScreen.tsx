@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner, FormText, useGoBack, useGoHome } from '@/components';
-import { Button, Stack, typography } from '@/design-system';
+import { Button, Heading, typography } from '@/design-system';
 import { EntranceForm } from '@/features/auth';
 import type { ScreenProps } from '@/navigation';
 import { useSession, type Session } from '@/state/session';
@@ -26,6 +26,7 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>) {
   const form = useJoinForm(linkedCode);
   const goBack = useGoBack();
   const isGuest = session.status === 'guest';
+  const isReturning = isGuest && !form.hasJoined;
   useHomeOnLeaving(session);
 
   return (
@@ -34,37 +35,36 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>) {
       onBack={isGuest ? undefined : goBack}
       intro={t(session.status === 'account' ? 'join.subtitleSignedIn' : 'join.subtitle')}
     >
-      {isGuest && !form.busy && <GuestBoardCard guest={session} />}
-      <Stack gap="lg">
-        <FormText
-          form={form}
-          name="code"
-          label={t('join.code')}
-          placeholder={t('join.codeExample')}
-          autoFocus={!linkedCode && !isGuest}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          style={styles.code}
-        />
-        <FormText
-          form={form}
-          name="displayName"
-          label={t('join.name')}
-          hint={t('join.nameHint')}
-          autoFocus={Boolean(linkedCode) && session.uid === null}
-          autoCapitalize="words"
-          autoComplete="given-name"
-          enterKeyHint="go"
-        />
-        <ErrorBanner error={form.failure} />
-        <Button
-          variant={isGuest && !form.busy ? 'secondary' : 'primary'}
-          label={t('join.submit')}
-          busy={form.busy}
-          onPress={form.submit}
-        />
-      </Stack>
+      {isReturning && <GuestBoardCard guest={session} />}
+      {isReturning && !linkedCode && <Heading>{t('join.another')}</Heading>}
+      <FormText
+        form={form}
+        name="code"
+        label={t('join.code')}
+        hint={t('join.codeHint')}
+        autoFocus={!linkedCode && !isGuest}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        style={styles.code}
+      />
+      <FormText
+        form={form}
+        name="displayName"
+        label={t('join.name')}
+        hint={t('join.nameHint')}
+        autoFocus={Boolean(linkedCode) && session.uid === null}
+        autoCapitalize="words"
+        autoComplete="given-name"
+        enterKeyHint="go"
+      />
+      <ErrorBanner error={form.failure} />
+      <Button
+        variant={isReturning ? 'secondary' : 'primary'}
+        label={t('join.submit')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </EntranceForm>
   );
 }

@@ -1,5 +1,6 @@
 import { IDLE, packActivity, presencePath, type Activity } from '@/domain/sync/presence';
 import { SERVER_TIME } from '../../firebase/database';
+import { changesNothing } from '../changesNothing';
 import { wait } from '../pacing';
 import type { BoardContext } from '../surroundings';
 
@@ -23,8 +24,7 @@ export class Broadcast {
   ) {}
 
   readonly update = (change: Partial<Activity>): void => {
-    const names = Object.keys(change) as (keyof Activity)[];
-    if (names.every((name) => change[name] === this.activity[name])) return;
+    if (changesNothing(change, this.activity)) return;
     this.activity = { ...this.activity, ...change };
     this.repeat();
   };

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import type { BoardElement } from '@/domain/board';
 import type { Board } from '@/domain/sharing/board';
 import type { StoredEdit } from '@/domain/sync/edit';
@@ -9,6 +8,7 @@ import { Replica } from '@/domain/sync/replica';
 import type { Steps } from '@/domain/sync/steps';
 import { boardById } from '../../api/boards.api';
 import type { Unsubscribe } from '../../firebase/database';
+import { changesNothing } from '../changesNothing';
 import { BoardCopy, type Standing } from '../device/boardCopy';
 import { ALL_SAVED, type KeptBoard } from '../keptBoard';
 import type { BoardStatus } from '../openBoard';
@@ -38,7 +38,7 @@ export class CloudBoard implements KeptBoard {
   private readonly connection: Connection;
   private readonly inOrder = inTurn();
   private standing = UNKNOWN;
-  private current = false;
+  private feedIsCurrent = false;
   private seated = false;
   private following = false;
   private leaveRoom: Unsubscribe | undefined;
@@ -54,7 +54,8 @@ export class CloudBoard implements KeptBoard {
       follow: () => this.follow(),
       onChange: () => this.takeConnection(),
     });
-    const maySend = () => this.connection.isUp;
+    // Catching up first shows which queued edits an earlier run has sent already.
+    const maySend = () => this.isCurrent;
     this.sender = new Sender(context, this.queue, { maySend, hear: this.hear });
     this.presence = new Room(context, clock, this.connection);
     this.members = this.presence.members;
@@ -64,8 +65,14 @@ export class CloudBoard implements KeptBoard {
     return this.queue.isMoving || this.queue.disk.isFull;
   }
 
+  private get isCurrent(): boolean {
+    return this.feedIsCurrent && this.connection.isUp;
+  }
+
   async start(): Promise<void> {
-    const [standing] = await Promise.all([this.copy.load(), this.queue.restore()]);
+    // The queue first, since another tab may be moving a commit from there into the copy.
+    await this.queue.restore();
+    const standing = await this.copy.load();
     this.standing = standing ?? UNKNOWN;
     this.isOnDevice = standing !== null;
     this.connection.start();
@@ -111,7 +118,7 @@ export class CloudBoard implements KeptBoard {
     });
     this.attend(true);
     return () => {
-      this.current = false;
+      this.feedIsCurrent = false;
       stopDetails();
       stopFeed?.();
       this.attend(false);
@@ -131,9 +138,9 @@ export class CloudBoard implements KeptBoard {
 
   private readonly onCurrent = (current: boolean): void => {
     // Another tab may have closed with work unsent while we were away.
-    if (current && !this.current) this.queue.restore().catch(this.connection.recover);
+    if (current && !this.feedIsCurrent) this.queue.restore().catch(this.connection.recover);
     if (current) this.connection.allIsWell();
-    this.current = current;
+    this.feedIsCurrent = current;
     this.isOnDevice ||= current;
     this.publish();
   };
@@ -175,11 +182,10 @@ export class CloudBoard implements KeptBoard {
   }
 
   private readonly publish = (): void => {
-    const { copy, queue, connection, standing } = this;
+    const { copy, queue, connection, standing, isCurrent: current } = this;
     if (connection.barred === 'removedFromBoard') queue.refuseAll();
     this.sender.sendWaiting();
     const { unsaved } = queue;
-    const current = this.current && connection.isUp;
     const storageFull = copy.isFull || queue.disk.isFull;
     const isSaved = current && unsaved === 0 && !storageFull;
     const status: BoardStatus = {
@@ -192,6 +198,6 @@ export class CloudBoard implements KeptBoard {
       barred: connection.barred,
     };
     if (current) void copy.summarise(standing);
-    if (!shallow(status, this.status.getState())) this.status.setState(status, true);
+    if (!changesNothing(status, this.status.getState())) this.status.setState(status, true);
   };
 }

@@ -137,8 +137,8 @@ export class Connection {
     this.listener.onChange();
   }
 
-  /** The membership may have gone again while the answer was on its way. */
+  /** If the promised membership does not show, it has gone again or the listener has missed it. */
   private expectMembership(): void {
-    if (!this.member) setTimeout(() => this.member || this.admission.ask(), 3 * RESTART_MS);
+    if (!this.member) setTimeout(() => this.member || this.recover(), 2 * RESTART_MS);
   }
 }

@@ -68,8 +68,9 @@ export function followEdits(
     const source = {
       collection: editsPath(context.boardId),
       schema: heardEditSchema,
-      where: [['at', '>', new Date(copy.cursor)]],
       orderBy: [['at', 'asc']],
+      // A filter would leave out our own pending edits, and the SDK would then fetch each twice.
+      startAfter: [new Date(copy.cursor)],
     } as const;
     const stop = context.database.watchList(source, {
       next: async (snapshot) => {

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import { memberSchema, membersPath, type Member } from '@/domain/sharing/member';
 import {
   hasRoomFor,
@@ -19,6 +18,7 @@ import {
   type StoredPresence,
 } from '@/domain/sync/presence';
 import type { Unsubscribe } from '../../firebase/database';
+import { changesNothing } from '../changesNothing';
 import type { Participant } from '../openBoard';
 import type { ServerClock } from '../serverClock';
 import type { BoardContext } from '../surroundings';
@@ -143,8 +143,10 @@ export class Room {
           ...this.activityOf(uid, seat),
         };
         const was = before.find((other) => other.uid === uid);
-        return was && shallow(was, now) ? was : now;
+        return was && changesNothing(now, was) ? was : now;
       });
-    if (!shallow<readonly Participant[]>(before, others)) this.others.setState(others, true);
+    const isSame =
+      others.length === before.length && others.every((other, i) => other === before[i]);
+    if (!isSame) this.others.setState(others, true);
   }
 }
