@@ -126,9 +126,15 @@ service cloud.firestore {
         || (board.practiceId != null && seesTeam(board.practiceId));
     }
 
+    function runsBoard(board) {
+      return worksOn(board)
+        || (isAccount() && request.auth.uid in board.get('coverIds', []) && isStaff(board.practiceId));
+    }
+
     match /boards/{boardId} {
       allow get: if isBoardMember(boardId);
-      allow read: if worksOn(resource.data);
+      allow get: if runsBoard(resource.data);
+      allow list: if worksOn(resource.data);
       allow read: if isVerified() && request.auth.uid in resource.data.viewerIds;
       allow read: if resource.data.sharedWithTeam == true
         && seesSharedTemplates(resource.data.practiceId);
@@ -187,7 +193,7 @@ service cloud.firestore {
     }
 
     match /inviteCodes/{code} {
-      allow read: if worksOn(get(/databases/$(database)/documents/boards/$(resource.data.boardId)).data);
+      allow read: if runsBoard(get(/databases/$(database)/documents/boards/$(resource.data.boardId)).data);
     }
 
     // A board's thumbnail is also for those who see it in a list and have not opened it yet.

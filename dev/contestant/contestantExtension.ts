@@ -10,10 +10,14 @@ interface GivenStroke {
   points: [number, number, number][];
 }
 
+const ID_DIGITS = 7;
+
 function elementsOf(strokes: GivenStroke[], board: OpenBoard): BoardElement[] {
   const total = strokes.reduce((sum, { points }) => sum + points.length, 0);
   // One buffer for all, as when a board is read from the device.
   const packed = new Float32Array(total * STRIDE);
+  // A board that is loaded has its ids already. These are as long as real ones.
+  const idStem = board.newId().slice(0, -ID_DIGITS);
   let end = 0;
   return strokes.map(({ color, width, points }, z) => {
     const start = end;
@@ -23,7 +27,7 @@ function elementsOf(strokes: GivenStroke[], board: OpenBoard): BoardElement[] {
       packed[end++] = point[2];
     }
     return {
-      id: board.newId(),
+      id: idStem + String(z).padStart(ID_DIGITS, '0'),
       kind: 'stroke',
       data: { tool: 'pen', points: packed.subarray(start, end), hidden: [] },
       color,

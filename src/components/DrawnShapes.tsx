@@ -1,19 +1,23 @@
 import { Path, Text } from 'react-native-svg';
 import { TEXT_FONT, type Drawn, type DrawnPath, type DrawnText } from '@/domain/board/drawing';
 
-function path({ d, color, opacity, strokeWidth }: DrawnPath, key: number) {
+/** Round corners are slow to draw, and cannot be seen on a line of fewer pixels than this. */
+const THINNEST_ROUNDED = 2;
+
+function path({ d, color, opacity, strokeWidth }: DrawnPath, key: number, scale: number) {
   // Plain `opacity` would cost a phone a second bitmap.
-  if (strokeWidth === 0) return <Path key={key} d={d} fill={color} fillOpacity={opacity} />;
+  const alpha = opacity < 1 ? opacity : undefined;
+  if (strokeWidth === 0) return <Path key={key} d={d} fill={color} fillOpacity={alpha} />;
   return (
     <Path
       key={key}
       d={d}
       fill="none"
       stroke={color}
-      strokeOpacity={opacity}
+      strokeOpacity={alpha}
       strokeWidth={strokeWidth}
       strokeLinecap="round"
-      strokeLinejoin="round"
+      strokeLinejoin={strokeWidth * scale < THINNEST_ROUNDED ? 'bevel' : 'round'}
     />
   );
 }
@@ -29,10 +33,16 @@ function line({ x, y, text, size, color }: DrawnText, key: number) {
   );
 }
 
+interface DrawnShapesProps {
+  shapes: readonly Drawn[];
+  /** Pixels to a board unit, if known. */
+  scale?: number;
+}
+
 /** The paths and text of a drawing, for inside an `Svg`. Pictures are left to the caller. */
-export function DrawnShapes({ shapes }: { shapes: readonly Drawn[] }) {
+export function DrawnShapes({ shapes, scale = Infinity }: DrawnShapesProps) {
   return shapes.map((shape, index) => {
-    if (shape.type === 'path') return path(shape, index);
+    if (shape.type === 'path') return path(shape, index, scale);
     return shape.type === 'text' ? line(shape, index) : null;
   });
 }

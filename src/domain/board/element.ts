@@ -80,16 +80,23 @@ export const transformElement = <Element extends Draft>(
 export const isPicture = (element: BoardElement): element is PictureElement =>
   element.kind === 'image' || element.kind === 'pdfPage';
 
-/** Bottom first. Pictures lie under all marks, so that adding one never hides anyone's work. */
-export function byStacking(one: BoardElement, other: BoardElement): number {
-  const layer = one.kind === other.kind ? 0 : Number(isPicture(other)) - Number(isPicture(one));
-  return layer || one.z - other.z || (one.id < other.id ? -1 : 1);
+/** Pictures lie under highlights, and highlights under ink, so neither dims anyone's writing. */
+function layerOf(element: BoardElement): number {
+  if (element.kind === 'stroke') return element.data.tool === 'highlighter' ? 1 : 2;
+  return isPicture(element) ? 0 : 2;
 }
 
-export const boardElementSchema = anyElement.refine(
-  (element) => {
-    const box = boundsOf(element);
-    return widthOf(box) <= LIMITS.span && heightOf(box) <= LIMITS.span;
-  },
-  { when: ({ issues }) => issues.length === 0 },
-);
+/** Bottom first. */
+export const byStacking = (one: BoardElement, other: BoardElement): number =>
+  layerOf(one) - layerOf(other) || one.z - other.z || (one.id < other.id ? -1 : 1);
+
+function isWithinSpan(element: Draft): boolean {
+  const box = boundsOf(element);
+  return widthOf(box) <= LIMITS.span && heightOf(box) <= LIMITS.span;
+}
+
+export const fitsAsText = (draft: Draft<'text'>): boolean =>
+  textData.safeParse(draft.data).success && isWithinSpan(draft);
+
+/** Compiled, since every element from every other device passes through it. */
+export const boardElementSchema = z.compile(anyElement.refine(isWithinSpan));

@@ -17,7 +17,7 @@ function reverted({ before, after }: Change, live: BoardElement | undefined): Bo
   if (after.deleted) return live || before.deleted ? null : before;
   if (!live) return null;
   const fields = EDITED_FIELDS.filter(
-    (field) => before[field] !== after[field] && isEqual(live[field], after[field]),
+    (field) => !isEqual(before[field], after[field]) && isEqual(live[field], after[field]),
   );
   if (fields.length === 0) return null;
   return { ...live, ...Object.fromEntries(fields.map((field) => [field, before[field]])) };

@@ -127,7 +127,7 @@ function outlineSteps(line: Polyline, width: number): string {
 }
 
 /** Characters in each of the two generations of remembered outlines. */
-const GENERATION = 400_000;
+const GENERATION = 250_000;
 type Outlines = WeakMap<Polyline, { width: number; steps: string }>;
 let recent: Outlines = new WeakMap();
 let older: Outlines = new WeakMap();

@@ -11,6 +11,7 @@ export const LIMITS = {
   points: 2000,
   hiddenRanges: 200,
   textLength: 5000,
+  textLines: 200,
   textSize: 1000,
   figureSource: 4000,
   figurePaths: 64,

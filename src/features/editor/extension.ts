@@ -119,5 +119,5 @@ export interface ExtensionProps {
 
 /** Something that another feature adds to the board. Its hook runs in a component of its own. */
 export interface BoardExtension {
-  useParts?: (props: ExtensionProps) => BoardParts;
+  useParts: (props: ExtensionProps) => BoardParts;
 }

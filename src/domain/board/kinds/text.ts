@@ -9,7 +9,11 @@ const BASELINE = 1;
 export const textData = z.object({
   x: coordinate,
   y: coordinate,
-  text: z.string().min(1).max(LIMITS.textLength),
+  text: z
+    .string()
+    .min(1)
+    .max(LIMITS.textLength, { abort: true })
+    .refine((text) => text.split('\n').length <= LIMITS.textLines),
   size: z.number().min(1).max(LIMITS.textSize),
 });
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useReducer, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { EmptyState, LoadFailure, Loading, Screen, useGoBack } from '@/components';
 import { AppError, hasCode } from '@/domain/errors';
 import { BoardEditor, type BoardExtension } from '@/features/editor';
+import { SavingBanners } from '@/features/sharing';
 import { describeError } from '@/services/i18n';
 import type { BoardPlace, OpenBoard } from '@/services/sync';
 import { useSession } from '@/state/session';
@@ -22,7 +23,12 @@ interface ClassroomProps {
 
 type VisitProps = ClassroomProps & { onRetry: () => void };
 
-function Unavailable({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+interface Refusal {
+  error: unknown;
+  onRetry: () => void;
+}
+
+function Unavailable({ error, onRetry }: Refusal) {
   const { t } = useTranslation(['editor', 'common']);
   const goBack = useGoBack();
   if (!hasCode(error, 'boardFull', 'removedFromBoard')) {
@@ -45,29 +51,34 @@ function Unavailable({ error, onRetry }: { error: unknown; onRetry: () => void }
 }
 
 /** Stands in the board's place while it opens, and says why if it cannot. */
-export function Doorway({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+export function Doorway({ error, onRetry, children }: PropsWithChildren<Refusal>) {
   const { t } = useTranslation('editor');
   return (
     <Screen title={t('board')}>
       {error ? <Unavailable error={error} onRetry={onRetry} /> : <Loading />}
+      {children}
     </Screen>
   );
 }
 
-function Seated({
-  board,
-  extensions,
-  lessonId,
-  onRetry,
-  ...given
-}: VisitProps & { board: OpenBoard }) {
+function Seated({ board, extensions, onRetry, ...given }: VisitProps & { board: OpenBoard }) {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const barred = useStore(board.status, (status) => status.barred);
   const title =
     useStore(board.status, ({ details }) => details?.title) ?? given.title ?? t('board');
+  const boardsLesson = useStore(board.status, ({ details }) => details?.lessonId ?? undefined);
+  // A guest who comes back has only the board's address.
+  const isGuest = useSession().status === 'guest';
+  const lessonId = given.lessonId ?? (isGuest ? boardsLesson : undefined);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
-  if (barred) return <Doorway error={new AppError(barred)} onRetry={onRetry} />;
+  if (barred) {
+    return (
+      <Doorway error={new AppError(barred)} onRetry={onRetry}>
+        <SavingBanners board={board} />
+      </Doorway>
+    );
+  }
   return <BoardEditor board={board} title={title} extensions={extensions} lessonId={lessonId} />;
 }
 

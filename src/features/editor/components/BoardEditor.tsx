@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -13,6 +14,7 @@ import { Canvas } from './canvas/Canvas';
 import { BackToWork } from './controls/BackToWork';
 import { BottomBar } from './controls/BottomBar';
 import { SelectionBar } from './controls/SelectionBar';
+import { ToolOptions } from './controls/ToolOptions';
 import { TopBar } from './controls/TopBar';
 import { ExtensionHost, Slot } from './Extensions';
 
@@ -40,6 +42,7 @@ export function BoardEditor({ board, title, extensions, lessonId }: BoardEditorP
   const windowSize = useWindowDimensions();
   const [editor] = useState(() => new EditorSession(board, windowSize));
   const margins = useMargins();
+  const isFocused = useIsFocused();
   // A layout effect ends before the board is closed, so text still being typed is saved.
   useLayoutEffect(() => editor.attach(), [editor]);
   useScreenAwake();
@@ -56,7 +59,7 @@ export function BoardEditor({ board, title, extensions, lessonId }: BoardEditorP
         style={styles.board}
         onLayout={({ nativeEvent }) => editor.view.resize(nativeEvent.layout)}
       >
-        <StatusBar style="dark" />
+        {isFocused && <StatusBar style="dark" />}
         <Canvas />
         <View style={[styles.controls, margins]}>
           <TopBar title={title} />
@@ -66,6 +69,7 @@ export function BoardEditor({ board, title, extensions, lessonId }: BoardEditorP
           <View style={styles.clear} onLayout={noteClearArea}>
             <BackToWork />
             <Slot name="overlay" />
+            <ToolOptions />
           </View>
           <SelectionBar />
           <BottomBar />

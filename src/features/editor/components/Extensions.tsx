@@ -15,8 +15,8 @@ export const ExtensionHost = memo(function ExtensionHost({
   lessonId,
 }: HostProps) {
   const editor = useEditor();
-  const parts = extension.useParts?.({ board: editor.board, editor, lessonId });
-  useLayoutEffect(() => editor.parts.setState({ [place]: parts ?? {} }), [editor, place, parts]);
+  const parts = extension.useParts({ board: editor.board, editor, lessonId });
+  useLayoutEffect(() => editor.parts.setState({ [place]: parts }), [editor, place, parts]);
   return null;
 });
 

@@ -1,11 +1,11 @@
 import { useLayoutEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import type { Box } from '@/domain/board';
 import type { Viewport } from '../model/viewport';
 import type { Painter } from '../tiles/grid';
 import type { Sheet } from '../tiles/mosaic';
-import { Tiler } from '../tiles/tiler';
-import { URGENT_MS } from '../tiles/urgency';
+import { Tiler, URGENT_MS } from '../tiles/tiler';
 
 /** Something to be shown in tiles. */
 export interface TileSource {
@@ -14,6 +14,8 @@ export interface TileSource {
   subscribe?: (listener: (boxes: Box[]) => void) => () => void;
   /** All that is in view is up to date. */
   onWhole?: () => void;
+  /** Work that can wait does, until the next change. */
+  isBusy?: () => boolean;
 }
 
 /** Keeps tiles laid for a view, working only in frames where there is something to do. */
@@ -22,7 +24,7 @@ export function useSheets(source: TileSource, view: Viewport, density: number): 
   const [shown] = useState(() => createStore<Sheet[]>(() => []));
 
   useLayoutEffect(() => {
-    const tiler = new Tiler(source.paint, { density, urgentMs: URGENT_MS });
+    const tiler = new Tiler(source.paint, { density, urgentMs: Platform.select(URGENT_MS) });
     let frame: number | null = null;
     const schedule = () => void (frame ??= requestAnimationFrame(advance));
     function advance() {
@@ -30,7 +32,7 @@ export function useSheets(source: TileSource, view: Viewport, density: number): 
       const { sheets, isWhole, isFinished } = tiler.advance({
         camera: view.camera.getState(),
         visible: view.visibleBox(),
-        isResting: view.isResting,
+        isResting: view.isResting && !source.isBusy?.(),
       });
       if (sheets) shown.setState(sheets, true);
       if (isWhole) source.onWhole?.();

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { create } from 'zustand';
-import { boundsOfAll, LIMITS, overlaps, type BoardElement } from '@/domain/board';
+import { boundsOfAll, fitsAsText, overlaps, type BoardElement } from '@/domain/board';
 import { AppError } from '@/domain/errors';
 import { assetIdsOf } from '@/domain/library/assetIds';
 import { i18n } from '@/services/i18n';
@@ -57,11 +57,16 @@ export async function paste(editor: EditorSession, media: MediaStore): Promise<v
   }
 }
 
+/** Text on a board breaks only where it is told to, so a paragraph is broken at about 70 letters. */
+const wrapped = (text: string) => text.replace(/(?=.{71})(.{40,70}) /g, '$1\n');
+
 /** Pastes text from another app as text, and otherwise what was last copied from a board. */
 export function pasteFromDevice(editor: EditorSession, media: MediaStore, pasted: string): void {
   const text = printable(pasted).trimEnd();
   if (!text || text === useClipboard.getState().copied?.text) return void paste(editor, media);
-  if (text.length > LIMITS.textLength) return showError(new AppError('tooLong'));
   const { color, size } = usePreferences.getState().text;
-  editor.place([{ kind: 'text', data: { x: 0, y: 0, text, size }, color, width: 0 }]);
+  const data = { x: 0, y: 0, text: wrapped(text), size };
+  const draft = { kind: 'text', data, color, width: 0 } as const;
+  if (fitsAsText(draft)) editor.place([draft]);
+  else showError(new AppError('tooLong'));
 }

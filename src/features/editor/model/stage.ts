@@ -74,6 +74,8 @@ export class Stage {
     this.store.setState({ wet });
   }
 
+  readonly isSketching = (): boolean => this.store.getState().wet.length > 0;
+
   encircle(loop: readonly Point[]): void {
     this.store.setState({ loop });
   }

@@ -1,5 +1,14 @@
 import { createStore } from 'zustand';
-import { LINE_HEIGHT, tombstoneOf, type Draft, type ElementOf, type Point } from '@/domain/board';
+import {
+  fitsAsText,
+  LINE_HEIGHT,
+  tombstoneOf,
+  type Draft,
+  type ElementOf,
+  type Point,
+} from '@/domain/board';
+import { AppError } from '@/domain/errors';
+import { showError } from '@/state/toast';
 import { usePreferences } from './preferences';
 import type { EditorSession } from './session';
 
@@ -31,6 +40,7 @@ export class Typing {
     const before = this.store.getState().draft;
     if (!before) return;
     const draft = { ...before, data: { ...before.data, text: printable(typed) } };
+    if (draft.data.text && !fitsAsText(draft)) return showError(new AppError('tooLong'));
     this.store.setState({ draft });
     if (!this.original) this.editor.board.presence.update({ draft });
   };

@@ -11,11 +11,10 @@ export interface Painting {
   bytes: number;
 }
 
-const bytesOf = (shapes: Drawn[]) =>
-  shapes.reduce(
-    (sum, shape) => sum + BYTES_A_SHAPE + (shape.type === 'path' ? shape.d.length : 0),
-    BYTES_A_SHAPE,
-  );
+export const bytesOf = (shape: Drawn) => (shape.type === 'path' ? shape.d.length : BYTES_A_SHAPE);
+
+const totalBytes = (shapes: Drawn[]) =>
+  shapes.reduce((sum, shape) => sum + BYTES_A_SHAPE + bytesOf(shape), BYTES_A_SHAPE);
 
 /** The shapes of cells, worked out a slice at a time and kept up to a limit. */
 export class Paintings {
@@ -36,7 +35,7 @@ export class Paintings {
     const steps = this.begun.get(cell.key)?.steps ?? this.paint(cell);
     while (performance.now() < deadline) {
       const step = steps.next();
-      if (step.done) return this.keep({ cell, shapes: step.value, bytes: bytesOf(step.value) });
+      if (step.done) return this.keep({ cell, shapes: step.value, bytes: totalBytes(step.value) });
     }
     this.begun.set(cell.key, { cell, steps });
     return null;

@@ -2,6 +2,7 @@ import {
   centreOf,
   distance,
   grow,
+  intersection,
   MIN_ZOOM,
   overlaps,
   scaleAbout,
@@ -14,8 +15,14 @@ import { cellsOver, spanAt, TILE_PIXELS, type Cell, type Painter } from './grid'
 import { Mosaic, type Anchor, type Sheet } from './mosaic';
 import { Paintings } from './paintings';
 
+/**
+ * Milliseconds a frame for filling gaps in view. A browser shows nothing until the frame is done, so
+ * there a late frame is better than a blank one. A phone's camera moves on whatever JavaScript does,
+ * and the same thread has to answer the pen.
+ */
+export const URGENT_MS = { web: 250, default: 4 };
 /** Milliseconds a frame for work that can wait. */
-const SPARE_MS = { moving: 3, resting: 5 };
+const SPARE_MS = { moving: 3, resting: 4 };
 /** Showing a tile costs time after it is painted, in React and in the renderer. */
 const SHOWING_MS = { aTile: 0.25, aByte: 0.00003 };
 /** Tiles just out of view are laid only while all the bitmaps fit in this. */
@@ -42,8 +49,13 @@ export interface Progress {
 
 interface Device {
   density: number;
-  /** Milliseconds a frame for filling gaps in view. */
   urgentMs: number;
+}
+
+/** What zooming out would show just before tiles of this size give way to larger ones. */
+function widestView({ camera, visible }: Outlook, span: number): Box {
+  const zoom = Math.max(MIN_ZOOM, (TILE_PIXELS / span) * Math.SQRT1_2);
+  return transformBox(visible, scaleAbout(centreOf(visible), camera.zoom / zoom));
 }
 
 /** Decides, a frame at a time, which tiles show a board. */
@@ -80,7 +92,7 @@ export class Tiler {
     const span = spanAt(camera.zoom);
     const inView = cellsOver(visible, span);
     this.moveAnchor(outlook);
-    this.evict(visible, span);
+    this.evict(outlook, span);
 
     this.deadline = performance.now() + this.device.urgentMs;
     const isWhole = inView.every(
@@ -109,13 +121,12 @@ export class Tiler {
     this.anchor = { key: anchor.key + 1, x: snap(camera.x), y: snap(camera.y), zoom: camera.zoom };
   }
 
-  private evict(visible: Box, span: number): void {
+  private evict({ visible, isResting }: Outlook, span: number): void {
     const near = grow(visible, span);
-    this.mosaic.remove(
-      ({ cell }, isOutdated) =>
-        cell.span > span * MOST_ENLARGEMENT ||
-        !overlaps(cell, isOutdated || cell.span > span ? visible : near),
-    );
+    this.mosaic.remove(({ cell, anchor }, isOutdated) => {
+      const isSpent = isOutdated || cell.span > span || (isResting && anchor !== this.anchor);
+      return cell.span > span * MOST_ENLARGEMENT || !overlaps(cell, isSpent ? visible : near);
+    });
   }
 
   /** False if time ran out. A larger tile gives way only to all its parts in view at once. */
@@ -137,24 +148,24 @@ export class Tiler {
     return true;
   }
 
-  private neighbourhood({ camera, visible }: Outlook, span: number): Cell[] {
+  private neighbourhood(outlook: Outlook, span: number): Cell[] {
+    const { camera, visible } = outlook;
     if (camera.zoom > this.anchor.zoom) return [];
-    const cells = cellsOver(grow(visible, span / 2), span);
+    const ring = grow(visible, span / 2);
+    // While zooming out, tiles beyond the reach of this size would be replaced unseen.
+    const reach = camera.zoom < this.anchor.zoom ? widestView(outlook, span) : ring;
+    const cells = cellsOver(intersection(ring, reach) ?? ring, span);
     const bytesEach = 4 * (span * this.anchor.zoom * this.device.density) ** 2;
     return cells.length * bytesEach > MOST_BITMAP_BYTES ? [] : cells;
   }
 
   /** Paints what zooming out from here would uncover, and forgets all else. */
-  private prepareWiderViews({ camera, visible }: Outlook, span: number): boolean {
-    if (this.preparedFor !== camera) {
-      this.preparedFor = camera;
+  private prepareWiderViews(outlook: Outlook, span: number): boolean {
+    if (this.preparedFor !== outlook.camera) {
+      this.preparedFor = outlook.camera;
       this.unprepared = [];
       for (let wider = spanAt(MIN_ZOOM); wider >= span; wider /= 2) {
-        const furthestZoom = Math.max(MIN_ZOOM, (TILE_PIXELS / wider) * Math.SQRT1_2);
-        const zoomedOut = scaleAbout(centreOf(visible), camera.zoom / furthestZoom);
-        this.unprepared.push(
-          ...cellsOver(grow(transformBox(visible, zoomedOut), wider / 2), wider),
-        );
+        this.unprepared.push(...cellsOver(widestView(outlook, wider), wider));
       }
       const wanted = new Set(this.unprepared.map(({ key }) => key));
       this.paintings.forget(({ key }) => !wanted.has(key));

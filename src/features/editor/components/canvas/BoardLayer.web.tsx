@@ -20,4 +20,10 @@ export function BoardLayer({ view, anchor, density, children }: BoardLayerProps)
   );
 }
 
-const LAYER = { position: 'absolute', left: 0, top: 0, willChange: 'transform' } as const;
+const LAYER = {
+  position: 'absolute',
+  left: 0,
+  top: 0,
+  willChange: 'transform',
+  contain: 'layout size',
+} as const;

@@ -11,6 +11,7 @@ function marksOf(scene: Scene, density: number, stage: Stage | undefined): TileS
   return {
     paint: marksPainter(scene, density, stage?.versionOf),
     onWhole: stage?.dry,
+    isBusy: stage?.isSketching,
     subscribe(listener) {
       const stopStage = stage?.subscribe(listener);
       const stopScene = scene.subscribe(({ removed, added }) =>

@@ -1,12 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Keyboard, Platform, StyleSheet, TextInput } from 'react-native';
+import {
+  AppState,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { useStore } from 'zustand';
 import { fixedColors, space } from '@/design-system';
 import {
   boundsOf,
   heightOf,
-  LIMITS,
   LINE_HEIGHT,
   lineWidth,
   TEXT_FONT,
@@ -36,6 +42,8 @@ function Field({ draft }: { draft: Draft<'text'> }) {
   const { t } = useTranslation('editor');
   const { typing, view } = useEditor();
   const camera = useCamera();
+  const end = draft.data.text.length;
+  const [firstCaret, setFirstCaret] = useState<TextInputProps['selection']>({ start: end, end });
 
   useEffect(() => {
     const keyboard = Keyboard.addListener('keyboardDidShow', () => reveal(view, draft));
@@ -68,7 +76,8 @@ function Field({ draft }: { draft: Draft<'text'> }) {
       allowFontScaling={false}
       aria-label={t('textField')}
       value={draft.data.text}
-      maxLength={LIMITS.textLength}
+      selection={firstCaret}
+      onSelectionChange={() => setFirstCaret(undefined)}
       onChangeText={type}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && typing.finish()}
       onBlur={typing.finish}

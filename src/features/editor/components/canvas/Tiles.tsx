@@ -30,7 +30,7 @@ const TileView = memo(function TileView({ tile, density }: { tile: Tile; density
         { left: points(x - anchor.x, density), top: points(y - anchor.y, density) },
       ]}
     >
-      <DrawnShapes shapes={shapes} />
+      <DrawnShapes shapes={shapes} scale={zoom * density} />
     </Svg>
   );
 });

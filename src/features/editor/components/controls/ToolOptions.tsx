@@ -113,9 +113,10 @@ export function ToolOptions() {
   const styles = useStyles();
   const tool = useEditorState((state) => state.tool);
   const hasSelection = useEditorState(({ selected }) => selected.length > 0);
+  if (!useEditorState(({ optionsOpen }) => optionsOpen)) return null;
   return (
     <Pill role="group" aria-label={t('options')} style={styles.panel}>
-      {tool === 'select' && <Selecting />}
+      {tool === 'select' && !hasSelection && <Selecting />}
       {tool === 'eraser' && <Erasing />}
       {tool === 'shape' && (
         <>
@@ -133,10 +134,9 @@ export function ToolOptions() {
 const useStyles = themedStyles((colors) => ({
   panel: {
     position: 'absolute',
-    bottom: '100%',
+    bottom: 0,
     alignSelf: 'center',
     width: 248,
-    marginBottom: space.sm,
     padding: space.md,
     gap: space.sm,
     flexDirection: 'column',

@@ -1,6 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/design-system';
 import { useEditor, useEditorState, useParts } from '../../hooks/useEditor';
 import { useRoomyToolbar } from '../../hooks/useRoomyToolbar';
@@ -11,7 +11,6 @@ import { InsertButton } from './InsertButton';
 import { Pill, PillDivider } from './Pill';
 import { Swatches } from './Swatches';
 import { ToolButton } from './ToolButton';
-import { ToolOptions } from './ToolOptions';
 
 /** Pressing the tool in hand opens its options. Shapes open theirs at once, to choose which. */
 function OwnTool({ name, showsInk }: { name: ToolName; showsInk: boolean }) {
@@ -49,9 +48,10 @@ export function GuestTools() {
   ));
 }
 
-function OptionsButton({ open }: { open: boolean }) {
+function OptionsButton() {
   const { t } = useTranslation('editor');
   const editor = useEditor();
+  const open = useEditorState(({ optionsOpen }) => optionsOpen);
   const hasNone = useEditorState(({ tool, guestTool }) => tool === 'hand' || guestTool !== null);
   return (
     <IconButton
@@ -68,26 +68,22 @@ function OptionsButton({ open }: { open: boolean }) {
 export function Toolbar() {
   const { t } = useTranslation('editor');
   const wide = useRoomyToolbar();
-  const optionsOpen = useEditorState((state) => state.optionsOpen);
   return (
-    <View style={styles.frame}>
-      <Pill role="toolbar" aria-label={t('toolbar')}>
-        {TOOL_NAMES.filter((name) => wide || name !== 'hand').map((name) => (
-          <OwnTool key={name} name={name} showsInk={!wide} />
-        ))}
-        {wide && <GuestTools />}
-        <InsertButton />
-        {wide && (
-          <>
-            <PillDivider />
-            <Swatches count={4} />
-            <OptionsButton open={optionsOpen} />
-          </>
-        )}
-      </Pill>
-      {optionsOpen && <ToolOptions />}
-    </View>
+    <Pill role="toolbar" aria-label={t('toolbar')} style={styles.toolbar}>
+      {TOOL_NAMES.filter((name) => wide || name !== 'hand').map((name) => (
+        <OwnTool key={name} name={name} showsInk={!wide} />
+      ))}
+      {wide && <GuestTools />}
+      <InsertButton />
+      {wide && (
+        <>
+          <PillDivider />
+          <Swatches count={4} />
+          <OptionsButton />
+        </>
+      )}
+    </Pill>
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignSelf: 'center', maxWidth: '100%' } });
+const styles = StyleSheet.create({ toolbar: { alignSelf: 'center', maxWidth: '100%' } });
