@@ -12,3 +12,10 @@ export async function confirmEnd(dialog) {
   await dialog.getByRole('button', { name: /^(End|Log) (and charge|at no charge)/ }).click();
   await expect(dialog).toBeHidden();
 }
+
+export async function chooseCsv(page, lines) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a CSV file').click();
+  const buffer = Buffer.from(lines.join('\r\n'));
+  await (await chooser).setFiles({ name: 'students.csv', mimeType: 'text/csv', buffer });
+}

@@ -8,9 +8,11 @@ export interface Reading {
   table: Table;
   /** The first row, counted from 1, whose quotation marks do not pair up. */
   misquotedRow: number | null;
+  cutShort: boolean;
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const MOST_LINES = 50_000;
 const DECIMAL = /^-?\d+\.\d+$/;
 /** What a spreadsheet would run. A negative number is left a number. */
 const FORMULA = /^(?!-\d+([.,]\d+)?$)(\s*[=+\-@]|[\t\r])/;
@@ -29,9 +31,14 @@ function textOf(bytes: Uint8Array): string {
 export function readingsOf(bytes: Uint8Array): Reading[] {
   const text = textOf(bytes).replace(/\r\n?/g, '\n');
   return SEPARATORS.map((delimiter) => {
-    const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+    const options = { delimiter, newline: '\n', preview: MOST_LINES } as const;
+    const { data, errors, meta } = Papa.parse<string[]>(text, options);
     const [error] = errors;
-    return { table: data, misquotedRow: error ? (error.row ?? 0) + 1 : null };
+    return {
+      table: data,
+      misquotedRow: error ? (error.row ?? 0) + 1 : null,
+      cutShort: meta.truncated,
+    };
   });
 }
 

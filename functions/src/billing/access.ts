@@ -1,12 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { mayPostFor } from '@/domain/billing/access';
-import { contactSchema } from '@/domain/people/contact';
-import { requireRow } from '../lib/documents';
 import { assertManagesTeam, requireStaff } from '../lib/staff';
+import { requireContact } from '../people/contacts';
 
 /** The payer, for a caller who may post to their ledger. */
 export async function requireAccount(uid: string, accountId: string, within?: Transaction) {
-  const payer = await requireRow(contactSchema, `contacts/${accountId}`, within);
+  const payer = await requireContact(accountId, within);
   const staff = await requireStaff(uid, payer.practiceId, within);
   if (!mayPostFor(staff, payer)) assertManagesTeam(staff);
   return { payer, staff };

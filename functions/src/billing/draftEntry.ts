@@ -6,9 +6,10 @@ import { entrySchema } from '@/domain/billing/ledger';
 import { lessonRecordSchema } from '@/domain/billing/record';
 import { AppError } from '@/domain/errors';
 import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
-import { contactSchema, payerOf } from '@/domain/people/contact';
+import { payerOf } from '@/domain/people/contact';
 import { dateOf } from '@/domain/time';
 import { requireRow } from '../lib/documents';
+import { requireContact } from '../people/contacts';
 import { requireAccount } from './access';
 import { entryPath, type NewEntry } from './ledger';
 
@@ -77,7 +78,7 @@ const reversal: Draft<'reversal'> = async ({ entryId, note }, context) => {
 
 const lateCancellation: Draft<'lateCancellation'> = async ({ type, ...fee }, context) => {
   const { lessonId, studentId } = fee;
-  const student = await requireRow(contactSchema, `contacts/${studentId}`, context.transaction);
+  const student = await requireContact(studentId, context.transaction);
   const head = await headOf(payerOf(student), context);
   const lesson = await requireRow(lessonSchema, lessonPath(lessonId), context.transaction);
   if (!lesson.studentIds.includes(studentId)) throw new AppError('notFound');

@@ -28,18 +28,15 @@ export const importStudents = implement(
       const takenIds = new Set(everyone.map(({ id }) => id));
       const contacts = everyone.filter(({ teacherIds }) => mayChange(staff, teacherIds));
       const register = new Register(contacts);
-      const intake = new Intake(staff, everyone, packages);
+      const admitted = rows.flatMap((row) => {
+        const [id, admission] = [idOf(practiceId, row), register.admit(row)];
+        return admission.status === 'new' && !takenIds.has(id) ? { id, row, ...admission } : [];
+      });
 
-      let added = 0;
-      for (const row of rows) {
-        const id = idOf(practiceId, row);
-        const admission = takenIds.has(id) ? null : register.admit(row);
-        if (admission?.status !== 'new') continue;
-        intake.add(id, row, admission.family);
-        added += 1;
-      }
+      const intake = new Intake(staff, everyone, packages);
+      admitted.forEach(({ id, row, family }) => intake.add(id, row, family));
       intake.writeIn(transaction);
-      return { added };
+      return { added: admitted.length };
     }),
   { memory: '512MiB' },
 );

@@ -2,10 +2,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import * as contracts from '@/domain/billing/contracts';
 import { balanceSchema, entrySchema, type Entry } from '@/domain/billing/ledger';
 import { AppError } from '@/domain/errors';
-import { contactSchema } from '@/domain/people/contact';
 import { db } from '../lib/admin';
-import { findRow, listRows, requireRow } from '../lib/documents';
+import { findRow } from '../lib/documents';
 import { implement } from '../lib/implement';
+import { contactsWith, requireContact } from '../people/contacts';
 import { draftEntry } from './draftEntry';
 import { balancePath, entryPath, noteLessonPrice, postEntries, type NewEntry } from './ledger';
 import { currentRate } from './rates';
@@ -16,9 +16,8 @@ const isRetryOf = (posted: Entry, entry: NewEntry) =>
   );
 
 async function studentsOn(accountId: string) {
-  const payer = await requireRow(contactSchema, `contacts/${accountId}`);
-  if (payer.kind === 'student') return [payer];
-  return listRows(contactSchema, db.collection('contacts').where('parentId', '==', accountId));
+  const payer = await requireContact(accountId);
+  return payer.kind === 'student' ? [payer] : contactsWith('parentId', accountId);
 }
 
 /**

@@ -3,10 +3,11 @@ import * as z from 'zod';
 import { rateOf, ratePackageSchema, rateSchema, type Rate } from '@/domain/billing/ratePackage';
 import type { Lesson } from '@/domain/lessons/lesson';
 import { teamMemberSchema } from '@/domain/organisation/practice';
-import { contactSchema, type Contact } from '@/domain/people/contact';
+import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
-import { findRow, requireRow } from '../lib/documents';
+import { findRow } from '../lib/documents';
 import { teamPath } from '../lib/staff';
+import { requireContact } from '../people/contacts';
 
 export interface RatedStudent {
   student: Contact;
@@ -40,7 +41,7 @@ export async function ratedStudents(lesson: Lesson, within?: Transaction): Promi
       : null;
   return Promise.all(
     [...new Set(lesson.studentIds)].map(async (studentId) => {
-      const student = await requireRow(contactSchema, `contacts/${studentId}`, within);
+      const student = await requireContact(studentId, within);
       if (lesson.kind === 'meeting') return { student, rate: null };
       const rate = fixed ? fixed.rates[studentId] : await currentRate(lesson, student, within);
       return { student, rate: rate ?? null };

@@ -6,7 +6,7 @@ import { db } from '../lib/admin';
 import { postEntries, type NewEntry } from './ledger';
 import { Tallies } from './Tallies';
 
-function chargeOf(record: LessonRecord, createdBy: string): NewEntry[] {
+export function chargeOf(record: LessonRecord, createdBy: string): NewEntry[] {
   const { practiceId, lessonId, studentId, teacherId, date, currency, amountMinor } = record;
   if (!currency || amountMinor === 0) return [];
   return [
@@ -50,7 +50,7 @@ function tally(tallies: Tallies, record: LessonRecord, firstOfClass: boolean): v
   }
 }
 
-/** Writes one lesson's records, together with their charges and every total that they add to. */
+/** Writes records, a lesson's side by side, with their charges and every total that they add to. */
 export function writeRecords(
   transaction: Transaction,
   records: readonly LessonRecord[],
@@ -60,7 +60,7 @@ export function writeRecords(
   records.forEach((record, index) => {
     const { id, ...fields } = record;
     transaction.create(db.doc(`lessonRecords/${id}`), fields);
-    tally(tallies, record, index === 0);
+    tally(tallies, record, record.lessonId !== records[index - 1]?.lessonId);
   });
   tallies.writeIn(transaction);
   postEntries(

@@ -3,15 +3,13 @@ import { documentId, instant, localDate } from '../fields';
 import { ledgerId } from './ids';
 import { sum } from './money';
 
-export const entryKindSchema = z.enum(['charge', 'payment', 'adjustment']);
-
 /** `transactions/{id}`: one line of a payer's ledger, written once and never changed or deleted. */
 export const entrySchema = z.object({
   id: ledgerId,
   practiceId: documentId,
   /** The contact who pays. */
   accountId: documentId,
-  kind: entryKindSchema,
+  kind: z.enum(['charge', 'payment', 'adjustment']),
   /** Charges are negative. */
   amountMinor: z.int(),
   currency: z.string(),
@@ -42,7 +40,6 @@ export const balanceSchema = z.object({
   lessonPrices: z.record(z.string(), z.int()).default({}),
 });
 
-export type EntryKind = z.infer<typeof entryKindSchema>;
 export type Entry = z.infer<typeof entrySchema>;
 export type Balance = z.infer<typeof balanceSchema>;
 

@@ -1,7 +1,7 @@
 import type { AmountErrorCode } from '../errors/billing';
 import { CURRENCIES, decimalsOf, MAX_AMOUNT_MINOR } from './money';
 
-export type ParsedAmount = { minor: number } | { fault: AmountErrorCode };
+type ParsedAmount = { minor: number } | { fault: AmountErrorCode };
 
 const LONGEST = 60;
 const GROUPED = /^[1-9]\d{0,2}([., ])(?:\d{3}\1)*\d{3}$/;
@@ -31,6 +31,8 @@ function marksOf(currency: string): string[] {
 }
 
 export const isMarkOf = (mark: string, currency: string) => marksOf(currency).includes(bare(mark));
+
+export const namesCurrency = (mark: string) => CURRENCIES.has(bare(mark)) || /[$£¥₠-₿]/.test(mark);
 
 /** Parts `-€1 200,50` into its sign, its currency mark and its digits with their separators. */
 export function splitAmount(typed: string) {
@@ -79,8 +81,7 @@ export function parseAmount(typed: string, currency: string): ParsedAmount {
   const parts = splitAmount(typed);
   if (!parts) return { fault: 'amountInvalid' };
   if (parts.mark && !isMarkOf(parts.mark, currency)) {
-    const isCurrency = CURRENCIES.has(parts.mark) || /[$£¥₠-₿]/.test(parts.mark);
-    return { fault: isCurrency ? 'amountOtherCurrency' : 'amountInvalid' };
+    return { fault: namesCurrency(parts.mark) ? 'amountOtherCurrency' : 'amountInvalid' };
   }
   const amount = toMinor(parts.digits, decimalsOf(currency));
   return 'minor' in amount && parts.negative ? { minor: 0 - amount.minor } : amount;

@@ -5,7 +5,7 @@ import { overruns, spanFrom, type Span } from './span';
 
 type Clock = Omit<Quote, 'students'>;
 
-export type SpanChoice = 'whole' | 'together' | 'planned';
+type SpanChoice = 'whole' | 'together' | 'planned';
 
 /** The spans that End offers in one tap, and the one that it starts on. */
 export function proposalsFor(

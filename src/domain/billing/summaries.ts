@@ -2,7 +2,7 @@ import { shiftMonth } from '../time';
 import { monthOfDate, monthsBetween, type Period } from './period';
 import type { Figures, LedgerTotals, LessonTotals } from './totals';
 
-export interface Teaching {
+interface Teaching {
   lessons: number;
   minutes: number;
   /** Charged, by currency. */

@@ -18,7 +18,7 @@ interface Enrolled extends Person {
   fromFile: boolean;
 }
 
-const nameKey = ({ name }: Person) => folded(name).replace(/\s+/g, ' ');
+const nameKey = ({ name }: Person) => folded(name).replace(/[\s'’.,–-]/g, '');
 const emailsDiffer = (one: Person, other: Person) =>
   Boolean(one.email && other.email && one.email !== other.email);
 
@@ -46,24 +46,29 @@ export class Register {
   /** Rows are admitted in the file's order, since each is checked against those before it. */
   admit({ student, parent, currency, openingMinor }: ImportRow): Admission {
     const knownFamily = parent && this.findFamily(parent);
-    const namesake = this.students
-      .get(nameKey(student))
-      ?.find((other) =>
-        parent && other.family
-          ? other.family === knownFamily || nameKey(other.family) === nameKey(parent)
-          : !emailsDiffer(student, other),
-      );
-    if (namesake) return { status: namesake.fromFile ? 'repeatedStudent' : 'known' };
-
-    // Siblings' balances add up, but the same figure twice may be the family's, written on each row.
+    const namesake = this.findStudent(student, parent, knownFamily);
     const opening = `${openingMinor} ${currency}`;
+    if (namesake) {
+      knownFamily?.openings.add(opening);
+      return { status: namesake.fromFile ? 'repeatedStudent' : 'known' };
+    }
+    // Siblings' balances add up, but the same figure twice may be the family's, on each row.
     if (openingMinor !== 0 && knownFamily?.openings.has(opening)) {
       return { status: 'repeatedBalance' };
     }
     const family = knownFamily ?? (parent && this.addFamily(parent, null));
     family?.openings.add(opening);
+    if (family && !family.contact) family.email ??= parent?.email ?? null;
     file(this.students, nameKey(student), { ...student, family, fromFile: true });
     return { status: 'new', family };
+  }
+
+  private findStudent(student: Person, parent: Person | null, family?: Family | null) {
+    const isSame = (other: Enrolled) =>
+      parent && other.family
+        ? other.family === family || nameKey(other.family) === nameKey(parent)
+        : !emailsDiffer(student, other);
+    return this.students.get(nameKey(student))?.find(isSame);
   }
 
   private findFamily(parent: Person): Family | undefined {

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import { CURRENCIES } from '../billing/money';
-import { isMarkOf, parseAmount, splitAmount } from '../billing/parseAmount';
+import { isMarkOf, namesCurrency, parseAmount, splitAmount } from '../billing/parseAmount';
 import type { Basis } from '../billing/ratePackage';
 import type { AmountErrorCode } from '../errors/billing';
 import { emailAddress, personName } from '../fields';
@@ -93,7 +93,7 @@ function currencyOf(named: Cell | undefined, amounts: (Cell | undefined)[], assu
   const marks = amounts.flatMap((cell) =>
     cell ? [splitAmount(cell.text)?.mark, markInHeading(cell.heading)] : [],
   );
-  const mark = named?.text ?? marks.find(Boolean) ?? assumed;
+  const mark = named?.text ?? marks.find((one) => one && namesCurrency(one)) ?? assumed;
   if (CURRENCIES.has(mark.toUpperCase())) return mark.toUpperCase();
   const currency = [assumed, ...KNOWN_BY_SIGN].find((candidate) => isMarkOf(mark, candidate));
   if (!currency) throw new RowProblem('currencyUnclear', mark);

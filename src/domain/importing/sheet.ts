@@ -5,8 +5,10 @@ import { MOST_MEGABYTES, MOST_ROWS, type ImportRow } from './contracts';
 import { readRow, RowProblem, type Assumptions, type Cells } from './readRow';
 
 const MOST_TITLE_ROWS = 30;
-const NOTHING = /^([-–—]|n\/?a|none|null)?$/i;
-const TOTAL = /^(grand |sub)?totals?:?$|^sum$/i;
+const MOST_COLUMNS = 500;
+const NOTHING = /^([-–—]|n\/a|none)?$/i;
+const ONLY_MARKS = /^[\s*=_`#.–—-]*$/;
+const TOTAL = /^(grand |sub)?totals?:?$/i;
 
 export interface Sheet {
   headings: string[];
@@ -15,7 +17,7 @@ export interface Sheet {
   rows: { number: number; texts: string[] }[];
 }
 
-export type SheetRow = { number: number } & ({ row: ImportRow } | { problem: RowProblem });
+type SheetRow = { number: number } & ({ row: ImportRow } | { problem: RowProblem });
 
 const tooLarge = () => new AppError('csvTooLarge', { rows: MOST_ROWS, megabytes: MOST_MEGABYTES });
 
@@ -36,6 +38,7 @@ function findHeader(readings: readonly Reading[]) {
     .flatMap((reading) =>
       reading.table
         .slice(0, MOST_TITLE_ROWS)
+        .map((cells) => cells.slice(0, MOST_COLUMNS))
         .map((cells, index) => ({ reading, cells, index, score: scoreAsHeader(cells) })),
     )
     .sort((one, other) => other.score - one.score);
@@ -44,11 +47,13 @@ function findHeader(readings: readonly Reading[]) {
 }
 
 export function sheetOf(readings: readonly Reading[]): Sheet {
-  const { reading, cells, index, score } = findHeader(readings);
+  const { reading, cells, index } = findHeader(readings);
+  const headings = cells.map(tidy);
+  if (reading.cutShort) throw tooLarge();
   if (reading.misquotedRow) throw new AppError('csvOpenQuote', { row: reading.misquotedRow });
   const isStudent = (texts: string[]) => {
-    const first = texts.find(Boolean);
-    return first && !TOTAL.test(first) && scoreAsHeader(texts) < score;
+    const first = texts.find((text) => !ONLY_MARKS.test(text));
+    return first && !TOTAL.test(first) && texts.some((text, at) => text !== headings[at]);
   };
   const rows = reading.table
     .map((texts, position) => ({ number: position + 1, texts: texts.map(tidy) }))
@@ -56,7 +61,6 @@ export function sheetOf(readings: readonly Reading[]): Sheet {
     .filter(({ texts }) => isStudent(texts));
   if (rows.length === 0) throw new AppError('csvNoRows');
   if (rows.length > MOST_ROWS) throw tooLarge();
-  const headings = cells.map(tidy);
   return { headings, columns: columnsOf(headings), rows };
 }
 

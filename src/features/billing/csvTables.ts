@@ -5,6 +5,7 @@ import type { Table } from '@/domain/csv';
 import { wallClockOf } from '@/domain/time';
 import { i18n } from '@/services/i18n';
 import type { billing } from '@/services/i18n/en/billing';
+import { entryLabel } from './wording';
 
 export type NameOf = (id: string | null) => string;
 
@@ -22,7 +23,7 @@ export const entriesTable = (entries: readonly Entry[], nameOf: NameOf) =>
     ['date', ({ date }) => date],
     ['payer', ({ accountId }) => nameOf(accountId)],
     ['kind', ({ kind }) => kind],
-    ['description', ({ kind, reason }) => t(`entry.${reason ?? kind}`)],
+    ['description', entryLabel],
     ['student', ({ studentId }) => nameOf(studentId)],
     ['teacher', ({ teacherId }) => nameOf(teacherId)],
     ['minutes', ({ minutes }) => String(minutes ?? '')],

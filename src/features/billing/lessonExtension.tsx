@@ -39,7 +39,7 @@ function useParts({ board, lessonId }: ExtensionProps): BoardParts {
       },
     ],
     banner: justEnded && (
-      <Banner tone="positive" icon={CircleCheck} message={t(`end.banner.${own?.kind ?? 'lesson'}`)}>
+      <Banner tone="positive" icon={CircleCheck} message={t(`end.banner.${own?.kind ?? 'others'}`)}>
         {own && own.studentIds.length > 0 && (
           <Button
             variant="quiet"

@@ -7,16 +7,16 @@ import { money } from '@/services/i18n/money';
 export const ledgerDate = (date: string, style: 'date' | 'month' | 'shortMonth' = 'date') =>
   dateFormatsIn('UTC')[style](new Date(date));
 
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
-
 export const entryLabel = ({ reason, kind }: Entry) => i18n.t(`billing:entry.${reason ?? kind}`);
 
-/** One sum for each currency, since currencies are never added together. */
-export function sumsOf(amounts: readonly { amountMinor: number; currency: string }[]): string[] {
+/** One sum for each currency, never added together. A `sign` of -1 writes debts as amounts. */
+export function sumsOf(
+  amounts: readonly { amountMinor: number; currency: string }[],
+  sign = 1,
+): string[] {
   const sums = new Map<string, number>();
   for (const { amountMinor, currency } of amounts) {
-    sums.set(currency, (sums.get(currency) ?? 0) + Math.abs(amountMinor));
+    sums.set(currency, (sums.get(currency) ?? 0) + sign * amountMinor);
   }
   return [...sums].map(([currency, minor]) => money(minor, currency));
 }

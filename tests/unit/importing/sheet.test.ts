@@ -80,6 +80,12 @@ test('each bad row is named by its number in the spreadsheet, and the others sti
   expect(rowsOf(file).map(({ student }) => student.name)).toEqual(['Gus']);
 });
 
+test('names that look like headings or blanks are kept, and a repeated header is not', () => {
+  const names = (file) => rowsOf(file).map(({ student }) => student.name);
+  expect(names('Student\nStudent 1\nStudent\nSum\n---')).toEqual(['Student 1', 'Sum']);
+  expect(names('First name,Surname\nNa,Li')).toEqual(['Na Li']);
+});
+
 test('a student is known by name, unless they belong to another family', () => {
   const contacts = [
     { id: 'p', kind: 'parent', name: 'Pat Lee', email: null, parentId: null },
@@ -92,6 +98,15 @@ test('a student is known by name, unless they belong to another family', () => {
   expect([known, added].map((rows) => rows.map(({ number }) => number))).toEqual([[2], [3]]);
 });
 
+test('a family’s balance on two rows is still queried once the first has been imported', () => {
+  const contacts = [
+    { id: 'p', kind: 'parent', name: 'Pat', email: null, parentId: null },
+    { id: 's', kind: 'student', name: 'Gus', email: null, parentId: 'p' },
+  ];
+  const { problems } = preview('Name,Parent,Owed\nGus,Pat,80\nHal,Pat,80', contacts);
+  expect(problems.map(({ problem }) => problem.fault)).toEqual(['repeatedBalance']);
+});
+
 test.each([
   ['csvNotUtf8', Buffer.from('Name\nZoë', 'latin1')],
   ['csvNotUtf8', Buffer.from('Name\nZoe', 'utf16le')],
@@ -100,6 +115,7 @@ test.each([
   ['csvNoRows', 'Name,Rate\n,\n'],
   ['csvOpenQuote', 'Name,Rate\n"Zoë,40\nLeo,35'],
   ['csvRepeatedColumn', 'Name,Rate,Price\nZoë,40,35'],
+  ['csvTooLarge', `Name\nLeo${'\n'.repeat(100_000)}Zoë`],
   ['csvTooLarge', `Name\n${'Zoë\n'.repeat(2001)}`],
 ])('a file is refused as %s', (code, file) => {
   expect(() => sheet(file)).toThrow(code);

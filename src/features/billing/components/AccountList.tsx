@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SearchField } from '@/components';
-import { Avatar, Button, ListCard, ListRow, Section, Stack, Text } from '@/design-system';
+import { Avatar, ListRow, Section, Stack, Text, useWideWindow } from '@/design-system';
 import { ACCOUNT_STATES, type PayerAccount } from '@/domain/billing/accounts';
 import { matchesSearch } from '@/domain/search';
 import { useOptionalStaff } from '@/state/session';
 import { LessonsLeft, Standing } from './BalanceFigures';
+import { LongList } from './LongList';
 
 const SEARCHABLE_FROM = 8;
-const PAGE = 50;
 
 function AccountRow({ account: { payer, balances, childNames } }: { account: PayerAccount }) {
   const navigation = useNavigation();
@@ -17,7 +18,7 @@ function AccountRow({ account: { payer, balances, childNames } }: { account: Pay
   const title = forFamily ? payer.practiceName : payer.name;
   const standings = balances.map((balance) => (
     <Stack key={balance.id} gap="xs" align="flex-end">
-      <Standing {...balance} />
+      <Standing {...balance} align="right" />
       <LessonsLeft balance={balance} />
     </Stack>
   ));
@@ -25,27 +26,24 @@ function AccountRow({ account: { payer, balances, childNames } }: { account: Pay
     <ListRow
       title={title}
       subtitle={forFamily && payer.kind === 'student' ? payer.name : childNames.join(', ')}
-      leading={<Avatar name={title} />}
-      trailing={standings.length > 0 ? <Stack gap="xs">{standings}</Stack> : undefined}
+      leading={useWideWindow() && <Avatar name={title} />}
+      trailing={
+        standings.length > 0 ? (
+          <Stack gap="xs" style={styles.standings}>
+            {standings}
+          </Stack>
+        ) : undefined
+      }
       onPress={() => navigation.navigate('Balance', { accountId: payer.id })}
     />
   );
 }
 
 function AccountGroup({ title, accounts }: { title: string; accounts: PayerAccount[] }) {
-  const { t } = useTranslation();
-  const [shown, setShown] = useState(PAGE);
   if (accounts.length === 0) return null;
   return (
     <Section title={title}>
-      <ListCard>
-        {accounts.slice(0, shown).map((account) => (
-          <AccountRow key={account.payer.id} account={account} />
-        ))}
-      </ListCard>
-      {accounts.length > shown && (
-        <Button variant="quiet" label={t('showMore')} onPress={() => setShown(shown + PAGE)} />
-      )}
+      <LongList rows={accounts} draw={(one) => <AccountRow key={one.payer.id} account={one} />} />
     </Section>
   );
 }
@@ -73,3 +71,5 @@ export function AccountList({ accounts }: { accounts: readonly PayerAccount[] })
     </>
   );
 }
+
+const styles = StyleSheet.create({ standings: { maxWidth: '48%' } });

@@ -19,13 +19,14 @@ import type { Payer } from '@/services/api/billing.api';
 import { describeBalance } from '@/services/i18n/money';
 import { useBalancesOf } from '../hooks/useBalances';
 
-type StandingProps = Pick<Balance, 'amountMinor' | 'currency'> & Pick<TextProps, 'variant'>;
+type StandingProps = Pick<Balance, 'amountMinor' | 'currency'> &
+  Pick<TextProps, 'variant' | 'align'>;
 
 /** "€30.00 owed" in red, or "€30.00 in credit" in green. */
-export function Standing({ amountMinor, currency, variant = 'strong' }: StandingProps) {
+export function Standing({ amountMinor, currency, ...text }: StandingProps) {
   const color = amountMinor < 0 ? 'danger' : amountMinor > 0 ? 'primary' : 'text';
   return (
-    <Text variant={variant} color={color}>
+    <Text variant="strong" color={color} {...text}>
       {describeBalance(amountMinor, currency)}
     </Text>
   );

@@ -11,6 +11,7 @@ import { useLiveList } from '@/services/api/hooks';
 import { describeRate, money } from '@/services/i18n/money';
 import { useOptionalStaff } from '@/state/session';
 import { useQuote } from '../hooks/useEnding';
+import { useUsualCurrency } from '../hooks/usePackages';
 import { FeeDialog } from './FeeDialog';
 
 function FeeRow({ lesson, student }: { lesson: Lesson; student: Quote['students'][number] }) {
@@ -18,6 +19,8 @@ function FeeRow({ lesson, student }: { lesson: Lesson; student: Quote['students'
   const { t } = useTranslation('billing');
   const navigation = useNavigation();
   const [charging, setCharging] = useState(false);
+  const usualCurrency = useUsualCurrency().data;
+  const currency = rate?.currency ?? usualCurrency;
   const payer = { id: payerId, practiceId: lesson.practiceId };
   const entries = useLiveList(entriesForLesson(payer, lesson.id)).data;
   const fee = entries?.find((entry) => entry.studentId === student.id && !entry.reversesId);
@@ -48,7 +51,9 @@ function FeeRow({ lesson, student }: { lesson: Lesson; student: Quote['students'
           }
         />
       )}
-      {charging && <FeeDialog {...{ lesson, student }} onClose={() => setCharging(false)} />}
+      {charging && currency && (
+        <FeeDialog {...{ lesson, student, currency }} onClose={() => setCharging(false)} />
+      )}
     </>
   );
 }

@@ -16,9 +16,10 @@ import {
   useWideWindow,
 } from '@/design-system';
 import type { Entry } from '@/domain/billing/ledger';
+import { dotted } from '@/services/i18n/dotted';
 import { describeBalance, money, signedMoney } from '@/services/i18n/money';
 import { useContactName } from '../hooks/useContactName';
-import { dotted, entryLabel, ledgerDate } from '../wording';
+import { entryLabel, ledgerDate } from '../wording';
 import { ReversalDialog } from './ReversalDialog';
 
 const LOOKS = {
@@ -84,7 +85,7 @@ export function ReverseButton({ entry, reversed }: { entry: Entry; reversed: boo
   return (
     <View style={styles.slot}>
       {!reversed && !entry.reversesId && (
-        <IconButton icon={Undo} label={label} onPress={() => setReversing(true)} />
+        <IconButton variant="quiet" icon={Undo} label={label} onPress={() => setReversing(true)} />
       )}
       {reversing && <ReversalDialog entry={entry} onClose={() => setReversing(false)} />}
     </View>

@@ -28,7 +28,7 @@ export function ExportDialog({ onClose }: { onClose: () => void }) {
           <ErrorBanner error={exporting.error} />
           <Button
             label={t('exportCsv')}
-            disabled={choice.typed !== period}
+            disabled={!choice.valid}
             busy={exporting.isPending}
             onPress={() => exporting.mutate()}
           />

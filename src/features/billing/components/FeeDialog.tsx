@@ -15,10 +15,12 @@ const schema = withAmount(amountFields.extend({ note: entryNote }), positiveAmou
 interface FeeDialogProps {
   lesson: Lesson;
   student: Quote['students'][number];
+  currency: string;
   onClose: () => void;
 }
 
-export function FeeDialog({ lesson, student: { id, name, rate }, onClose }: FeeDialogProps) {
+export function FeeDialog({ lesson, student, currency, onClose }: FeeDialogProps) {
+  const { id, name, rate } = student;
   const { t } = useTranslation('billing');
   const formats = useDateFormats();
   const post = useServerCall(postEntry).mutateAsync;
@@ -26,7 +28,7 @@ export function FeeDialog({ lesson, student: { id, name, rate }, onClose }: FeeD
     schema,
     {
       amount: rate ? plainAmount(priceOf(rate, lesson.plannedMinutes), rate.currency) : '',
-      currency: rate?.currency,
+      currency,
       note: t('lesson.feeNote', { date: formats.date(lesson.startAt) }),
     },
     async (fee) => {

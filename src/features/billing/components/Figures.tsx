@@ -1,6 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { Card, Row, space, Text, type ColorName } from '@/design-system';
 
+const CHARACTER_WIDTH = 14;
+const USUAL_LENGTH = 9;
+
+/** Cards are equally wide, unless a long amount needs more. */
+const roomFor = (values: string[]) => ({
+  flexBasis:
+    Math.max(USUAL_LENGTH, ...values.map(({ length }) => length)) * CHARACTER_WIDTH + space.xxl,
+});
+
 export interface Figure {
   label: string;
   /** One for each currency. */
@@ -13,7 +22,13 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
   return (
     <Row wrap gap="md" align="stretch">
       {figures.map(({ label, values, color }) => (
-        <Card key={label} gap="none" role="group" aria-label={label} style={styles.figure}>
+        <Card
+          key={label}
+          gap="none"
+          role="group"
+          aria-label={label}
+          style={[styles.figure, roomFor(values)]}
+        >
           <Text variant="label" color="muted">
             {label}
           </Text>
@@ -29,5 +44,5 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: 132, maxWidth: '100%', paddingVertical: space.lg },
+  figure: { flexGrow: 1, maxWidth: '100%', padding: space.lg },
 });

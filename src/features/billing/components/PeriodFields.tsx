@@ -49,4 +49,4 @@ export function PeriodFields({ choice, children }: { choice: PeriodChoice; child
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 168, maxWidth: 480 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 168 } });

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, Text } from '@/design-system';
 import { isVoid, type LessonRecord } from '@/domain/billing/record';
+import { dotted } from '@/services/i18n/dotted';
 import { money } from '@/services/i18n/money';
 import { useDateFormats } from '@/state/session';
 import { useContactName } from '../hooks/useContactName';
-import { dotted } from '../wording';
 
 interface RecordRowProps {
   record: LessonRecord;

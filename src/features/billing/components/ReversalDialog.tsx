@@ -5,9 +5,10 @@ import { Stack, Text } from '@/design-system';
 import { entryReason, postEntry } from '@/domain/billing/contracts';
 import type { Entry } from '@/domain/billing/ledger';
 import { useServerCall } from '@/services/api/hooks';
+import { dotted } from '@/services/i18n/dotted';
 import { signedMoney } from '@/services/i18n/money';
 import { showToast } from '@/state/toast';
-import { dotted, entryLabel, ledgerDate } from '../wording';
+import { entryLabel, ledgerDate } from '../wording';
 
 const schema = z.object({ note: entryReason });
 

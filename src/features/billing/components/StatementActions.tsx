@@ -10,6 +10,7 @@ import { printer } from '@/services/print';
 import { showError } from '@/state/toast';
 import { useMayPostFor } from '../hooks/useBalances';
 import { useSendStatement } from '../hooks/useStatement';
+import { ButtonGroup } from './ButtonGroup';
 
 interface StatementActionsProps {
   payer: Contact;
@@ -30,7 +31,7 @@ export function StatementActions({ payer, period, html = '' }: StatementActionsP
   });
 
   return (
-    <>
+    <ButtonGroup>
       {maySend && (
         <Button
           icon={Mail}
@@ -58,6 +59,6 @@ export function StatementActions({ payer, period, html = '' }: StatementActionsP
           onPress={() => saving.mutate()}
         />
       )}
-    </>
+    </ButtonGroup>
   );
 }

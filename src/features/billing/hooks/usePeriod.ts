@@ -14,18 +14,19 @@ export type PeriodChoice = ReturnType<typeof usePeriod>;
 export function usePeriod(initial: PeriodPreset) {
   const month = monthOfDate(useToday());
   const [preset, setPreset] = useState<PeriodPreset | 'custom'>(initial);
-  const [period, setPeriod] = useState(PERIOD_PRESETS[initial](month));
-  const [typed, setTyped] = useState(period);
+  const [custom, setCustom] = useState(PERIOD_PRESETS[initial](month));
+  const [typed, setTyped] = useState(custom);
+  const period = preset === 'custom' ? custom : PERIOD_PRESETS[preset](month);
 
   function type(dates: Period) {
     setTyped(dates);
-    if (periodSchema.safeParse(dates).success) setPeriod(dates);
+    if (periodSchema.safeParse(dates).success) setCustom(dates);
   }
 
   function choose(choice: typeof preset) {
     setPreset(choice);
-    if (choice !== 'custom') type(PERIOD_PRESETS[choice](month));
+    type(period);
   }
 
-  return { period, preset, typed, choose, type };
+  return { period, preset, typed, valid: typed === custom, choose, type };
 }

@@ -1,8 +1,9 @@
+import { useNow } from '@/components/useNow';
 import { dateOf } from '@/domain/time';
 import { useDateFormats, useOptionalStaff } from '@/state/session';
 
 /** Today as the ledger counts it: in the practice's zone, or for a family in their own. */
 export function useToday(): string {
   const { timeZone } = useDateFormats();
-  return dateOf(new Date(), useOptionalStaff()?.practice.timezone ?? timeZone);
+  return dateOf(useNow(), useOptionalStaff()?.practice.timezone ?? timeZone);
 }

@@ -13,6 +13,7 @@ import { contactById } from '@/services/api/people.api';
 import { useOptionalStaff } from '@/state/session';
 import { AdjustmentButton, PaymentButton } from '../components/AccountActions';
 import { BalanceCard } from '../components/BalanceCard';
+import { ButtonGroup } from '../components/ButtonGroup';
 import { Columns } from '../components/Columns';
 import { CurrencyTabs, useCurrencyChoice } from '../components/CurrencyTabs';
 import { ExportButton } from '../components/ExportButton';
@@ -30,16 +31,18 @@ function Account({ payer, balances }: { payer: Contact; balances: Balance[] }) {
   const summary = (
     <>
       <BalanceCard balances={balances} />
-      {mayPost && <PaymentButton accountId={payer.id} balance={balance} />}
-      {mayPost && <AdjustmentButton accountId={payer.id} currency={choice.currency} />}
-      {balance && (
-        <Button
-          variant="secondary"
-          icon={FileText}
-          label={t('statement.title')}
-          onPress={() => navigation.navigate('Statement', { accountId: payer.id })}
-        />
-      )}
+      <ButtonGroup>
+        {mayPost && <PaymentButton accountId={payer.id} balance={balance} />}
+        {mayPost && <AdjustmentButton accountId={payer.id} currency={choice.currency} />}
+        {balance && (
+          <Button
+            variant="secondary"
+            icon={FileText}
+            label={t('statement.title')}
+            onPress={() => navigation.navigate('Statement', { accountId: payer.id })}
+          />
+        )}
+      </ButtonGroup>
     </>
   );
 

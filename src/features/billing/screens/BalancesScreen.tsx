@@ -20,7 +20,10 @@ import { sumsOf } from '../wording';
 
 function Totals({ balances }: { balances: readonly Balance[] }) {
   const { t } = useTranslation('billing');
-  const owed = sumsOf(balances.filter(({ amountMinor }) => amountMinor < 0));
+  const owed = sumsOf(
+    balances.filter(({ amountMinor }) => amountMinor < 0),
+    -1,
+  );
   const prepaid = sumsOf(balances.filter(({ amountMinor }) => amountMinor > 0));
   const figure = (label: string, values: string[], color: Figure['color']): Figure =>
     values.length > 0 ? { label, values, color } : { label, values: [t('balances.nothing')] };

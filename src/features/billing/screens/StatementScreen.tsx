@@ -22,7 +22,7 @@ function Ledgers({ statement: { from, to, ledgers } }: { statement: Statement })
     return <EmptyState icon={Receipt} title={title} message={message} />;
   }
   return ledgers.map(({ currency, openingMinor, closingMinor, lines }) => (
-    <ListCard key={currency}>
+    <ListCard key={currency} role="group" aria-label={t('statement.inCurrency', { currency })}>
       <ListRow
         title={t('statement.opening')}
         subtitle={ledgerDate(from)}

@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListCard, ListRow, Section, Text } from '@/design-system';
+import { ListRow, Section, Text } from '@/design-system';
 import type { NumberedRow, Preview } from '@/domain/importing/preview';
-import { dotted, Standing } from '@/features/billing';
+import { LongList, Standing } from '@/features/billing';
+import { dotted } from '@/services/i18n/dotted';
 import { describeRate } from '@/services/i18n/money';
 
-const FIRST_PAGE = 25;
 const LONGEST_QUOTE = 80;
 
 interface GroupProps<Row> {
@@ -15,16 +15,12 @@ interface GroupProps<Row> {
 }
 
 function Group<Row>({ name, rows, draw }: GroupProps<Row>) {
-  const { t } = useTranslation(['importing', 'common']);
-  const [shown, setShown] = useState(FIRST_PAGE);
+  const { t } = useTranslation('importing');
   if (rows.length === 0) return null;
   return (
     <Section title={t(`groups.${name}`, { count: rows.length })}>
       <Text color="muted">{t(`hints.${name}`)}</Text>
-      <ListCard>{rows.slice(0, shown).map(draw)}</ListCard>
-      {rows.length > shown && (
-        <Button variant="quiet" label={t('common:showMore')} onPress={() => setShown(shown * 2)} />
-      )}
+      <LongList rows={rows} draw={draw} />
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import { assertImportableSize, sheetOf, type Sheet } from '@/domain/importing/sh
 import { loadCsv } from '@/services/csv';
 import { pickFile } from '@/services/files';
 
-export interface ChosenSheet {
+interface ChosenSheet {
   name: string;
   sheet: Sheet;
 }

@@ -1,10 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner, HeaderButton, Loaded, Screen } from '@/components';
+import { EmptyState, ErrorBanner, HeaderButton, Loaded, Screen } from '@/components';
 import { Banner, Button } from '@/design-system';
 import { importStudents } from '@/domain/importing/contracts';
 import { ignoredHeadings } from '@/domain/importing/sheet';
+import { isAdmin } from '@/domain/organisation/staff';
 import { useOpenTab } from '@/navigation';
 import { useServerCall } from '@/services/api/hooks';
 import { useStaff } from '@/state/session';
@@ -14,7 +16,7 @@ import { PreviewLists } from '../components/PreviewLists';
 import { usePreview } from '../hooks/usePreview';
 import { useSheet } from '../hooks/useSheet';
 
-export default function ImportScreen() {
+function Importer() {
   const { t } = useTranslation('importing');
   const practiceId = useStaff().practice.id;
   const openTab = useOpenTab();
@@ -72,6 +74,16 @@ export default function ImportScreen() {
       ) : (
         <ImportGuide onChoose={choose} />
       )}
+    </Screen>
+  );
+}
+
+export default function ImportScreen() {
+  const { t } = useTranslation('importing');
+  if (isAdmin(useStaff())) return <Importer />;
+  return (
+    <Screen title={t('title')}>
+      <EmptyState icon={Lock} title={t('adminsOnly.title')} message={t('adminsOnly.message')} />
     </Screen>
   );
 }

@@ -5,16 +5,10 @@ import { Dialog, Loaded } from '@/components';
 import { Stack, Text } from '@/design-system';
 import { wholeMonths } from '@/domain/billing/period';
 import { NO_TEACHER } from '@/domain/billing/totals';
-import {
-  dotted,
-  EntryRow,
-  ledgerDate,
-  RecordRow,
-  ShowMore,
-  usePagedLists,
-} from '@/features/billing';
+import { EntryRow, ledgerDate, RecordRow, ShowMore, usePagedLists } from '@/features/billing';
 import { entriesIn, recordsIn } from '@/services/api/billing.api';
 import type { ListSource } from '@/services/firebase/database';
+import { dotted } from '@/services/i18n/dotted';
 import { useStaff } from '@/state/session';
 import type { FigurePlace } from '../figures';
 import { useTeam } from '../hooks/useTeam';

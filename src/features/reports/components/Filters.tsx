@@ -5,6 +5,7 @@ import { ChoiceDialog, Select } from '@/components';
 import { useContacts } from '@/components/useContacts';
 import { PickerField } from '@/design-system';
 import { useContactName } from '@/features/billing';
+import { useOptionalStaff } from '@/state/session';
 import { useTeam } from '../hooks/useTeam';
 
 interface FilterProps {
@@ -14,13 +15,18 @@ interface FilterProps {
 
 function StudentChoices({ value = '', onChange, onClose }: FilterProps & { onClose: () => void }) {
   const { t } = useTranslation('reports');
+  const forFamily = useOptionalStaff() === null;
   const students = (useContacts().data ?? []).filter(({ kind }) => kind === 'student');
   return (
     <ChoiceDialog
       title={t('filters.student')}
       choices={[
         { value: '', label: t('filters.allStudents') },
-        ...students.map(({ id, name }) => ({ value: id, label: name })),
+        ...students.map(({ id, name, practiceName }) => ({
+          value: id,
+          label: name,
+          description: forFamily ? practiceName : undefined,
+        })),
       ]}
       chosen={[value]}
       onClose={onClose}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card, Heading, radius, Row, space, Text, themedStyles } from '@/design-system';
 import { ledgerDate } from '@/features/billing';
 
+const FEWEST_BARS = 6;
 const HEIGHT = 128;
 const LABEL_ROOM = 20;
 /** About how wide a character of a label is. */
@@ -14,8 +15,15 @@ export interface Bar {
   text: string;
 }
 
+/** A practice younger than the period is not drawn mostly empty. */
+function withoutEmptyStart(bars: readonly Bar[]) {
+  const first = bars.findIndex(({ value }) => value > 0);
+  return bars.slice(Math.max(0, Math.min(first, bars.length - FEWEST_BARS)));
+}
+
 /** Each bar shows its value where that fits; elsewhere the scale at the top has to do. */
-export function MonthChart({ title, bars }: { title: string; bars: readonly Bar[] }) {
+export function MonthChart(props: { title: string; bars: readonly Bar[] }) {
+  const bars = withoutEmptyStart(props.bars);
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const tallest = bars.reduce((best, bar) => (bar.value > best.value ? bar : best));
@@ -25,7 +33,7 @@ export function MonthChart({ title, bars }: { title: string; bars: readonly Bar[
 
   return (
     <Card>
-      <Heading>{title}</Heading>
+      <Heading>{props.title}</Heading>
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {!showsValues && (
           <View aria-hidden style={styles.scale}>

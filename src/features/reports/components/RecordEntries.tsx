@@ -3,20 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components';
 import { Button, ListCard, ListRow, Section, Text } from '@/design-system';
 import { isReversed, type Entry } from '@/domain/billing/ledger';
-import { sum } from '@/domain/billing/money';
 import type { LessonRecord } from '@/domain/billing/record';
 import type { Contact } from '@/domain/people/contact';
-import { EntryRow, ReverseButton, useMayPostFor } from '@/features/billing';
+import { EntryRow, ReverseButton, sumsOf, useMayPostFor } from '@/features/billing';
 import { entriesForLesson } from '@/services/api/billing.api';
 import { useLiveList } from '@/services/api/hooks';
-import { money } from '@/services/i18n/money';
 
 function EntryList({ entries, payer }: { entries: Entry[]; payer: Contact }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const mayPost = useMayPostFor(payer);
-  const adjustment = entries.find(({ kind }) => kind === 'adjustment');
-  const costMinor = -sum(entries.map(({ amountMinor }) => amountMinor));
+  const adjusted = entries.some(({ kind }) => kind === 'adjustment');
   const openBalance = () => navigation.navigate('Balance', { accountId: payer.id }, { pop: true });
   if (entries.length === 0) return null;
 
@@ -31,10 +28,10 @@ function EntryList({ entries, payer }: { entries: Entry[]; payer: Contact }) {
           const action = mayPost && <ReverseButton entry={entry} reversed={reversed} />;
           return <EntryRow key={entry.id} entry={entry} reversed={reversed} action={action} />;
         })}
-        {adjustment && (
+        {adjusted && (
           <ListRow
             title={t('record.afterAdjustments')}
-            trailing={<Text variant="heading">{money(costMinor, adjustment.currency)}</Text>}
+            trailing={<Text variant="heading">{sumsOf(entries, -1).join(' + ')}</Text>}
           />
         )}
       </ListCard>

@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Row, size, space, Text, Touchable } from '@/design-system';
+import { StyleSheet, View } from 'react-native';
+import { Row, size, space, Text, Touchable, useWideWindow } from '@/design-system';
 import type { Takings } from '@/domain/billing/summaries';
 import { FIGURES, figureText } from '../figures';
 
-const TABLE_FROM = 1000;
-
-const useTable = () => useWindowDimensions().width >= TABLE_FROM;
-
 export function TakingsHeader() {
   const { t } = useTranslation('reports');
-  if (!useTable()) return null;
+  if (!useWideWindow()) return null;
   return (
     <Row aria-hidden gap="none" justify="flex-end" style={styles.header}>
       {FIGURES.map((figure) => (
@@ -35,7 +31,7 @@ interface TakingsRowProps {
 /** A row of a table where there is room; elsewhere the figures go below, each with its label. */
 export function TakingsRow({ name, takings, currency, onOpen, children }: TakingsRowProps) {
   const { t } = useTranslation('reports');
-  const table = useTable();
+  const table = useWideWindow();
 
   const cells = FIGURES.map((figure) => {
     const [label, value] = [t(`figures.${figure}`), figureText(takings, figure, currency)];
@@ -45,7 +41,7 @@ export function TakingsRow({ name, takings, currency, onOpen, children }: Taking
         key={figure}
         aria-label={t('transactions.figure', { figure: label, of: name, value })}
         onPress={() => onOpen(figure)}
-        style={[styles.cell, table ? styles.column : styles.half]}
+        style={[styles.cell, table ? styles.column : styles.loose]}
       >
         {!table && (
           <Text variant="tiny" color="muted">
@@ -78,5 +74,5 @@ const styles = StyleSheet.create({
   nameAbove: { width: '100%' },
   cell: { minHeight: size.target, justifyContent: 'center' },
   column: { width: '18%' },
-  half: { width: '50%' },
+  loose: { minWidth: '33%', paddingRight: space.sm },
 });

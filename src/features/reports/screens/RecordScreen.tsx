@@ -8,8 +8,8 @@ import type { LessonRecord } from '@/domain/billing/record';
 import type { Lesson } from '@/domain/lessons/lesson';
 import {
   AdjustmentButton,
+  ButtonGroup,
   Columns,
-  dotted,
   useContactName,
   useMayPostFor,
   useSeesBalances,
@@ -19,6 +19,7 @@ import { recordById } from '@/services/api/billing.api';
 import { useLiveDocument } from '@/services/api/hooks';
 import { lessonById } from '@/services/api/lessons.api';
 import { contactById } from '@/services/api/people.api';
+import { dotted } from '@/services/i18n/dotted';
 import { RecordEntries } from '../components/RecordEntries';
 import { RecordFacts } from '../components/RecordFacts';
 import { RecordSum } from '../components/RecordSum';
@@ -35,20 +36,22 @@ function RecordDetail({ record, lesson }: { record: LessonRecord; lesson?: Lesso
   const summary = (
     <>
       <RecordSum record={record} />
-      <Button
-        icon={Presentation}
-        label={t('record.openBoard')}
-        onPress={() => navigation.navigate('Board', { boardId, lessonId, asOf })}
-      />
-      {lesson && (
+      <ButtonGroup>
         <Button
-          variant="secondary"
-          icon={Calendar}
-          label={t('record.openLesson')}
-          onPress={() => navigation.navigate('Lesson', { lessonId }, { pop: true })}
+          icon={Presentation}
+          label={t('record.openBoard')}
+          onPress={() => navigation.navigate('Board', { boardId, lessonId, asOf })}
         />
-      )}
-      {mayPost && <AdjustmentButton accountId={payerId} currency={currency} record={record} />}
+        {lesson && (
+          <Button
+            variant="secondary"
+            icon={Calendar}
+            label={t('record.openLesson')}
+            onPress={() => navigation.navigate('Lesson', { lessonId }, { pop: true })}
+          />
+        )}
+        {mayPost && <AdjustmentButton accountId={payerId} currency={currency} record={record} />}
+      </ButtonGroup>
     </>
   );
 

@@ -96,7 +96,7 @@ export const billing = {
     mistakeMessage: 'The lesson is closed with no minutes, and nobody is charged.',
     done: 'The record is saved.',
     alreadyEnded: 'This had already ended, and its first record stands.',
-    banner: { lesson: 'This lesson has ended.', meeting: 'This meeting has ended.' },
+    banner: { lesson: 'Lesson ended', meeting: 'Meeting ended', others: 'This lesson has ended.' },
     seeRecord: 'See the record',
   },
   lesson: {
@@ -177,6 +177,7 @@ export const billing = {
   },
   statement: {
     title: 'Statement',
+    inCurrency: 'Statement in {{currency}}',
     opening: 'Opening balance',
     closing: 'Closing balance',
     print: 'Print',

@@ -67,5 +67,9 @@ export const importing = {
   done_one: '{{count}} student imported.',
   done_other: '{{count}} students imported.',
   seeStudents: 'See students',
+  adminsOnly: {
+    title: 'Only admins can import',
+    message: 'An import sets rates and balances, so send the file to one of your centre’s admins.',
+  },
   faults,
 } as const;
