@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Heading,
@@ -16,6 +16,7 @@ import {
   useEntrance,
   useWideWindow,
 } from '@/design-system';
+import { ScreenModal } from './ScreenModal';
 
 export interface SheetProps {
   title: string;
@@ -41,14 +42,7 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
     : { marginTop: insets.top + space.xl, paddingBottom: insets.bottom + space.md };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ScreenModal title={title} onClose={onClose}>
       <View
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
@@ -72,7 +66,7 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
         </Animated.View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </ScreenModal>
   );
 }
 
