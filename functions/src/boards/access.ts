@@ -11,7 +11,7 @@ import { findMember } from './members';
 import { familyRoleOf } from './people';
 import { removedAt } from './removals';
 
-export type Grant = Pick<Member, 'role' | 'scope' | 'via' | 'practiceId' | 'inviteId'>;
+type Grant = Pick<Member, 'role' | 'scope' | 'via' | 'practiceId' | 'inviteId'>;
 
 const RUNS = { role: 'teacher', scope: 'all' } as const;
 const LOOKS = { role: 'colleague', scope: 'view' } as const;

@@ -12,7 +12,7 @@ import { studentFields, type BoardStudent } from './people';
 type Required = 'id' | 'ownerId' | 'practiceId' | 'title';
 type Optional = 'isTemplate' | 'templateSourceId' | 'lessonId' | 'notebookOf' | 'listing';
 
-export type NewBoard = Pick<Board, Required> &
+type NewBoard = Pick<Board, Required> &
   Partial<Pick<Board, Optional>> & { students?: readonly BoardStudent[] };
 
 /** The fields of a blank board, for creating one inside another transaction. */

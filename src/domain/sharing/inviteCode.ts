@@ -54,7 +54,7 @@ export const spacedCode = (code: string) => `${code.slice(0, 4)} ${code.slice(4)
 
 export const joinLink = (appUrl: string, code: string) => `${appUrl}/join/${code}`;
 
-export type LessonTimes = Pick<Lesson, 'state' | 'startAt' | 'plannedMinutes' | 'endedAt'>;
+type LessonTimes = Pick<Lesson, 'state' | 'startAt' | 'plannedMinutes' | 'endedAt'>;
 
 /** An hour after the lesson's end, which for a live lesson is always still to come. */
 export function lessonCodeExpiry(lesson: LessonTimes, now: Date): Date {

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../time';
 import { boardPath } from './board';
 import { boardRole } from './member';
 
-export const SEAT_COUNT = 20;
+const SEAT_COUNT = 20;
 export const SEAT_LEASE_MS = 4 * MINUTE_MS;
 export const SEAT_RENEWAL_MS = 100_000;
 

@@ -29,7 +29,7 @@ export interface Entry {
 }
 
 /** What a block takes besides its entries, at most. */
-export const BLOCK_OVERHEAD = 3 * WORD;
+const BLOCK_OVERHEAD = 3 * WORD;
 
 const toWords = (bytes: number) => Math.ceil(bytes / WORD) * WORD;
 

@@ -46,7 +46,7 @@ export interface Presence {
   update(change: Partial<Activity>): void;
 }
 
-export interface CommitOptions {
+interface CommitOptions {
   /** Leaves each `updatedAt` as it is, so that an element loses to any later change. */
   keepStamps?: boolean;
 }

@@ -15,7 +15,7 @@ import type { BoardContext } from '../surroundings';
 const heardEditSchema = storedEditSchema.extend({ hasPendingWrites: z.boolean() });
 type HeardEdit = z.infer<typeof heardEditSchema>;
 
-export interface FeedListener {
+interface FeedListener {
   /** Resolves once these edits, and all heard before them, are merged. */
   hear(edits: readonly StoredEdit[]): Promise<void>;
   onCurrent(current: boolean): void;

@@ -4,17 +4,28 @@ import type { Steps } from '@/domain/sync/steps';
 import { inSlices } from '../pacing';
 import type { BoardContext } from '../surroundings';
 
-function* readAll(stored: readonly StoredEdit[]): Steps<Edit[]> {
-  const edits: Edit[] = [];
-  for (const edit of stored) edits.push(yield* readEdit(edit));
-  return edits;
+const PAGE = 2000;
+
+function* readInto(history: Edit[], page: readonly StoredEdit[]): Steps {
+  for (const edit of page) history.push(yield* readEdit(edit));
 }
 
+/** A page at a time, since a year's notebook has tens of thousands of edits. */
 export async function readHistory({ database, boardId }: BoardContext): Promise<Edit[]> {
-  const stored = await database.list({
-    collection: editsPath(boardId),
-    schema: storedEditSchema,
-    orderBy: [['at', 'asc']],
-  });
-  return inSlices(readAll(stored));
+  const history: Edit[] = [];
+  for (;;) {
+    const last = history.at(-1);
+    const page = await database.list({
+      collection: editsPath(boardId),
+      schema: storedEditSchema,
+      orderBy: [
+        ['at', 'asc'],
+        ['__name__', 'asc'],
+      ],
+      startAfter: last && [new Date(last.at), last.id],
+      limit: PAGE,
+    });
+    await inSlices(readInto(history, page));
+    if (page.length < PAGE) return history;
+  }
 }

@@ -26,7 +26,7 @@ import { Broadcast } from './broadcast';
 import type { Connection } from './connection';
 
 const SMALL_LESSON = 4;
-const INTERVAL_MS = { lively: 200, sparing: 1000 };
+const INTERVAL_MS = { lively: 200, sparing: 1500 };
 const REVIEW_MS = 5000;
 /** A stroke or a laser this still was left by a page that closed in the middle of it. */
 const ABANDONED_MS = 8000;
