@@ -21,7 +21,10 @@ export function poppler(pdf, password = '') {
         .trim(),
     picture: (page) =>
       PNG.sync.read(ask('pdftoppm', '-png', '-r', `${72 * PIXELS_PER_POINT}`, ...only(page), '-')),
-    imageCount: () => ask('pdfimages', '-list', '-').toString().trim().split('\n').length - 2,
+    imageCount: () =>
+      ask('pdfimages', '-list', '-')
+        .toString()
+        .match(/^ *\d+ +\d+ image /gm)?.length ?? 0,
   };
 }
 

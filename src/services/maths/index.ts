@@ -8,5 +8,12 @@ const askEngine = createEngine<{ draw: typeof draw }>(page, {
   stoppedCode: 'mathsTooComplex',
 });
 
+let last: Promise<unknown> = Promise.resolve();
+
 /** Typesets an equation or plots a graph. Input that would take too long is stopped and refused. */
-export const drawMaths = (source: MathsSource) => askEngine('draw', source);
+export function drawMaths(source: MathsSource): ReturnType<typeof draw> {
+  // One at a time, so that a correction is not stopped along with the input that it corrects.
+  const drawing = last.then(() => askEngine('draw', source));
+  last = drawing.catch(() => {});
+  return drawing;
+}

@@ -92,7 +92,10 @@ function openBoard({ useParts }) {
   return { scene, media, editor };
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
+async function press(name) {
+  const button = await screen.findByRole('button', { name }, PATIENT);
+  await act(async () => fireEvent.press(button));
+}
 
 afterEach(crashEngines);
 
@@ -110,8 +113,8 @@ test('a PDF crosses to the WebView whole, and Retry gets past that being killed'
   await press('Retry');
   await press('Insert all 2 pages');
 
-  const page = await screen.findByRole('img', { name: 'Page 1' }, PATIENT);
-  expect(page.findByType(Image).props.source).toEqual({ uri: 'data:page-1' });
+  const shown = () => screen.getByRole('img', { name: 'Page 1' }).findByType(Image).props.source;
+  await waitFor(() => expect(shown()).toEqual({ uri: 'data:page-1' }), PATIENT);
   const [{ assetId, bytes }] = mockEngine.open.mock.calls[1];
   expect(await assetIdOf(bytes)).toBe(assetId);
   expect(scene.all()).toMatchObject(
@@ -133,7 +136,7 @@ test('a refused camera leads to Settings, and a photo is stored as the engine cl
   await press('Open Settings');
   expect(openSettings).toHaveBeenCalled();
   await press('Retry');
-  await screen.findByRole('img', { name: 'Image' }, PATIENT);
+  await screen.findByLabelText('Image', {}, PATIENT);
   expect(await media.read(scene.all()[0].data.assetId, PLACE)).toMatchObject(cleaned);
 });
 

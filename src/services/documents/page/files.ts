@@ -9,33 +9,41 @@ export interface Named {
   assetId: string;
 }
 
-const pdfs = new Map<string, PDFDocumentProxy>();
-const images = new Map<string, Uint8Array>();
+/** Open PDFs, and the bytes of images. */
+const files = new Map<string, PDFDocumentProxy | Uint8Array>();
 
 export function failAsDamaged(cause?: unknown): never {
   throw new AppError('pdfDamaged', {}, { cause });
 }
 
-export const pdfNamed = (assetId: string) => pdfs.get(assetId) ?? failAsDamaged();
+function fileNamed(assetId: string) {
+  const file = files.get(assetId);
+  // The app opened it in an earlier life of this page.
+  if (!file) throw new AppError('engineStopped');
+  return file;
+}
+
+export function pdfNamed(assetId: string): PDFDocumentProxy {
+  const file = fileNamed(assetId);
+  return file instanceof Uint8Array ? failAsDamaged() : file;
+}
 
 export function imageNamed(assetId: string): Uint8Array {
-  const bytes = images.get(assetId);
-  if (!bytes) throw new AppError('imageDamaged');
-  return bytes;
+  const file = fileNamed(assetId);
+  if (file instanceof Uint8Array) return file;
+  throw new AppError('imageDamaged');
 }
 
 export async function open(file: Named & { bytes: Uint8Array; password?: string }) {
   const { assetId, bytes, password } = file;
-  if (isPdf(bytes)) pdfs.set(assetId, await readPdf(bytes, password));
-  else images.set(assetId, bytes);
+  files.set(assetId, isPdf(bytes) ? await readPdf(bytes, password) : bytes);
   return {};
 }
 
 export async function close({ assetId }: Named) {
-  const pdf = pdfs.get(assetId);
-  pdfs.delete(assetId);
-  images.delete(assetId);
-  await pdf?.destroy();
+  const file = files.get(assetId);
+  files.delete(assetId);
+  if (!(file instanceof Uint8Array)) await file?.destroy();
   return {};
 }
 
