@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { profilePath } from '@/domain/accounts/profile';
 import { contactPath, contactSchema, type Contact } from '@/domain/people/contact';
 import { withFamilyTies } from '@/domain/people/family';
+import { shareNotebook } from '../lessons/notebook';
 import { refreshViewers } from '../lessons/viewers';
 import { db } from '../lib/admin';
 import { updateAll } from '../lib/bulk';
@@ -39,6 +40,8 @@ async function readFamilies(transaction: Transaction, changed: Contact[]) {
   return byId([...stored, ...families.flat()]);
 }
 
+const audienceOf = ({ viewerIds, teacherIds }: Contact) => ({ viewerIds, teacherIds });
+
 /**
  * Stores contacts, and what follows for their relatives. It reads before it writes. Returns those
  * who are now seen by other logins than before, for `spreadAccess` once the transaction is done.
@@ -51,10 +54,10 @@ export async function storeContacts(transaction: Transaction, changed: Contact[]
     if (isDeepStrictEqual(contact, before.get(id))) continue;
     transaction.set(db.doc(contactPath(id)), fields);
   }
-  return after.filter(
-    ({ id, viewerIds }) =>
-      before.has(id) && !isDeepStrictEqual(viewerIds, before.get(id)?.viewerIds),
-  );
+  return after.filter((contact) => {
+    const stored = before.get(contact.id);
+    return stored && !isDeepStrictEqual(audienceOf(contact), audienceOf(stored));
+  });
 }
 
 async function noteParentOf(uid: string) {
@@ -62,11 +65,12 @@ async function noteParentOf(uid: string) {
   await db.doc(profilePath(uid)).update({ parentId: viewers.find((id) => id !== uid) ?? null });
 }
 
-/** Brings all that copies a student's viewers in line with their contact. */
+/** Brings all that copies a student's family or teachers in line with their contact. */
 export async function spreadAccess(contacts: Contact[]): Promise<void> {
   // One at a time, since brothers and sisters can share lessons.
   for (const student of contacts.filter(({ kind }) => kind === 'student')) {
     await Promise.all([refreshViewers(student.id), refreshWrapUpViewers(student)]);
+    await shareNotebook(student.id);
     if (student.userId) await noteParentOf(student.userId);
   }
 }

@@ -7,6 +7,12 @@ import { implement } from '../lib/implement';
 import { requireContact } from '../people/contacts';
 import { requireTaughtLesson, wrapUpsOf } from './wrapUps';
 
+const filledFrom = (saved: WrapUp, typed: contracts.WrapUpTexts): contracts.WrapUpTexts => ({
+  ...typed,
+  summary: typed.summary || saved.summary,
+  ...(!typed.homework && { homework: saved.homework, dueDate: saved.dueDate ?? '' }),
+});
+
 /** Rewording homework does not undo it. */
 function homeworkFields({ homework, dueDate }: contracts.WrapUpTexts, before?: WrapUp) {
   if (!homework) return { homework, dueDate: null, doneAt: null, homeworkAt: null };
@@ -18,12 +24,14 @@ function homeworkFields({ homework, dueDate }: contracts.WrapUpTexts, before?: W
   };
 }
 
-export const saveWrapUp = implement(contracts.saveWrapUp, ({ lessonId, ...texts }, { uid }) =>
+export const saveWrapUp = implement(contracts.saveWrapUp, (input, { uid }) =>
   db.runTransaction(async (transaction) => {
+    const { lessonId, blanksKeepSaved, ...typed } = input;
     const lesson = await requireTaughtLesson(uid, lessonId, transaction);
     const { practiceId, teacherId, boardId, studentIds } = lesson;
     const students = await Promise.all(studentIds.map((id) => requireContact(id, transaction)));
     const saved = await wrapUpsOf(lessonId, transaction);
+    const texts = blanksKeepSaved && saved[0] ? filledFrom(saved[0], typed) : typed;
 
     for (const { id: studentId, viewerIds } of students) {
       const before = saved.find((wrapUp) => wrapUp.studentId === studentId);
@@ -38,6 +46,6 @@ export const saveWrapUp = implement(contracts.saveWrapUp, ({ lessonId, ...texts 
     }
     const notes = db.collection(lessonNotesPath(uid)).doc(lessonId);
     if (texts.notes) transaction.set(notes, { practiceId, text: texts.notes });
-    else transaction.delete(notes);
+    else if (!blanksKeepSaved) transaction.delete(notes);
   }),
 );

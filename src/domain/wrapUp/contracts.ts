@@ -19,7 +19,11 @@ export type WrapUpTexts = z.output<typeof wrapUpTexts>;
 export const saveWrapUp = contract({
   name: 'saveWrapUp',
   audience: 'account',
-  input: wrapUpTexts.extend({ lessonId: documentId }),
+  input: wrapUpTexts.extend({
+    lessonId: documentId,
+    /** End starts blank, and on a second device must not wipe out what the first one saved. */
+    blanksKeepSaved: z.boolean().default(false),
+  }),
   output: z.null(),
 });
 

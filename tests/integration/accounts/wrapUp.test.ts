@@ -104,6 +104,22 @@ test('a student marks only their own homework, and editing keeps the mark and th
   ).toHaveLength(1);
 });
 
+test('a blank End on a second device keeps the wrap-up, and an edit can clear it', async () => {
+  const lessonId = await wrappedUp(zoe);
+  const blank = { lessonId, summary: '', homework: '', dueDate: '', notes: '' };
+  const stored = async () => [
+    ...(await teacher.database.list(
+      wrapUpsOfLesson(taughtBy(teacher.practiceId, teacher.uid), lessonId),
+    )),
+    await teacher.database.get(lessonNotesOf(teacher.uid, lessonId)),
+  ];
+  const { notes, ...told } = texts;
+  await teacher.call(saveWrapUp, { ...blank, blanksKeepSaved: true });
+  expect(await stored()).toMatchObject([told, { text: notes }]);
+  await teacher.call(saveWrapUp, blank);
+  expect(await stored()).toMatchObject([{ summary: '', homeworkAt: null }, null]);
+});
+
 test('a lesson that has not ended cannot be wrapped up', async () => {
   const { id: lessonId } = await bookLesson(teacher, { studentIds: [zoe.id] });
   await fails(teacher.call(saveWrapUp, { lessonId, ...texts }), 'wrapUpTooEarly');

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
+import { useGoBack } from '@/components';
 import { Banner, Button, useWideWindow } from '@/design-system';
 import { LINK_PATH } from '@/domain/accounts/links';
 import { useSession } from '@/state/session';
@@ -13,12 +14,16 @@ function Step({ signedIn, ...step }: LinkStepProps & { signedIn: boolean }) {
   const [disowning, setDisowning] = useState(false);
   if (step.link.account === 'none') return <NewAccountStep {...step} />;
   if (step.link.account === 'confirmed' || signedIn) return <TapStep {...step} />;
-  if (!disowning) return <ProveStep {...step} onDisown={() => setDisowning(true)} />;
+  const Keep = step.link.purpose === 'reset' ? TapStep : ProveStep;
   return (
     <>
-      <Banner message={t('link.disowning')} />
-      <NewAccountStep {...step} disown />
-      <Button variant="quiet" label={t('link.keepAccount')} onPress={() => setDisowning(false)} />
+      {disowning && <Banner message={t('link.disowning')} />}
+      {disowning ? <NewAccountStep {...step} disown /> : <Keep {...step} />}
+      <Button
+        variant="quiet"
+        label={t(disowning ? 'link.keepAccount' : 'link.notMine')}
+        onPress={() => setDisowning(!disowning)}
+      />
     </>
   );
 }
@@ -26,6 +31,7 @@ function Step({ signedIn, ...step }: LinkStepProps & { signedIn: boolean }) {
 /** What a good link offers, and whatever must be asked before it is used. */
 export function OpenLink({ code, link, redeem }: LinkStepProps & { code: string }) {
   const { t } = useTranslation('accounts');
+  const goBack = useGoBack();
   const session = useSession();
   const [arrivedAs] = useState('email' in session ? session.email : null);
   const inPhoneBrowser = !useWideWindow() && Platform.OS === 'web';
@@ -33,6 +39,7 @@ export function OpenLink({ code, link, redeem }: LinkStepProps & { code: string 
     <EntranceForm
       title={t(`link.titles.${link.purpose}`, { invitedBy: link.invitedBy ?? '' })}
       intro={t('link.intro', { email: link.email })}
+      onBack={goBack}
     >
       {arrivedAs && arrivedAs !== link.email && (
         <Banner message={t('link.switching', { email: arrivedAs })} />

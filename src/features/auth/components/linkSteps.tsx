@@ -54,7 +54,7 @@ export function NewAccountStep({ link, redeem, disown }: LinkStepProps & { disow
 }
 
 /** Anyone may have registered an unconfirmed address, so its password stays only if it is known. */
-export function ProveStep({ link, redeem, onDisown }: LinkStepProps & { onDisown: () => void }) {
+export function ProveStep({ link, redeem }: LinkStepProps) {
   const { t } = useTranslation('accounts');
   const { auth } = useServices();
   const form = useSchemaForm(credentials, { email: link.email, password: '' }, async (typed) => {
@@ -62,27 +62,19 @@ export function ProveStep({ link, redeem, onDisown }: LinkStepProps & { onDisown
     await redeem();
   });
   const reclaim = useMutation({ mutationFn: () => redeem() });
-  const forgot = link.purpose === 'reset';
   return (
     <>
-      {!forgot && <Text>{t('link.unconfirmed')}</Text>}
-      {!forgot && <PasswordField form={form} />}
+      <Text>{t('link.unconfirmed')}</Text>
+      <PasswordField form={form} />
       <ErrorBanner error={form.failure ?? reclaim.error} />
-      <Stack gap="xs">
-        {!forgot && (
-          <Button
-            label={t(`link.actions.${link.purpose}`)}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        )}
+      <Stack gap="sm">
+        <Button label={t(`link.actions.${link.purpose}`)} busy={form.busy} onPress={form.submit} />
         <Button
-          variant={forgot ? 'primary' : 'quiet'}
-          label={t(forgot ? 'link.actions.reset' : 'link.noPassword')}
+          variant="secondary"
+          label={t('link.noPassword')}
           busy={reclaim.isPending}
           onPress={() => reclaim.mutate()}
         />
-        <Button variant="quiet" label={t('link.notMine')} onPress={onDisown} />
       </Stack>
     </>
   );

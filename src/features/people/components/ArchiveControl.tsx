@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
-import { HeaderButton } from '@/components';
+import { Button } from '@/design-system';
 import type { Contact } from '@/domain/people/contact';
 import { saveContact } from '@/domain/people/contracts';
 import { useServerCall } from '@/services/api/hooks';
@@ -20,7 +20,7 @@ export function ArchiveControl({ contact }: { contact: Contact }) {
   }
 
   return (
-    <HeaderButton
+    <Button
       variant="quiet"
       icon={archived ? ArchiveRestore : Archive}
       label={t(archived ? 'restore' : 'archive')}

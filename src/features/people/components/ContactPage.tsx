@@ -6,6 +6,7 @@ import { StudentLessons } from '@/features/lessons';
 import { StudentNotebook } from '@/features/notebook';
 import { Homework } from '@/features/wrapUp';
 import type { ContactDraft } from '../hooks/useContactForm';
+import { ArchiveControl } from './ArchiveControl';
 import { Children } from './Children';
 import { ContactDetails } from './ContactDetails';
 import { LoginCard } from './LoginCard';
@@ -26,6 +27,7 @@ export function ContactPage({ contact, relatives, onDraft }: ContactPageProps) {
           <BalanceSummary payer={{ id: payerOf(contact), practiceId }} />
           <ContactDetails contact={contact} relatives={relatives} onEdit={edit} />
           <LoginCard contact={contact} onEdit={edit} />
+          {edit && <ArchiveControl contact={contact} />}
         </>
       }
     >

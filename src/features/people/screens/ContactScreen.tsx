@@ -7,7 +7,6 @@ import { mayChange } from '@/domain/organisation/staff';
 import type { ScreenProps } from '@/navigation';
 import { dotted } from '@/services/i18n/dotted';
 import { useStaff } from '@/state/session';
-import { ArchiveControl } from '../components/ArchiveControl';
 import { ContactDialog } from '../components/ContactDialog';
 import { ContactPage } from '../components/ContactPage';
 import type { ContactDraft } from '../hooks/useContactForm';
@@ -23,7 +22,6 @@ export default function ContactScreen({ route, navigation }: ScreenProps<'Contac
 
   const actions = editable && (
     <>
-      <ArchiveControl contact={contact} />
       <HeaderButton
         variant="secondary"
         icon={Pencil}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStudents } from '@/components/useStudents';
 import { Button, ListCard, Row, space, Stack, Text } from '@/design-system';
 import type { WrapUp } from '@/domain/wrapUp/wrapUp';
+import { dotted } from '@/services/i18n/dotted';
 import { useAccount } from '@/state/session';
 import { useHomeworkMarks } from '../hooks/useHomeworkMarks';
 import { HomeworkStatus } from './HomeworkStatus';
@@ -24,8 +25,7 @@ export function HomeworkList({ wrapUps, inLesson }: HomeworkListProps) {
 
   function titleOf({ studentId, lessonTitle }: WrapUp) {
     const named = inLesson || profile.role !== 'student';
-    const parts = [named && students.get(studentId)?.name, !inLesson && lessonTitle];
-    return parts.filter(Boolean).join(' · ');
+    return dotted(named && students.get(studentId)?.name, !inLesson && lessonTitle);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import type { Lesson } from '@/domain/lessons/lesson';
 import { mayChange } from '@/domain/organisation/staff';
 import { areMailed, type WrapUp } from '@/domain/wrapUp/wrapUp';
 import { useOptionalStaff } from '@/state/session';
+import { showError, showToast } from '@/state/toast';
 import { useFamilyMail } from '../hooks/useFamilyMail';
 import { usePrivateNotes, useWrapUpsOf } from '../hooks/useWrapUps';
 import { HomeworkList } from './HomeworkList';
@@ -16,7 +18,12 @@ const PASSAGES = ['summary', 'homework', 'notes'] as const;
 
 function FamilyMail({ lesson, mailed }: { lesson: Lesson; mailed: boolean }) {
   const { t } = useTranslation('wrapUp');
-  const { possible, names, busy, send } = useFamilyMail(lesson);
+  const { possible, names, send } = useFamilyMail(lesson);
+  const sending = useMutation({
+    mutationFn: send,
+    onSuccess: (news) => showToast(news),
+    onError: showError,
+  });
   if (!possible) return null;
   return mailed ? (
     <Text variant="caption" color="muted">
@@ -24,7 +31,13 @@ function FamilyMail({ lesson, mailed }: { lesson: Lesson; mailed: boolean }) {
     </Text>
   ) : (
     <Row>
-      <Button variant="secondary" icon={Mail} label={t('mail.send')} busy={busy} onPress={send} />
+      <Button
+        variant="secondary"
+        icon={Mail}
+        label={t('mail.send')}
+        busy={sending.isPending}
+        onPress={() => sending.mutate()}
+      />
     </Row>
   );
 }

@@ -1,11 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useContacts } from '@/components/useContacts';
 import type { Lesson } from '@/domain/lessons/lesson';
 import { mailWrapUp } from '@/domain/wrapUp/contracts';
 import { useServices } from '@/services/context';
 import { withTimeout } from '@/services/withTimeout';
-import { showError, showToast } from '@/state/toast';
 
 const PAGES_PATIENCE_MS = 45_000;
 
@@ -17,26 +15,20 @@ function useRecipientNames({ viewerIds }: Lesson): string {
   return names.every(Boolean) ? names.join(', ') : t('mail.family');
 }
 
-/** Sends a saved wrap-up, with the lesson's pages if they can be made, and reports in a toast. */
 export function useFamilyMail(lesson: Lesson) {
   const { t } = useTranslation('wrapUp');
   const services = useServices();
   const names = useRecipientNames(lesson);
 
-  async function send() {
+  /** Sends the saved wrap-up, with the lesson's pages if they can be made, and says what went. */
+  async function send(): Promise<string> {
     const making = import('../lessonPages').then(({ lessonPages }) =>
       lessonPages(services, lesson),
     );
     const pages = await withTimeout(making, PAGES_PATIENCE_MS).catch(() => undefined);
     await services.server.call(mailWrapUp, { lessonId: lesson.id, pages: pages ?? null });
-    showToast(t(pages === undefined ? 'mail.sentWithoutPages' : 'mail.sent', { names }));
+    return t(pages === undefined ? 'mail.sentWithoutPages' : 'mail.sent', { names });
   }
 
-  const { mutateAsync, isPending } = useMutation({ mutationFn: () => send().catch(showError) });
-  return {
-    names,
-    possible: lesson.viewerIds.length > 0,
-    busy: isPending,
-    send: () => mutateAsync(),
-  };
+  return { names, possible: lesson.viewerIds.length > 0, send };
 }

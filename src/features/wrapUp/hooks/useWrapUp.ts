@@ -1,10 +1,11 @@
 import * as z from 'zod';
-import { useSchemaForm } from '@/components';
+import { useSchemaForm, type SchemaForm } from '@/components';
 import type { Lesson } from '@/domain/lessons/lesson';
 import { dateOf, shiftDate } from '@/domain/time';
 import { saveWrapUp, wrapUpTexts } from '@/domain/wrapUp/contracts';
 import { useServices } from '@/services/context';
 import { useDateFormats } from '@/state/session';
+import { showToast } from '@/state/toast';
 import { useFamilyMail } from './useFamilyMail';
 
 const schema = wrapUpTexts.extend({ sendMail: z.boolean() });
@@ -21,17 +22,28 @@ export function useWrapUp(lesson: Lesson, initial?: Partial<WrapUpValues>, onSav
   const mail = useFamilyMail(lesson);
   const inAWeek = shiftDate(dateOf(new Date(), useDateFormats().timeZone), 7);
 
-  async function store({ sendMail, ...texts }: WrapUpValues) {
+  /** Resolves with news of the e-mail, if one went. */
+  async function store({ sendMail, ...texts }: WrapUpValues): Promise<string | null> {
     const mails = sendMail && mail.possible;
     const hasSomething = initial || mails || texts.summary || texts.homework || texts.notes;
-    if (hasSomething) await server.call(saveWrapUp, { ...texts, lessonId: lesson.id });
-    if (mails) await mail.send();
-    onSaved?.();
+    const target = { lessonId: lesson.id, blanksKeepSaved: !initial };
+    if (hasSomething) await server.call(saveWrapUp, { ...texts, ...target });
+    if (!mails) return null;
+    // Should the mail fail, closing must not warn of losing what is now saved.
+    return mail.send().finally(() => form.reset(form.getValues()));
   }
 
   const sendMail = lesson.kind === 'lesson' && lesson.state === 'live';
   const blank = { summary: '', homework: '', dueDate: inAWeek, notes: '', sendMail };
-  const form = useSchemaForm(schema, { ...blank, ...initial }, store);
+  const form: SchemaForm<WrapUpValues> = useSchemaForm(
+    schema,
+    { ...blank, ...initial },
+    async (values) => {
+      const news = await store(values);
+      if (news) showToast(news);
+      onSaved?.();
+    },
+  );
   return {
     form,
     mail,

@@ -155,6 +155,6 @@ export const accountsErrors: Record<AccountErrorCode, string> = {
     'Only an admin can change a student’s parent or package, or the address of someone who pays.',
   wrapUpTooEarly: 'A lesson can be wrapped up once it has ended.',
   wrapUpNotMailed:
-    'The wrap-up is saved, but its e-mail couldn’t be sent. Send it again from the lesson.',
+    'The wrap-up is saved, but its e-mail couldn’t be sent. Try again now, or later from the lesson.',
   pagesTooLarge: 'Today’s pages are too large to e-mail.',
 };
