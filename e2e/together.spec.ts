@@ -1,5 +1,4 @@
-import { createPerson } from '../dev/node/client';
-import { createBoardFor, createGuest, liveElementsOn } from '../tests/support/boards';
+import { liveElementsOn } from '../tests/support/boards';
 import {
   boardAction,
   boardReady,
@@ -10,6 +9,7 @@ import {
   penOf,
   pickTool,
 } from './support/board';
+import { boardWith } from './support/call';
 import { button, expect, shown, test } from './support/test';
 
 async function scrollBy(page, distance) {
@@ -18,11 +18,9 @@ async function scrollBy(page, distance) {
 }
 
 test('together: follow, bring to my view, point, limit and remove', async ({ device }) => {
-  const teacher = await createPerson('teacher', { name: 'Maya Torres' });
-  const boardId = await createBoardFor(teacher);
-  const path = `/board/${boardId}`;
+  const { teacher, guests, boardId, path } = await boardWith('Leo');
   const maya = await device({ as: teacher, path });
-  const leo = await device({ as: await createGuest(teacher, boardId, 'Leo'), path });
+  const leo = await device({ as: guests[0], path });
   await Promise.all([maya, leo].map(boardReady));
   await drawLine(maya, { x: 300, y: 500 }, { x: 500, y: 500 });
   await expectInk(leo, { x: 400, y: 500 });

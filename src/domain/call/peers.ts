@@ -5,7 +5,7 @@ export const MOST_TILES = 8;
 const MOST_VIDEO_PEERS = MOST_TILES - 1;
 
 export type LinkState = 'connecting' | 'connected' | 'reconnecting' | 'noRoute';
-export type CallHealth = LinkState | 'alone';
+export type CallHealth = LinkState | 'alone' | 'partly';
 
 export interface CallMember {
   uid: string;
@@ -22,8 +22,9 @@ export interface Peer extends CallMember, PeerNote {
 /** One word for the whole call; each tile has its own link's. */
 export function healthOf(online: boolean, peers: readonly Peer[]): CallHealth {
   if (!online) return 'reconnecting';
-  const states = ['connected', 'reconnecting', 'connecting', 'noRoute'] as const;
-  return states.find((state) => peers.some(({ link }) => link === state)) ?? 'alone';
+  const has = (state: LinkState) => peers.some(({ link }) => link === state);
+  if (has('connected')) return has('reconnecting') || has('noRoute') ? 'partly' : 'connected';
+  return (['reconnecting', 'connecting', 'noRoute'] as const).find(has) ?? 'alone';
 }
 
 const teachersFirst = (a: Peer, b: Peer) => Number(b.isTeacher) - Number(a.isTeacher);

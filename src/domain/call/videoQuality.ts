@@ -23,8 +23,17 @@ export interface LinkSample {
 
 export const SAMPLES_TO_JUDGE = 3;
 
-const leavesNoRoomForVideo = ({ loss, capacity }: LinkSample) => loss > 0.15 || capacity < 60_000;
+const MOST_LOSS = 0.15;
+const LEAST_CAPACITY = 60_000;
+const RECOVERY = 1.1;
 
-/** One bad moment is not a weak link. */
-export const isWeakLink = (samples: readonly LinkSample[]) =>
-  samples.length >= SAMPLES_TO_JUDGE && samples.every(leavesNoRoomForVideo);
+/** One bad moment is not a weak link, and neither is a narrow one that is widening. */
+export function isWeakLink(samples: readonly LinkSample[]): boolean {
+  const [first] = samples;
+  if (!first || samples.length < SAMPLES_TO_JUDGE) return false;
+  const enough = Math.min(LEAST_CAPACITY, first.capacity * RECOVERY);
+  return (
+    samples.every(({ loss }) => loss > MOST_LOSS) ||
+    samples.every(({ capacity }) => capacity < enough)
+  );
+}

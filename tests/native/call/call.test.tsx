@@ -2,7 +2,6 @@ import { backgroundService, emit, inCall, webRtc } from './webRtcModule';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
 import { callExtension } from '@/features/call';
 import { openMeshSession } from '@/services/call/mesh/session';
@@ -70,11 +69,11 @@ async function openPreview(open = openMeshSession) {
   function Board() {
     const { topBar, banner, overlay } = callExtension.useParts({ board });
     return (
-      <GestureHandlerRootView>
+      <>
         {topBar}
         {banner}
         {overlay}
-      </GestureHandlerRootView>
+      </>
     );
   }
   const backend = { database: databaseWithLeo(), server: { call: async () => [] } };

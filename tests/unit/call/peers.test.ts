@@ -53,6 +53,7 @@ test.each([
   [true, ['reconnecting'], 'reconnecting'],
   [true, ['noRoute'], 'noRoute'],
   [true, ['connecting', 'connected'], 'connected'],
+  [true, ['connected', 'noRoute'], 'partly'],
   [false, ['connected'], 'reconnecting'],
   [false, [], 'reconnecting'],
 ])('online %s with links %j is %s', (online, links, health) => {
@@ -68,7 +69,9 @@ test('a link is weak only when it stays lossy or narrow', () => {
   const good = { loss: 0, capacity: 900_000 };
   const lossy = { ...good, loss: 0.3 };
   const narrow = { ...good, capacity: 40_000 };
-  expect(isWeakLink([lossy, narrow, lossy])).toBe(true);
+  expect(isWeakLink([lossy, lossy, lossy])).toBe(true);
+  expect(isWeakLink([narrow, narrow, narrow])).toBe(true);
+  expect(isWeakLink([narrow, narrow, { ...good, capacity: 55_000 }])).toBe(false);
   expect(isWeakLink([lossy, good, lossy])).toBe(false);
   expect(isWeakLink([lossy])).toBe(false);
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Dialog, Select } from '@/components';
-import { IconButton, SwitchRow } from '@/design-system';
+import { Field, IconButton, SwitchRow } from '@/design-system';
 import type { DeviceKind } from '@/services/call/transport';
 import type { SessionProps } from './callProps';
 import { MicrophoneLevel } from './MicrophoneLevel';
@@ -35,7 +35,9 @@ export function DevicesButton({ session }: SessionProps) {
         <Dialog title={t('devices.title')} onClose={() => setOpen(false)}>
           <DeviceSelect session={session} kind="camera" />
           <DeviceSelect session={session} kind="microphone" />
-          <MicrophoneLevel session={session} />
+          <Field label={t('preview.level')}>
+            <MicrophoneLevel session={session} />
+          </Field>
           {loudspeaker !== null && (
             <SwitchRow
               label={t('devices.loudspeaker')}

@@ -12,6 +12,9 @@ export function NoRouteBanner({ board, session }: CallProps) {
     session.company,
     useShallow(({ peers }) => peers.filter(({ link }) => link === 'noRoute').map(({ uid }) => uid)),
   );
-  if (cutOff.length === 0) return null;
-  return <Banner tone="danger" message={t('noRoute', { names: cutOff.map(nameOf).join(', ') })} />;
+  const [first] = cutOff;
+  if (!first) return null;
+  return (
+    <Banner tone="danger" message={t('noRoute', { name: nameOf(first), count: cutOff.length })} />
+  );
 }

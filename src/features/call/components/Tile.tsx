@@ -74,7 +74,13 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.videoGround,
     overflow: 'hidden',
   },
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: space.lg },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingBottom: space.lg,
+  },
   ink: { color: fixedColors.onVideo, flexShrink: 1 },
   caption: {
     position: 'absolute',

@@ -60,7 +60,7 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
     } else {
       // It was unplugged, or another app took it.
       captured.onended = () => restart(kind, {});
-      change(kind, { track: captured, chosen: captured.getSettings().deviceId ?? null });
+      change(kind, { track: captured, chosen: captured.getSettings()[platform.deviceKey] ?? null });
       applySwitch(kind, captured);
     }
     change(kind, { choices: await platform.listDevices(kind).catch(() => []) });
@@ -81,7 +81,7 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
   }
 
   const choose = (kind: DeviceKind, deviceId: string) =>
-    restart(kind, { deviceId: { exact: deviceId } });
+    restart(kind, { [platform.deviceKey]: { exact: deviceId } });
 
   start(DEVICE_KINDS.filter((kind) => on[kind]));
 
@@ -97,7 +97,8 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
     },
     flipCamera() {
       const { track, choices, chosen } = store.getState().camera;
-      const facing = track?.getSettings().facingMode;
+      // A phone's browser lists every lens, so the next in the list may face the same way.
+      const facing = choices.length > 2 && track?.getSettings().facingMode;
       const next = choices[choices.findIndex(({ value }) => value === chosen) + 1] ?? choices[0];
       if (facing) restart('camera', { facingMode: facing === 'user' ? 'environment' : 'user' });
       else if (next) choose('camera', next.value);

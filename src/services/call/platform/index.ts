@@ -7,13 +7,17 @@ import { connect, mediaDevices, release } from './nativeRtc';
 import { TrackView } from './TrackView';
 import type { RtcPlatform } from './types';
 
+const SIDES = [
+  { facing: 'front', value: 'user' },
+  { facing: 'environment', value: 'environment' },
+] as const;
+
 /** A phone lists every lens, under names such as "0"; people think of a front and a back camera. */
 async function listCameras() {
   const devices = await mediaDevices.enumerateDevices();
-  return (['front', 'environment'] as const).flatMap((side) => {
-    const camera = devices.find(({ facing }) => facing === side);
-    return camera ? [{ value: camera.deviceId, label: i18n.t(`call:cameras.${side}`) }] : [];
-  });
+  return SIDES.filter((side) => devices.some(({ facing }) => facing === side.facing)).map(
+    ({ value }) => ({ value, label: i18n.t(`call:cameras.${value}`) }),
+  );
 }
 
 async function holdCall(untilEnded: Promise<void>) {
@@ -40,6 +44,7 @@ export const platform: RtcPlatform = {
     return tracks;
   },
   release,
+  deviceKey: 'facingMode',
   // The microphone follows the sound's route, which is the system's to choose.
   listDevices: async (kind) => (kind === 'camera' ? listCameras() : []),
   meter,

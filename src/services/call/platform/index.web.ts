@@ -43,6 +43,7 @@ export const platform: RtcPlatform = {
   capture: async (constraints) =>
     (await navigator.mediaDevices.getUserMedia(constraints)).getTracks(),
   release: (track) => track.stop(),
+  deviceKey: 'deviceId',
   listDevices: async (kind) =>
     (await navigator.mediaDevices.enumerateDevices())
       .filter((device) => device.kind === INPUTS[kind] && device.label)

@@ -14,6 +14,8 @@ export interface RtcPlatform {
   mayUse(kind: DeviceKind): Promise<boolean>;
   capture(constraints: MediaStreamConstraints): Promise<MediaStreamTrack[]>;
   release(track: MediaStreamTrack): void;
+  /** The setting of a track by which its device is known and chosen. */
+  deviceKey: 'deviceId' | 'facingMode';
   listDevices(kind: DeviceKind): Promise<Device['choices']>;
   /** Reads a microphone's level, from 0 to 1. */
   meter(track: MediaStreamTrack): { read(): Promise<number>; close(): void };

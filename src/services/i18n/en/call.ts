@@ -24,6 +24,7 @@ export const call = {
     alone: 'Waiting for others',
     connecting: 'Connecting…',
     connected: 'Connected',
+    partly: 'Partly connected',
     reconnecting: 'Reconnecting…',
     noRoute: 'Can’t connect',
   },
@@ -34,7 +35,7 @@ export const call = {
   },
   microphone: { name: 'Microphone', turnOn: 'Unmute', turnOff: 'Mute' },
   camera: { name: 'Camera', turnOn: 'Turn camera on', turnOff: 'Turn camera off' },
-  cameras: { front: 'Front camera', environment: 'Back camera' },
+  cameras: { user: 'Front camera', environment: 'Back camera' },
   flipCamera: 'Flip camera',
   devices: {
     title: 'Camera and sound',
@@ -70,8 +71,9 @@ export const call = {
       return: 'Come back here and choose Try again.',
     },
   },
-  noRoute:
-    'No route for sound and video to {{names}}: a network is blocking calls. The board and the chat still work.',
+  noRoute_one: 'No route for sound and video to {{name}}. The board and the chat still work.',
+  noRoute_other:
+    'No route for sound and video to {{count}} people. The board and the chat still work.',
   notices: {
     mutedByTeacher: 'The teacher muted you. Unmute when you want to speak.',
     mutedInCrowd: 'You joined muted, as this is a large class.',
