@@ -16,11 +16,16 @@ import { stopIfCancelled } from '../media/stopIfCancelled';
 const PICTURE_PIXELS = 100_000_000;
 /** Pixels to a board unit, for the pictures in a drawing that has no pixels of its own. */
 const VECTOR_PICTURE_SCALE = 2;
+const CROWDED = 10_000;
 
 /** A board's elements, and where its files are. */
 export interface Subject extends DocumentSource {
   scene: Scene;
 }
+
+/** On a crowded board shown below life size, plain lines draw several times faster than outlines. */
+const inkDetail = (scene: Scene, scale: number) =>
+  scene.size > CROWDED && scale < 1 ? scale / 2 : scale;
 
 async function embed(subject: Subject, pictures: DrawnPicture[], scale: number, job: Transfer) {
   const area = pictures.reduce((sum, { w, h }) => sum + w * h, 0);
@@ -44,7 +49,8 @@ export async function artworkOf(
   part = box,
 ): Promise<Artwork> {
   const from = { x: part.minX, y: part.minY, scale };
-  const shapes = subject.scene.search(part).flatMap((element) => drawingOf(element, from));
+  const inkFrom = { ...from, scale: inkDetail(subject.scene, scale) };
+  const shapes = subject.scene.search(part).flatMap((element) => drawingOf(element, inkFrom));
   const pictures = shapes.filter((shape) => shape.type === 'picture');
   return {
     width: widthOf(part),

@@ -1,19 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppError } from '@/domain/errors';
 import { projectSchema, type Project } from '@/domain/library/project';
+import { inTurn } from '../sync/pacing';
 
 // Each project has a key of its own, so that two tabs never overwrite each other's lists.
 const PREFIX = 'project:';
 
 const listeners = new Set<() => void>();
-let lastChange: Promise<unknown> = Promise.resolve();
+const oneAtATime = inTurn();
 
-/** One at a time, since a change reads the project before it writes it. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(change).then(() => listeners.forEach((listener) => listener()));
-  lastChange = done.catch(() => undefined);
-  return done;
-}
+/** A change reads the project before it writes it, so none may overlap. */
+const announced = (change: () => Promise<void>) =>
+  oneAtATime(change).then(() => listeners.forEach((listener) => listener()));
 
 function parse(stored: string | null): Project | null {
   try {
@@ -46,15 +44,15 @@ export async function listProjects(): Promise<Project[]> {
 }
 
 export const addProject = (id: string, name: string) =>
-  inTurn(() => write({ id, name, editedAt: new Date(), thumbnailId: null, uploads: {} }));
+  announced(() => write({ id, name, editedAt: new Date(), thumbnailId: null, uploads: {} }));
 
 export const updateProject = (id: string, change: (project: Project) => Partial<Project>) =>
-  inTurn(async () => {
+  announced(async () => {
     const project = await requireProject(id);
     await write({ ...project, ...change(project) });
   });
 
-export const removeProject = (id: string) => inTurn(() => AsyncStorage.removeItem(PREFIX + id));
+export const removeProject = (id: string) => announced(() => AsyncStorage.removeItem(PREFIX + id));
 
 export function onProjectsChanged(listener: () => void): () => void {
   listeners.add(listener);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { hasCode } from '@/domain/errors';
+import { AppError, hasCode } from '@/domain/errors';
 import { assetIdsOf } from '@/domain/library/assetIds';
 import { createBoard, updateBoard } from '@/domain/library/contracts';
 import type { Project } from '@/domain/library/project';
@@ -72,7 +72,10 @@ export async function uploadProject(services: Services, request: UploadRequest, 
   const project = await requireProject(request.projectId);
   const boardId = await targetBoard(services, project, request);
   const place: BoardPlace = { kind: 'board', id: boardId };
-  const scene = await send(services, { kind: 'project', id: project.id }, place, job);
+  const source: BoardPlace = { kind: 'project', id: project.id };
+  const scene = await send(services, source, place, job).catch((cause: unknown) => {
+    throw hasCode(cause, 'boardNotOnDevice') ? new AppError('offline', {}, { cause }) : cause;
+  });
   stopIfCancelled(job.signal);
   await services.server.call(updateBoard, { boardId, change: 'finishUpload' });
   await noteUpload(request, { boardId, sentUpTo: project.editedAt });

@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import LocalProjectsScreen from '@/features/projects/screens/LocalProjectsScreen';
 import { addProject, listProjects } from '@/services/projects/projectList';
 import { renderInApp } from '../render';
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
+import { press } from './press';
 
 test('a project is renamed, and deleted only after a question', async () => {
   const services = { boards: { forget: jest.fn() }, media: { removeProject: jest.fn() } };

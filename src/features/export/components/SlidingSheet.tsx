@@ -1,11 +1,11 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenModal, type ScreenModalProps } from '@/components/overlays/ScreenModal';
 import {
   Heading,
   IconButton,
@@ -34,27 +34,14 @@ const Backdrop = ({ style, ...props }: BottomSheetBackdropProps) => (
   />
 );
 
-interface SlidingSheetProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-/** Open for as long as it is mounted. The `Modal` holds the focus, and answers Escape and Back. */
-export function SlidingSheet({ title, onClose, children }: SlidingSheetProps) {
+/** Open for as long as it is mounted. */
+export function SlidingSheet({ title, onClose, children }: ScreenModalProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const margin = Math.max(0, useWindowDimensions().width - size.formColumn) / 2;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ScreenModal title={title} onClose={onClose}>
       <GestureHandlerRootView>
         <BottomSheet
           enablePanDownToClose
@@ -79,7 +66,7 @@ export function SlidingSheet({ title, onClose, children }: SlidingSheetProps) {
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
 
