@@ -7,7 +7,7 @@ import { requireRow } from '../lib/documents';
 import { implement } from '../lib/implement';
 import { assertMayChange, requireStaff } from '../lib/staff';
 import { SENDS_MAIL } from '../mail/send';
-import { shareNotebook } from './notebook';
+import { shareNotebooksOf } from './notebook';
 import { tellFamilies } from './tellFamilies';
 
 /** One lesson, the rest of a series or a holiday: all of them are cancelled, or none. */
@@ -30,10 +30,9 @@ export const cancelLessons = implement(
       });
     });
 
-    const notebookIds = updates.flatMap(({ after }) => (after.inNotebook ? after.boardId : []));
     await Promise.all([
       ...lessonIds.map(revokeLessonCodes),
-      ...[...new Set(notebookIds)].map(shareNotebook),
+      shareNotebooksOf(updates.map(({ after }) => after)),
       tellFamilies(updates),
     ]);
   },

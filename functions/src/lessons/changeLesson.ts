@@ -13,7 +13,7 @@ import { implement } from '../lib/implement';
 import { assertAdmin, assertMayChange, requireStaff } from '../lib/staff';
 import { SENDS_MAIL } from '../mail/send';
 import { checkChosenRate, chosenStudents, chosenTeacher } from './choices';
-import { shareNotebook } from './notebook';
+import { shareNotebooksOf } from './notebook';
 import { studentsIn, studentsOf, viewersOf } from './students';
 import { tellFamilies } from './tellFamilies';
 
@@ -53,7 +53,13 @@ function assertSound(before: Lesson, after: Lesson): void {
   if (after.inNotebook && !sameStudents) throw new AppError('notebookForOne');
 }
 
-async function updateFreshBoard(before: Lesson, after: Lesson, students: Contact[]) {
+interface Update {
+  before: Lesson;
+  after: Lesson;
+  students: Contact[];
+}
+
+async function updateFreshBoard({ before, after, students }: Update) {
   const title = after.title !== before.title && { title: after.title };
   await changeBoard(after.boardId, { ownerId: after.teacherId, students, ...title });
   if (wasMoved(before, after)) await moveLessonCodes(after.id);
@@ -85,12 +91,8 @@ export const changeLesson = implement(
       });
     });
 
-    const notebookId = updates.find(({ after }) => after.inNotebook)?.after.boardId;
-    if (notebookId) await shareNotebook(notebookId);
-    else
-      await Promise.all(
-        updates.map((one) => updateFreshBoard(one.before, one.after, one.students)),
-      );
+    await Promise.all(updates.filter(({ after }) => !after.inNotebook).map(updateFreshBoard));
+    await shareNotebooksOf(updates.map(({ after }) => after));
     await tellFamilies(updates);
   },
   SENDS_MAIL,

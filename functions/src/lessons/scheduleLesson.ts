@@ -13,7 +13,7 @@ import { sha256 } from '../lib/throttle';
 import { requireTemplate } from '../library/templates';
 import { SENDS_MAIL } from '../mail/send';
 import { checkChosenRate, chosenStudents, chosenTeacher } from './choices';
-import { notebookFor, shareNotebook } from './notebook';
+import { notebookFor, shareNotebooksOf } from './notebook';
 import { studentsIn, viewersOf } from './students';
 import { tellFamilies } from './tellFamilies';
 
@@ -88,7 +88,7 @@ export const scheduleLesson = implement(
     if (!notebookId) await createFreshBoards(booking, lessons, students);
     const isNew = await storeOnce(booking, lessons);
 
-    if (notebookId) await shareNotebook(notebookId);
+    await shareNotebooksOf(lessons);
     if (isNew) await tellFamilies(lessons.map((after) => ({ before: null, after })));
     return { lessonIds: lessons.map(({ id }) => id), boardId: lessons[0].boardId };
   },

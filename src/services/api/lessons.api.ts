@@ -19,6 +19,9 @@ export const attendedBy = (uid: string): LessonScope => [['viewerIds', 'array-co
 /** All that a member of staff may see: the team's for a centre's admin, else their own. */
 export const visibleTo = (staff: Staff): LessonScope => staffScope(staff, 'teacherId');
 
+export const teacherOrTeam = (staff: Staff, teacherId: string | null): LessonScope =>
+  teacherId ? taughtBy(staff.practice.id, teacherId) : visibleTo(staff);
+
 export const withStudent = (staff: Staff, studentId: string): LessonScope => [
   ...visibleTo(staff),
   ['studentIds', 'array-contains', studentId],

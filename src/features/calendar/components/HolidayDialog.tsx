@@ -1,50 +1,60 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDateTime, FormDialog, FormSelect, Loaded, useSchemaForm } from '@/components';
 import { Banner, Row, Stack } from '@/design-system';
 import { documentId } from '@/domain/fields';
-import type { Lesson } from '@/domain/lessons/lesson';
+import { isAhead, type Lesson } from '@/domain/lessons/lesson';
 import { holidaySchema, type Holiday } from '@/domain/lessons/series';
+import { managesTeam } from '@/domain/organisation/staff';
 import { daysRange, shiftDate } from '@/domain/time';
 import { useCancelLessons, useStudentChoices } from '@/features/lessons';
-import { cancellable, type LessonScope } from '@/services/api/lessons.api';
+import { cancellable, teacherOrTeam } from '@/services/api/lessons.api';
 import { useLessons } from '@/services/api/useLessons';
 import { useServices } from '@/services/context';
-import { useDateFormats } from '@/state/session';
+import { useDateFormats, useStaff } from '@/state/session';
+import { TeacherFilter } from './TeacherFilter';
 
 const absenceSchema = holidaySchema.safeExtend({ studentId: documentId.nullable() });
 
-/** One student's holiday leaves the lessons that they share with others. */
-const missedBy = (studentId: string | null, lessons: Lesson[]) =>
-  lessons.filter(({ studentIds }) => !studentId || studentIds.join() === studentId);
+/**
+ * A lesson that is already past stays, since it may have been taught and still be unbilled. So
+ * does one that the absent student shares with others.
+ */
+const lostBy = (studentId: string | null, lessons: Lesson[]) =>
+  lessons.filter(
+    (lesson) =>
+      isAhead(lesson, new Date()) && (!studentId || lesson.studentIds.join() === studentId),
+  );
 
 interface HolidayDialogProps {
-  scope: LessonScope;
+  /** Whose calendar is in view. */
+  teacherId: string | undefined;
   firstDay: string;
   onClose: () => void;
 }
 
-export function HolidayDialog({ scope, firstDay, onClose }: HolidayDialogProps) {
+export function HolidayDialog({ teacherId, firstDay, onClose }: HolidayDialogProps) {
   const { t } = useTranslation('calendar', { keyPrefix: 'holiday' });
   const { database } = useServices();
   const { timeZone } = useDateFormats();
   const students = useStudentChoices();
   const cancel = useCancelLessons(onClose);
+  const staff = useStaff();
+  const [away, setAway] = useState<string | null>(
+    (managesTeam(staff) && teacherId) || staff.member.id,
+  );
+  const scope = teacherOrTeam(staff, away);
   const during = ({ from, to }: Holiday) => cancellable(scope, daysRange(from, to, timeZone));
 
   const form = useSchemaForm(
     absenceSchema,
     { from: firstDay, to: shiftDate(firstDay, 6), studentId: null },
     async (absence) => {
-      await cancel.mutateAsync(missedBy(absence.studentId, await database.list(during(absence))));
+      await cancel.mutateAsync(lostBy(absence.studentId, await database.list(during(absence))));
     },
   );
   const absence = absenceSchema.safeParse(form.watch()).data;
   const scheduled = useLessons(absence ? during(absence) : null);
-
-  function effectOn(lessons: Lesson[]) {
-    const teacher = [...new Set(lessons.map(({ teacherName }) => teacherName))].join(', ');
-    return <Banner message={t('effect', { count: lessons.length, teacher })} />;
-  }
 
   return (
     <FormDialog
@@ -61,6 +71,7 @@ export function HolidayDialog({ scope, firstDay, onClose }: HolidayDialogProps) 
           </Stack>
         ))}
       </Row>
+      {managesTeam(staff) && <TeacherFilter teacherId={away} onChange={setAway} />}
       <FormSelect
         form={form}
         name="studentId"
@@ -70,7 +81,11 @@ export function HolidayDialog({ scope, firstDay, onClose }: HolidayDialogProps) 
         choices={students}
       />
       {absence && (
-        <Loaded query={scheduled}>{(found) => effectOn(missedBy(absence.studentId, found))}</Loaded>
+        <Loaded query={scheduled}>
+          {(found) => (
+            <Banner message={t('effect', { count: lostBy(absence.studentId, found).length })} />
+          )}
+        </Loaded>
       )}
     </FormDialog>
   );

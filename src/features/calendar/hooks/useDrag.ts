@@ -8,15 +8,13 @@ export interface Offset {
 
 const MOUSE_SLOP = 6;
 
-const byMouse = ({ nativeEvent }: GestureResponderEvent) =>
-  'type' in nativeEvent && nativeEvent.type === 'mousemove';
-
 /**
  * Lets a view that holds a button be dragged: at once by a mouse, and by a finger once `lift` has
  * been called, so that the finger can still scroll.
  */
 export function useDrag(onDrop: (offset: Offset) => void, onLifted: (lifted: boolean) => void) {
   const origin = useRef({ pageX: 0, pageY: 0 });
+  const mouseId = useRef<number | null>(null);
   const [offset, setOffset] = useState<Offset | null>(null);
   const lifted = offset !== null;
   useEffect(() => {
@@ -31,15 +29,26 @@ export function useDrag(onDrop: (offset: Offset) => void, onLifted: (lifted: boo
   });
   const putDown = () => setOffset(null);
 
+  function holdMouseOn(view: unknown) {
+    if (mouseId.current !== null) (view as Element).setPointerCapture(mouseId.current);
+  }
+
   const handlers: ViewProps = {
+    onPointerDown({ target, nativeEvent: { pointerType, pointerId } }) {
+      mouseId.current = pointerType === 'mouse' ? pointerId : null;
+      // A quick mouse would otherwise have left the view before its first move is heard.
+      holdMouseOn(target);
+    },
     onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
       origin.current = { pageX, pageY };
       return false;
     },
     onMoveShouldSetResponderCapture(event) {
       const { dx, dy } = offsetOf(event);
-      return lifted || (byMouse(event) && Math.hypot(dx, dy) > MOUSE_SLOP);
+      return lifted || (mouseId.current !== null && Math.hypot(dx, dy) > MOUSE_SLOP);
     },
+    // Takes the mouse from the button, so that letting go is no click on it.
+    onResponderGrant: ({ currentTarget }) => holdMouseOn(currentTarget),
     onResponderMove: (event) => setOffset(offsetOf(event)),
     onResponderTerminationRequest: () => false,
     onResponderRelease(event) {

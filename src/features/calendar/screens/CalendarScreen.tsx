@@ -9,11 +9,11 @@ import { HeaderButton, LoadFailure, MenuButton, Screen } from '@/components';
 import { useToday } from '@/components/useNow';
 import { useWideWindow } from '@/design-system';
 import { stepPeriod, weeksOf, type Period } from '@/domain/lessons/period';
-import { mayChange, seesTeam } from '@/domain/organisation/staff';
+import { seesTeam } from '@/domain/organisation/staff';
 import { placeOf } from '@/domain/time';
 import { timeElsewhere, useOwnScope } from '@/features/lessons';
 import { useOpenTab } from '@/navigation';
-import { taughtBy, visibleTo } from '@/services/api/lessons.api';
+import { teacherOrTeam } from '@/services/api/lessons.api';
 import { deviceTimeZone } from '@/services/device/locale';
 import { deviceFirstWeekday } from '@/services/device/week';
 import { useAccount } from '@/state/session';
@@ -31,12 +31,11 @@ function useWhoseCalendar() {
   const { uid, staff } = useAccount();
   const own = useOwnScope();
   const [chosen, choose] = useState<string | null>(null);
-  if (!staff || !seesTeam(staff)) return { scope: own, changeable: staff !== null, filter: null };
+  if (!staff || !seesTeam(staff)) return { scope: own, filter: null };
   return {
-    scope: chosen ? taughtBy(staff.practice.id, chosen) : visibleTo(staff),
+    scope: teacherOrTeam(staff, chosen),
     teacherId: chosen ?? uid,
-    changeable: mayChange(staff, chosen ? [chosen] : []),
-    filter: <TeacherFilter teacherId={chosen} onChange={choose} />,
+    filter: <TeacherFilter hideLabel teacherId={chosen} onChange={choose} />,
   };
 }
 
@@ -51,7 +50,7 @@ export default function CalendarScreen() {
   const [withCancelled, setWithCancelled] = useState(false);
   const [takingHoliday, setTakingHoliday] = useState(false);
 
-  const { scope, teacherId, changeable, filter } = useWhoseCalendar();
+  const { scope, teacherId, filter } = useWhoseCalendar();
   const weeks = weeksOf(period, deviceFirstWeekday());
   const days = useCalendarDays(scope, weeks, withCancelled);
   const swipe = useSwipe(useCallback((steps) => setPeriod((old) => stepPeriod(old, steps)), []));
@@ -61,7 +60,7 @@ export default function CalendarScreen() {
   const awayFromZone = timeElsewhere(from, profile.timezone, deviceTimeZone()) !== null;
 
   const menu = [
-    changeable && {
+    staff && {
       icon: TreePalm,
       label: t('holiday.title'),
       description: t('holiday.hint'),
@@ -105,9 +104,9 @@ export default function CalendarScreen() {
       ) : (
         <PeriodView onChange={setPeriod} {...{ period, weeks, days, teacherId, swipe }} />
       )}
-      {takingHoliday && scope && (
+      {takingHoliday && (
         <HolidayDialog
-          scope={scope}
+          teacherId={teacherId}
           firstDay={period.date}
           onClose={() => setTakingHoliday(false)}
         />

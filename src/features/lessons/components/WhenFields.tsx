@@ -2,6 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormDateTime, FormSelect, FormText } from '@/components';
+import { useToday } from '@/components/useNow';
 import { useStudents } from '@/components/useStudents';
 import { Banner, Row, Stack } from '@/design-system';
 import { placeOf } from '@/domain/time';
@@ -30,6 +31,7 @@ export function WhenFields({ form }: { form: BookingForm }) {
   const draft = form.watch();
   const zones = useZones(draft.studentIds);
   const [start] = draftStarts({ ...draft, repeat: null });
+  const isPast = draft.date < useToday().date && start !== undefined;
   const elsewhere = zones.flatMap(({ zone, place, names }) => {
     const when = start && timeElsewhere(start, draft.timezone, zone);
     return when ? t('theirTime', { when, names, place }) : [];
@@ -39,7 +41,13 @@ export function WhenFields({ form }: { form: BookingForm }) {
     <>
       <Row wrap gap="md" align="flex-start">
         <Stack style={styles.date}>
-          <FormDateTime form={form} name="date" mode="date" label={t('date')} />
+          <FormDateTime
+            form={form}
+            name="date"
+            mode="date"
+            label={t('date')}
+            hint={isPast ? t('past') : undefined}
+          />
         </Stack>
         <Row gap="md" align="flex-start" style={styles.hours}>
           <Stack grow>

@@ -26,9 +26,9 @@ export const calendar = {
     whose: 'Whose lessons',
     allStudents: 'All students',
     effect_zero: 'Nothing is scheduled on these days.',
-    effect_one: 'This cancels 1 lesson with {{teacher}}. Its series carries on afterwards.',
+    effect_one: 'This cancels 1 lesson. Its series carries on afterwards.',
     effect_other:
-      'This cancels {{count}} lessons with {{teacher}}. Each series carries on afterwards, and each family with a login gets one e-mail.',
+      'This cancels {{count}} lessons. Each series carries on afterwards, and each family with a login gets one e-mail.',
     groupsStay: 'Lessons that they share with other students go ahead.',
     confirm: 'Cancel these lessons',
   },

@@ -27,6 +27,7 @@ export const lessons = {
     students: 'Students',
     addStudent: 'Add a student',
     date: 'Date',
+    past: 'This day has passed. Once saved, the lesson can be logged as taught.',
     time: 'Start time',
     minutes: 'Minutes',
     zone: 'Time zone',
