@@ -9,9 +9,13 @@ export function memoryStorage() {
     stored: { files, entries },
     bytes: {
       read: async (key) => files.get(key)?.slice() ?? null,
+      has: async (key) => files.has(key),
       write: async (key, bytes) => void files.set(key, bytes.slice()),
       remove: async (key) => void files.delete(key),
-      list: async (folder) => under(folder).map((key) => key.slice(folder.length + 1)),
+      list: async (folder) =>
+        under(folder)
+          .map((key) => key.slice(folder.length + 1))
+          .filter((name) => !name.includes('/')),
       removeFolder: async (folder) => under(folder).forEach((key) => files.delete(key)),
     },
     entries: {

@@ -11,6 +11,7 @@ export const accountFolder = (uid: string) => `boards/${uid}`;
 export const summariesFolder = (uid: string) => `${accountFolder(uid)}/summaries`;
 export const summaryKey = ({ uid, boardId }: Owned) => `${summariesFolder(uid)}/${boardId}`;
 export const boardLog = ({ uid, boardId }: Owned) => `${accountFolder(uid)}/logs/${boardId}`;
+export const sealKey = (board: Owned, seal: string) => `${boardLog(board)}/seals/${seal}`;
 
 /** A queued commit has the same key in AsyncStorage, for its entry, and in the byte store. */
 export const queuesFolder = (uid: string) => `${accountFolder(uid)}/queues`;

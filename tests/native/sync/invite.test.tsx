@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { InviteDialog } from '@/features/sharing/components/InviteDialog';
 import { blankBoard } from '../../support/blankBoard';
@@ -9,7 +9,7 @@ test('makes a code on opening, and hands it to the share sheet with its link', a
   const invite = {
     code: 'ABCD2345',
     createdAt: new Date(),
-    expiresAt: new Date(Date.now() + 60_000),
+    expiresAt: new Date(Date.now() + 3_600_000),
   };
   let codes;
   const database = {
@@ -23,11 +23,13 @@ test('makes a code on opening, and hands it to the share sheet with its link', a
       return () => {};
     },
   };
-  const call = jest.fn(async () => codes.next({ data: [invite] }));
+  const call = jest.fn(async () => invite);
   renderInApp(() => <InviteDialog boardId="board" lessonId="lesson" onClose={() => {}} />, {
     services: { database, server: { call }, settings: { appUrl: 'https://app.example' } },
   });
 
+  await waitFor(() => expect(call).toHaveBeenCalled(), { timeout: 20_000 });
+  await act(async () => codes.next({ data: [invite] }));
   fireEvent.press(await screen.findByRole('button', { name: 'Share' }, { timeout: 20_000 }));
   expect(call.mock.calls).toMatchObject([[{ name: 'createInviteCode' }, { lessonId: 'lesson' }]]);
   expect(share).toHaveBeenCalledWith({

@@ -65,6 +65,23 @@ test(
 );
 
 test(
+  'a copy that one tab erases under another is read again',
+  story(async ({ world, deviceOf }) => {
+    const device = deviceOf('teacher');
+    const { board } = await device.open();
+    draw(board);
+    await world.pass(20 * MINUTE);
+    await world.until((await device.open(null)).engine.forget(board.place));
+    draw(board);
+    await world.pass(1000);
+
+    const reopened = (await device.open()).board;
+    await world.until(reopened.whenCurrent());
+    expect(reopened.scene.size).toBe(2);
+  }),
+);
+
+test(
   'a damaged copy of a cloud board is read again from the server',
   story(async ({ world, deviceOf }) => {
     const device = deviceOf('teacher');
@@ -74,7 +91,7 @@ test(
       await world.pass(pause);
     }
     first.kill();
-    [...device.files].find(([key]) => key.includes('/logs/'))[1][20] ^= 1;
+    [...device.files].find(([key]) => /logs\/board\/\w+$/.test(key))[1][20] ^= 1;
 
     const mended = await device.open();
     await world.pass(5000);

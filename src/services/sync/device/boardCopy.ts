@@ -6,14 +6,14 @@ import { readVersions } from '@/domain/sync/packedVersions';
 import type { Replica } from '@/domain/sync/replica';
 import { MINUTE_MS } from '@/domain/time';
 import type { ByteStore } from '../../storage/byteStore';
-import { boardLog, summaryKey } from '../keys';
+import { boardLog, sealKey, summaryKey } from '../keys';
 import type { BoardStatus } from '../openBoard';
 import { inSlices, inTurn } from '../pacing';
 import type { BoardContext } from '../surroundings';
 import { DeviceLog } from './deviceLog';
 
 const standingSchema = z.object({ details: boardSchema, role: boardRole, scope: scopeSchema });
-const summarySchema = z.object({ standing: standingSchema, cursor: z.number() });
+const summarySchema = z.object({ standing: standingSchema, cursor: z.number(), seal: z.string() });
 
 /** What a screen needs to know about a board with no server to ask. */
 export type Standing = Pick<BoardStatus, 'details' | 'role' | 'scope'>;
@@ -31,6 +31,11 @@ export async function readSummary(bytes: ByteStore, key: string) {
 export class BoardCopy {
   /** Every edit up to this server time is merged. */
   cursor = 0;
+  /**
+   * Names a file that goes when the log is erased. One tab can erase the log while another carries
+   * on with it, so a cursor is trusted only while its seal is there.
+   */
+  private seal = '';
   private summary: { standing: Standing; cursor: number } | undefined;
   private readonly log: DeviceLog;
   private readonly inOrder = inTurn();
@@ -51,10 +56,13 @@ export class BoardCopy {
   async load(): Promise<Standing | null> {
     // The summary first: another tab may move its cursor past files that we have not listed.
     const summary = await readSummary(this.context.bytes, summaryKey(this.context));
+    await this.takeSeal(summary?.seal);
     const damaged = await this.log.load(this.replica);
-    if (damaged.length === 0) this.cursor = summary?.cursor ?? 0;
-    else if (summary) void this.summarise(summary.standing).then(() => this.log.remove(damaged));
-    return summary?.standing ?? null;
+    if (!summary) return null;
+    if (damaged.length === 0 && (await this.isSealedWith(summary.seal)))
+      this.cursor = summary.cursor;
+    else void this.summarise(summary.standing).then(() => this.log.remove(damaged));
+    return summary.standing;
   }
 
   /** Resolves once these versions and all that came before are on the device. */
@@ -75,7 +83,7 @@ export class BoardCopy {
     const cursor = this.cursor - (this.cursor % MINUTE_MS);
     if (standing === this.summary?.standing && cursor === this.summary.cursor) return;
     this.summary = { standing, cursor };
-    const summary = JSON.stringify(this.summary);
+    const summary = JSON.stringify({ ...this.summary, seal: this.seal });
     const versionsKept = this.keep([]);
     await this.inOrder(async () => {
       await versionsKept;
@@ -89,5 +97,18 @@ export class BoardCopy {
     await this.log.disk.close();
     await this.context.bytes.remove(summaryKey(this.context));
     await this.log.erase();
+  }
+
+  private isSealedWith(seal: string): Promise<boolean> {
+    return this.context.bytes.has(sealKey(this.context, seal));
+  }
+
+  private async takeSeal(known: string | undefined): Promise<void> {
+    const { bytes, randomId } = this.context;
+    this.seal = known && (await this.isSealedWith(known)) ? known : randomId();
+    if (this.seal === known) return;
+    await this.log.disk.attempt(() =>
+      bytes.write(sealKey(this.context, this.seal), new Uint8Array(1)),
+    );
   }
 }
