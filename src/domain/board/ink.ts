@@ -29,6 +29,9 @@ const step = (hundredths: number) =>
     ? (stepTexts[hundredths + TABLED] ??= spell(hundredths))
     : spell(hundredths);
 
+/** The hundredths of a unit that curves are written in. A tenth of a pixel is too fine to see. */
+const grainAt = ({ scale }: Viewpoint) => (scale > 1 ? 1 : 10);
+
 const moveToStart = (line: Polyline, from: Viewpoint) =>
   `M${rounded((line[0] ?? 0) - from.x)} ${rounded((line[1] ?? 0) - from.y)}`;
 
@@ -37,18 +40,19 @@ const DOT = 'l0.01 0';
 
 /**
  * Steps from the first of these x, y pairs to the last, curving through the midpoints between them.
- * `t` mirrors each control point from the one before, so pairs are rounded to even hundredths:
+ * `t` mirrors each control point from the one before, so pairs are rounded to twice the grain:
  * midpoints are then exact, and no error builds up.
  */
-function curveThrough(pairs: number[]): string {
+function curveThrough(pairs: number[], grain: number): string {
+  const snap = (value = 0) => 2 * grain * Math.round((value * 50) / grain);
   const parts = ['t'];
-  let x = 2 * Math.round((pairs[0] ?? 0) * 50);
-  let y = 2 * Math.round((pairs[1] ?? 0) * 50);
+  let x = snap(pairs[0]);
+  let y = snap(pairs[1]);
   let penX = x;
   let penY = y;
   for (let i = 2; i < pairs.length; i += 2) {
-    const nextX = 2 * Math.round((pairs[i] ?? 0) * 50);
-    const nextY = 2 * Math.round((pairs[i + 1] ?? 0) * 50);
+    const nextX = snap(pairs[i]);
+    const nextY = snap(pairs[i + 1]);
     const midX = (x + nextX) >> 1;
     const midY = (y + nextY) >> 1;
     parts.push(step(midX - penX), step(midY - penY));
@@ -101,10 +105,10 @@ export function centreLine(line: Polyline, from: Viewpoint): string {
   if (from.scale < 1) return start + simplifiedSteps(line, TOLERANCE / from.scale);
   const pairs = [];
   for (let i = 0; i < line.length; i += STRIDE) pairs.push(line[i] ?? 0, line[i + 1] ?? 0);
-  return start + DOT + (pairs.length > 2 ? curveThrough(pairs) : '');
+  return start + DOT + (pairs.length > 2 ? curveThrough(pairs, grainAt(from)) : '');
 }
 
-function outlineSteps(line: Polyline, width: number): string {
+function outlineSteps(line: Polyline, width: number, grain: number): string {
   const scale = NIB / width;
   const startX = line[0] ?? 0;
   const startY = line[1] ?? 0;
@@ -123,12 +127,12 @@ function outlineSteps(line: Polyline, width: number): string {
     lastY = point[1];
     pairs.push(lastX / scale, lastY / scale);
   }
-  return `m${rounded(pairs[0] ?? 0)} ${rounded(pairs[1] ?? 0)}${curveThrough(pairs)}z`;
+  return `m${rounded(pairs[0] ?? 0)} ${rounded(pairs[1] ?? 0)}${curveThrough(pairs, grain)}z`;
 }
 
 /** Characters in each of the two generations of remembered outlines. */
 const GENERATION = 250_000;
-type Outlines = WeakMap<Polyline, { width: number; steps: string }>;
+type Outlines = WeakMap<Polyline, { width: number; grain: number; steps: string }>;
 let recent: Outlines = new WeakMap();
 let older: Outlines = new WeakMap();
 let recentSize = 0;
@@ -136,8 +140,9 @@ let recentSize = 0;
 /** Path data for the edge of a pen stroke, to be filled. Recent ones are remembered. */
 export function outline(line: Polyline, width: number, from: Viewpoint): string {
   let known = recent.get(line) ?? older.get(line);
-  if (known?.width !== width) {
-    known = { width, steps: outlineSteps(line, width) };
+  const grain = grainAt(from);
+  if (known?.width !== width || known.grain !== grain) {
+    known = { width, grain, steps: outlineSteps(line, width, grain) };
     recentSize += known.steps.length;
     if (recentSize > GENERATION) [older, recent, recentSize] = [recent, new WeakMap(), 0];
     recent.set(line, known);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -7,7 +8,7 @@ import { boardsFor } from '../../support/nodeBoards';
 import { renderInApp } from '../render';
 
 async function openEditor() {
-  const board = await (await boardsFor({ uid: null })).open({ kind: 'project', id: 'notes' });
+  const board = await (await boardsFor({ uid: null })).open({ kind: 'project', id: randomUUID() });
   const opened = { board };
   const extensions = [{ useParts: ({ editor }) => (Object.assign(opened, { editor }), {}) }];
   renderInApp(() => <BoardEditor board={board} title="Notes" extensions={extensions} />);

@@ -8,7 +8,10 @@ import { Tiler } from '@/features/editor/tiles/tiler';
 import { handwriting, strokeElement } from '../../support/board';
 
 function windowOn(painter) {
-  const tiler = new Tiler(painter, { density: 1, urgentMs: 60_000 });
+  const tiler = new Tiler(painter, {
+    density: 1,
+    budget: { urgent: 60_000, moving: 3, resting: 50 },
+  });
   let tiles = [];
   const frame = (camera, isResting = false) => {
     const { x, y, zoom } = camera;

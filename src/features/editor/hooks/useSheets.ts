@@ -3,9 +3,10 @@ import { Platform } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import type { Box } from '@/domain/board';
 import type { Viewport } from '../model/viewport';
+import { BUDGETS } from '../tiles/budgets';
 import type { Painter } from '../tiles/grid';
 import type { Sheet } from '../tiles/mosaic';
-import { Tiler, URGENT_MS } from '../tiles/tiler';
+import { Tiler } from '../tiles/tiler';
 
 /** Something to be shown in tiles. */
 export interface TileSource {
@@ -24,7 +25,7 @@ export function useSheets(source: TileSource, view: Viewport, density: number): 
   const [shown] = useState(() => createStore<Sheet[]>(() => []));
 
   useLayoutEffect(() => {
-    const tiler = new Tiler(source.paint, { density, urgentMs: Platform.select(URGENT_MS) });
+    const tiler = new Tiler(source.paint, { density, budget: Platform.select(BUDGETS) });
     let frame: number | null = null;
     const schedule = () => void (frame ??= requestAnimationFrame(advance));
     function advance() {

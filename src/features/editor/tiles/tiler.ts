@@ -11,18 +11,11 @@ import {
   type Box,
   type Camera,
 } from '@/domain/board';
+import type { Budget } from './budgets';
 import { cellsOver, spanAt, TILE_PIXELS, type Cell, type Painter } from './grid';
 import { Mosaic, type Anchor, type Sheet } from './mosaic';
 import { Paintings } from './paintings';
 
-/**
- * Milliseconds a frame for filling gaps in view. A browser shows nothing until the frame is done, so
- * there a late frame is better than a blank one. A phone's camera moves on whatever JavaScript does,
- * and the same thread has to answer the pen.
- */
-export const URGENT_MS = { web: 250, default: 4 };
-/** Milliseconds a frame for work that can wait. */
-const SPARE_MS = { moving: 3, resting: 4 };
 /** Showing a tile costs time after it is painted, in React and in the renderer. */
 const SHOWING_MS = { aTile: 0.25, aByte: 0.00003 };
 /** Tiles just out of view are laid only while all the bitmaps fit in this. */
@@ -49,7 +42,7 @@ export interface Progress {
 
 interface Device {
   density: number;
-  urgentMs: number;
+  budget: Budget;
 }
 
 /** What zooming out would show just before tiles of this size give way to larger ones. */
@@ -89,17 +82,18 @@ export class Tiler {
   /** Fills gaps first. Spare time sharpens what is in view, then readies what may come next. */
   advance(outlook: Outlook): Progress {
     const { visible, camera, isResting } = outlook;
+    const { budget } = this.device;
     const span = spanAt(camera.zoom);
     const inView = cellsOver(visible, span);
     this.moveAnchor(outlook);
     this.evict(outlook, span);
 
-    this.deadline = performance.now() + this.device.urgentMs;
+    this.deadline = performance.now() + budget.urgent;
     const isWhole = inView.every(
       (cell) => this.mosaic.covers(cell, visible) || this.show(cell, inView),
     );
 
-    this.deadline += SPARE_MS[isResting ? 'resting' : 'moving'] - this.device.urgentMs;
+    this.deadline += (isResting ? budget.resting : budget.moving) - budget.urgent;
     const refresh = (cell: Cell) => this.mosaic.has(cell, this.anchor) || this.show(cell, inView);
     const isFinished =
       isWhole &&

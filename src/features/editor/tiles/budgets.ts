@@ -1,0 +1,15 @@
+/** Milliseconds a frame: for gaps in view, and for work that can wait. */
+export interface Budget {
+  urgent: number;
+  moving: number;
+  resting: number;
+}
+
+/**
+ * A browser shows nothing until the frame is done, so there a late frame is better than a blank
+ * one. A phone's camera moves on whatever JavaScript does, and that thread has to answer the pen.
+ */
+export const BUDGETS: Record<'web' | 'default', Budget> = {
+  web: { urgent: 250, moving: 3, resting: 9 },
+  default: { urgent: 4, moving: 3, resting: 4 },
+};
