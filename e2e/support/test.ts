@@ -45,3 +45,8 @@ export async function choose(page, label, choice) {
     .click();
   await page.getByRole('dialog', { name: label }).getByRole('radio', { name: choice }).click();
 }
+
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+
+export const field = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Stack, useWideWindow } from '@/design-system';
 import { viewerOf, type TabParams } from '@/navigation';
@@ -11,9 +11,14 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-/** In a browser a covered tab would stay laid out, and within reach of the Tab key. */
 function ShownWhileFocused({ children }: { children: ReactNode }) {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const focused = useIsFocused();
+  // A link to any screen puts Home beneath it, which should read nothing until it is seen.
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  if (!seen) return null;
+  // In a browser a covered tab would stay laid out, and within reach of the Tab key.
+  const hidden = !focused && Platform.OS === 'web';
   return (
     <Stack grow style={hidden && { display: 'none' }}>
       {children}
