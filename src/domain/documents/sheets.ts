@@ -15,6 +15,7 @@ import {
   type Point,
 } from '../board';
 import { documentsAmong, isPage, nearestPage, type PageElement, type Size } from './pages';
+import { PAGE_GAP } from './placing';
 
 /** One page of an exported PDF, in board units from the top left of its original page. */
 export interface Sheet {
@@ -32,8 +33,8 @@ export interface Section {
 }
 
 export const A4: Size = { width: 794, height: 1123 };
-/** Work this near a page is in its margin. */
-const MARGIN_REACH = { across: 2 * A4.width, down: A4.height / 2 };
+/** Work this near a page is in its margin. What lies well above it was there before it. */
+const MARGIN_REACH = { across: 2 * A4.width, above: 2 * PAGE_GAP, below: A4.height / 2 };
 const PADDING = 24;
 const WIDEST_PLAIN_SHEET = 2 * A4.width;
 
@@ -47,8 +48,8 @@ function sheetAt({ x, y }: Point, area: Box, marks: readonly BoardElement[]) {
 /** The pages that a mark lies on, or else the one in whose margin it is. */
 function pagesOf(mark: BoardElement, pages: Scene): PageElement[] {
   const box = boundsOf(mark);
-  const { across, down } = MARGIN_REACH;
-  const reach = { ...grow(box, across), minY: box.minY - down, maxY: box.maxY + down };
+  const { across, above, below } = MARGIN_REACH;
+  const reach = { ...grow(box, across), minY: box.minY - below, maxY: box.maxY + above };
   const near = pages.picturesIn(reach).filter(isPage);
   const beneath = near.filter((page) => overlaps(boundsOf(page), box));
   const nearest = nearestPage(near, box);

@@ -42,6 +42,7 @@ export async function insertFile(target: Target, name: string, insertable: Inser
       throw error;
     }
   }
-  if (elements[0]?.kind === 'pdfPage') showPage(editor, elements[0]);
-  else editor.select(elementIds);
+  if (elements[0]?.kind !== 'pdfPage') return editor.select(elementIds);
+  if (editor.selection().length > 0) editor.select([]);
+  showPage(editor, elements[0]);
 }

@@ -3,7 +3,7 @@ import { askEngine, storedIn, withFiles, type DocumentSource, type Load } from '
 import type { PictureRequest } from './page/render';
 
 /** Characters of `data:` addresses, so that a page scrolled back to is not drawn again. */
-const REMEMBERED_LENGTH = 16_000_000;
+const REMEMBERED_LENGTH = 8_000_000;
 const PREVIEW_WIDTH = 256;
 
 /** Oldest first. */

@@ -67,6 +67,12 @@ describe('laying out a PDF', () => {
     expect(sheets.map(({ shapes }) => shapes.length)).toEqual([0, 1]);
   });
 
+  test('the work that a PDF was inserted below is not in its margin', () => {
+    const earlier = line(0, 0, 90, 500);
+    const below = insert([PORTRAIT], new Scene([earlier]));
+    expect(layOutPages([...below, earlier]).loose).toEqual([earlier]);
+  });
+
   test('a mark across two pages is on both, and lengthens neither', () => {
     const [{ sheets }] = layOutPages([...pages, line(100, 900, 100, 1200)]).sections;
     expect(sheets.map(({ area, shapes }) => [area, shapes.length])).toEqual([

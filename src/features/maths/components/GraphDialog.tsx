@@ -5,7 +5,7 @@ import { graphSchema, type GraphSource } from '@/domain/maths/source';
 import { AS_TYPED, useMathsForm, type MathsDialogProps } from '../hooks/useMathsForm';
 import { FigurePreview } from './FigurePreview';
 
-const PREVIEW_HEIGHT = { wide: 380, narrow: 260 };
+const PREVIEW_HEIGHT = { wide: 380, narrow: 210 };
 const AXES = [
   ['xFrom', 'xTo'],
   ['yFrom', 'yTo'],
