@@ -20,8 +20,9 @@ export function useFinish(lesson: Lesson, { span, attendance }: Ending, onDone: 
       if (wrapsUp && !(await wrapUp.validate())) return;
       const { alreadyEnded } =
         end.data ?? (await end.mutateAsync({ lessonId: lesson.id, ...span, attendance, outcome }));
-      if (wrapsUp) await wrapUp.save();
-      showToast(t(alreadyEnded ? 'end.alreadyEnded' : 'end.done'));
+      const mailNews = wrapsUp ? await wrapUp.save() : null;
+      const done = t(alreadyEnded ? 'end.alreadyEnded' : 'end.done');
+      showToast(mailNews ? `${done} ${mailNews}` : done);
       onDone();
     },
   });
