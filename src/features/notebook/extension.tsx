@@ -1,5 +1,5 @@
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SECTION_WIDTH, type NotebookSection } from '@/domain/lessons/sections';
@@ -28,13 +28,11 @@ function useParts({ board, editor, lessonId }: ExtensionProps): BoardParts {
 
   // A new section can arrive after the device's copy has opened, or while a student is waiting.
   const wanted = sections.find((section) => section.lessonId === lessonId) ?? sections.at(-1);
-  const showWanted = useEffectEvent(() => wanted && showSection(editor, wanted));
-  useLayoutEffect(() => showWanted(), [wanted?.lessonId]);
-
-  function sectionInView() {
-    const { minY, maxY } = editor.view.visibleBox();
-    return sections.filter(({ y }) => y <= (minY + maxY) / 2).at(-1);
-  }
+  const shown = useRef<string>(undefined);
+  useLayoutEffect(() => {
+    if (wanted && wanted.lessonId !== shown.current) showSection(editor, wanted);
+    shown.current = wanted?.lessonId;
+  }, [editor, wanted]);
 
   return {
     menu: [
@@ -49,7 +47,7 @@ function useParts({ board, editor, lessonId }: ExtensionProps): BoardParts {
     overlay: listing && (
       <ContentsDialog
         sections={sections}
-        current={sectionInView()}
+        view={editor.view}
         onPick={(section) => showSection(editor, section)}
         onClose={() => setListing(false)}
       />

@@ -23,7 +23,7 @@ export function liveTables(tables) {
         observer,
       ),
     watch({ document }, observer) {
-      const [collection, id] = document.split('/');
+      const [, collection, id] = /(.*)\/(.*)/.exec(document);
       return watch(() => tables[collection]?.find((row) => row.id === id) ?? null, observer);
     },
     change(changed) {

@@ -1,19 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { ChoiceDialog, Dialog } from '@/components';
 import { Text } from '@/design-system';
 import type { NotebookSection } from '@/domain/lessons/sections';
+import type { Editor } from '@/features/editor';
 
 interface ContentsDialogProps {
   sections: readonly NotebookSection[];
-  /** The section that is in view. */
-  current: NotebookSection | undefined;
+  view: Editor['view'];
   onPick: (section: NotebookSection) => void;
   onClose: () => void;
 }
 
-/** Latest first. */
-export function ContentsDialog({ sections, current, onPick, onClose }: ContentsDialogProps) {
+/** Latest first, with a tick by the section that is in view. */
+export function ContentsDialog({ sections, view, onPick, onClose }: ContentsDialogProps) {
   const { t } = useTranslation('notebook');
+  const current = useStore(view.camera, () => {
+    const { minY, maxY } = view.visibleBox();
+    return sections.filter(({ y }) => y <= (minY + maxY) / 2).at(-1);
+  });
   if (sections.length === 0) {
     return (
       <Dialog title={t('contents')} onClose={onClose}>
