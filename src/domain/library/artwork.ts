@@ -10,7 +10,7 @@ import {
 } from '../board';
 import { AppError } from '../errors';
 
-export const PNG_SCALE = 2;
+const PNG_SCALE = 2;
 const MAX_PNG_SIDE = 8192;
 const MARGIN = 24;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { assetId, fileFacts, MEGABYTE, type MediaType } from '@/domain/documents/asset';
+import { assetId, fileFacts, kindOf, MEGABYTE, type MediaType } from '@/domain/documents/asset';
 import { AppError } from '@/domain/errors';
 import { title } from '@/domain/fields';
 
@@ -21,10 +21,13 @@ const FORMAT = { format: 'chalkhour', version: 1 } as const;
 /** The part of a manifest that every version keeps. */
 const identity = z.object({ format: z.literal(FORMAT.format), version: z.int().positive() });
 
-const listedAsset = fileFacts.pick({ mimeType: true, pageCount: true }).extend({ id: assetId });
+const listedAsset = fileFacts
+  .pick({ mimeType: true, pageCount: true })
+  .extend({ id: assetId })
+  .refine(({ mimeType, pageCount }) => (kindOf(mimeType) === 'pdf') === (pageCount !== null));
 const manifestSchema = identity.extend({ title, assets: z.array(listedAsset) });
 
-export type Manifest = z.infer<typeof manifestSchema>;
+type Manifest = z.infer<typeof manifestSchema>;
 export type ListedAsset = z.infer<typeof listedAsset>;
 
 const EXTENSIONS: Record<MediaType, string> = {

@@ -9,7 +9,7 @@ import { useOnline } from '@/state/connection';
 
 type Source = ListSource<Board> | null;
 
-export interface BoardList extends Loadable<Board[]> {
+interface BoardList extends Loadable<Board[]> {
   /** Only the boards that this device holds are listed. */
   offline: boolean;
   /** A query filled its limit. */
