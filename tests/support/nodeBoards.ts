@@ -8,7 +8,7 @@ export function memoryStorage() {
   return {
     stored: { files, entries },
     bytes: {
-      read: async (key) => files.get(key)?.slice() ?? null,
+      read: async (key) => files.get(key) ?? null,
       has: async (key) => files.has(key),
       write: async (key, bytes) => void files.set(key, bytes.slice()),
       remove: async (key) => void files.delete(key),
