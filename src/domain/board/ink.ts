@@ -131,7 +131,7 @@ function outlineSteps(line: Polyline, width: number, grain: number): string {
 }
 
 /** Characters in each of the two generations of remembered outlines. */
-const GENERATION = 250_000;
+const GENERATION = 150_000;
 type Outlines = WeakMap<Polyline, { width: number; grain: number; steps: string }>;
 let recent: Outlines = new WeakMap();
 let older: Outlines = new WeakMap();
@@ -139,10 +139,12 @@ let recentSize = 0;
 
 /** Path data for the edge of a pen stroke, to be filled. Recent ones are remembered. */
 export function outline(line: Polyline, width: number, from: Viewpoint): string {
-  let known = recent.get(line) ?? older.get(line);
   const grain = grainAt(from);
+  let known = recent.get(line) ?? older.get(line);
   if (known?.width !== width || known.grain !== grain) {
     known = { width, grain, steps: outlineSteps(line, width, grain) };
+  }
+  if (recent.get(line) !== known) {
     recentSize += known.steps.length;
     if (recentSize > GENERATION) [older, recent, recentSize] = [recent, new WeakMap(), 0];
     recent.set(line, known);

@@ -72,7 +72,8 @@ export class Scene {
   latestMark(): BoardElement | undefined {
     let latest: BoardElement | undefined;
     for (const { element } of this.marks.all()) {
-      if (!latest || element.updatedAt > latest.updatedAt) latest = element;
+      const lead = latest ? element.updatedAt - latest.updatedAt || element.z - latest.z : 1;
+      if (lead > 0) latest = element;
     }
     return latest;
   }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { rounded, type Drawn, type DrawnText } from '../drawing';
 import { clamp, transformPoint } from '../geometry';
 import { coordinate, LIMITS } from '../limits';
 import type { Kind } from './kind';
@@ -36,6 +37,14 @@ export function lineWidth(line: string, size: number): number {
   return ems * size;
 }
 
+/** Letters this small are a smudge, and a rule in their place is far cheaper to draw. */
+const UNREADABLE_PIXELS = 3;
+
+function asRule({ x, y, text, size, color }: DrawnText): Drawn {
+  const d = `M${rounded(x + size / 8)} ${rounded(y - size / 3)}l${rounded(lineWidth(text, size) - size / 2)} 0`;
+  return { type: 'path', d, color, opacity: 1, strokeWidth: size / 5 };
+}
+
 export const text: Kind<z.infer<typeof textData>> = {
   bounds({ data: { x, y, text, size } }) {
     const lines = text.split('\n');
@@ -50,9 +59,10 @@ export const text: Kind<z.infer<typeof textData>> = {
     },
   }),
   draw: ({ data: { x, y, text, size }, color }, from) =>
-    text.split('\n').flatMap((line, row) => {
+    text.split('\n').flatMap((line, row): Drawn[] => {
       if (line.trim() === '') return [];
       const baseline = y - from.y + (row * LINE_HEIGHT + BASELINE) * size;
-      return { type: 'text', x: x - from.x, y: baseline, text: line, size, color };
+      const drawn = { type: 'text', x: x - from.x, y: baseline, text: line, size, color } as const;
+      return [size * from.scale > UNREADABLE_PIXELS ? drawn : asRule(drawn)];
     }),
 };
