@@ -1,20 +1,9 @@
 import { APP_URL } from '../../dev/addresses';
+import { releaseListenersWith } from './listeners';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 820, height: 1180 };
 export const DESKTOP = { width: 1280, height: 800 };
-
-/** The emulator goes on serving a closed page's listeners, and slows with every one. */
-function closeChannelsWith(context) {
-  const farewells = new Set();
-  context.on('request', (request) => {
-    const { origin, pathname, searchParams } = new URL(request.url());
-    if (!pathname.endsWith('/channel') || !searchParams.has('SID')) return;
-    const farewell = { VER: '8', SID: searchParams.get('SID'), RID: '1', TYPE: 'terminate' };
-    farewells.add(`${origin}${pathname}?${new URLSearchParams(farewell)}`);
-  });
-  context.on('close', () => farewells.forEach((url) => fetch(url).catch(() => {})));
-}
 
 /** A page with storage of its own, as on a new device. Takes Playwright's context options. */
 export async function openDevice(browser, options = {}) {
@@ -27,7 +16,7 @@ export async function openDevice(browser, options = {}) {
     serviceWorkers: 'block',
     ...options,
   });
-  closeChannelsWith(context);
+  context.on('page', releaseListenersWith);
   return context.newPage();
 }
 
