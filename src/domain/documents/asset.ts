@@ -8,7 +8,7 @@ export const MAX_MEGABYTES = { pdf: 50, image: 20 };
 export const MAX_PDF_PAGES = 300;
 export const CHUNK_BYTES = 900_000;
 
-export const mediaType = z.enum(['application/pdf', 'image/jpeg', 'image/png']);
+const mediaType = z.enum(['application/pdf', 'image/jpeg', 'image/png']);
 export type MediaType = z.infer<typeof mediaType>;
 
 export type AssetKind = keyof typeof MAX_MEGABYTES;

@@ -25,7 +25,7 @@ export function documentsAmong(elements: readonly BoardElement[]): PageElement[]
 }
 
 /** How far apart two boxes are along each axis; negative where they overlap. */
-export const gapsBetween = (one: Box, other: Box) => ({
+const gapsBetween = (one: Box, other: Box) => ({
   across: Math.max(one.minX - other.maxX, other.minX - one.maxX),
   down: Math.max(one.minY - other.maxY, other.minY - one.maxY),
 });

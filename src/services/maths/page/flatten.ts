@@ -13,7 +13,7 @@ export interface Piece extends Omit<FigurePath, 'color'> {
   tag: string;
 }
 
-export const numberOf = (node: LiteElement, name: string) => Number(node.attributes[name] ?? 0);
+const numberOf = (node: LiteElement, name: string) => Number(node.attributes[name] ?? 0);
 
 export function viewBoxOf(node: LiteElement) {
   const [left = 0, top = 0, width = 0, height = 0] = String(node.attributes.viewBox)
