@@ -82,6 +82,30 @@ test(
 );
 
 test(
+  'a board opens for the first time however slow the listeners are',
+  story(async ({ world, deviceOf }) => {
+    const { link, opening } = deviceOf('teacher').launch();
+    const schedule = link.schedule.bind(link);
+    link.schedule = (watch) => world.after(15_000, () => schedule(watch));
+    expect((await world.until(opening)).board.status.getState().sync).toBe('saved');
+  }),
+);
+
+test(
+  'a listener that misses the new membership is replaced',
+  story(async ({ world, deviceOf }) => {
+    const { link, opening } = deviceOf('teacher').launch();
+    const { watch } = link;
+    link.watch = (_source, { next }) => {
+      link.watch = watch;
+      world.after(1, () => next({ data: null, fromCache: false }));
+      return () => {};
+    };
+    expect((await world.until(opening)).board.status.getState().sync).toBe('saved');
+  }),
+);
+
+test(
   'a damaged copy of a cloud board is read again from the server',
   story(async ({ world, deviceOf }) => {
     const device = deviceOf('teacher');

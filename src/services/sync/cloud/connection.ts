@@ -7,8 +7,9 @@ import type { BoardContext } from '../surroundings';
 import { Admission, type Answer } from './admission';
 
 const RESTART_MS = 1000;
+const MEMBERSHIP_DUE_MS = 3000;
 /** After this many setbacks in a row, the board says that it is offline while it keeps trying. */
-const PATIENCE = 3;
+const PATIENCE = 5;
 
 interface ConnectionListener {
   /** Starts all that only a member may watch. */
@@ -25,12 +26,14 @@ export class Connection {
   barred: BoardStatus['barred'] = null;
   readonly admission: Admission;
   private reachable: boolean | null = null;
+  /** The present listener has answered, and found none. One that is only slow is left alone. */
+  private seesNoMembership = false;
   private setbacks = 0;
   private stopped = false;
   private stopWatching: Unsubscribe | undefined;
   private stopFollowing: Unsubscribe | undefined;
   private stopNetwork: Unsubscribe | undefined;
-  private restart: ReturnType<typeof setTimeout> | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly context: BoardContext,
@@ -72,15 +75,16 @@ export class Connection {
     if (!this.stopWatching) return;
     this.pause();
     const delay = RESTART_MS * Math.min(++this.setbacks, 10);
-    this.restart = setTimeout(() => this.watchMembership(), delay);
+    this.timer = setTimeout(() => this.watchMembership(), delay);
     void this.admission.ask();
     this.listener.onChange();
   };
 
   private pause(): void {
-    clearTimeout(this.restart);
+    clearTimeout(this.timer);
     this.stopWatching?.();
     this.stopWatching = undefined;
+    this.seesNoMembership = false;
     this.unfollow();
   }
 
@@ -117,6 +121,8 @@ export class Connection {
     if (!member || this.reachable === false) void this.admission.ask();
     this.reachable = true;
     this.member = member;
+    this.seesNoMembership = !member;
+    clearTimeout(this.timer);
     if (member) this.stopFollowing ??= this.listener.follow();
     else this.unfollow();
     this.listener.onChange();
@@ -139,6 +145,8 @@ export class Connection {
 
   /** If the promised membership does not show, it has gone again or the listener has missed it. */
   private expectMembership(): void {
-    if (!this.member) setTimeout(() => this.member || this.recover(), 2 * RESTART_MS);
+    if (!this.seesNoMembership) return;
+    clearTimeout(this.timer);
+    this.timer = setTimeout(this.recover, MEMBERSHIP_DUE_MS);
   }
 }
