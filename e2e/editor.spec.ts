@@ -8,6 +8,7 @@ import {
   drawLine,
   expectInk,
   expectNoInk,
+  hasInk,
   insert,
   isInk,
   penOf,
@@ -172,6 +173,27 @@ test('ink, shapes and text can be drawn, edited and carried to another board', a
     await expect.poll(() => inkAround(at(640, 402))).toBeGreaterThan(0);
   });
 
+  await test.step('ink is enlarged, duplicated, pasted, nudged and brought to the front', async () => {
+    const redShows = async () => (await pixelsAround(page, at(250, 182), 2)).some(isRed);
+    await pickTool(page, 'Pen');
+    await drawLine(page, at(100, 150), at(200, 150));
+    await pickTool(page, 'Select');
+    await draw(page, [at(150, 150)]);
+    await drawLine(page, at(213, 163), at(327, 177));
+    await expectInk(page, at(290, 157));
+    for (const keys of ['Control+d', 'Control+c', 'Control+v']) await page.keyboard.press(keys);
+    await expectInk(page, at(345, 205));
+    await option(page, 'Red').click();
+    for (const keys of ['Shift+ArrowUp', 'Shift+ArrowUp', 'Escape'])
+      await page.keyboard.press(keys);
+    await expect.poll(redShows).toBe(true);
+    await draw(page, [at(132, 181)]);
+    await button(page, 'Bring to front').click();
+    await expect.poll(redShows).toBe(false);
+    await page.keyboard.press('Escape');
+    await expectInk(page, at(250, 182));
+  });
+
   await test.step('the paper and the pen’s width outlast a reload', async () => {
     await boardAction(page, 'Paper');
     await option(page, 'Lined').click();
@@ -218,6 +240,20 @@ test('fingers, a palm, the wheel and the space bar each do their own job', async
     await expectInk(page, at(450, 600));
     await expectNoInk(page, at(600, 700));
     await expectInk(page, at(200, 200));
+  });
+
+  await test.step('the pen has turned stylus-only on, and the menu turns it off', async () => {
+    await boardAction(page, 'Stylus');
+    const stylusOnly = page.getByRole('switch', { name: 'Stylus only' });
+    await expect(stylusOnly).toBeChecked();
+    await stylusOnly.click();
+    await button(page, 'Close').click();
+    // A touch just after the pen is still taken for the writing hand.
+    await expect(async () => {
+      await fingers.down(at(700, 900));
+      await fingers.up();
+      expect(await hasInk(page, at(700, 900))).toBe(true);
+    }).toPass({ timeout: 20_000 });
   });
 
   await test.step('holding the pen still straightens a line', async () => {

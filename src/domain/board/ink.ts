@@ -108,6 +108,13 @@ export function centreLine(line: Polyline, from: Viewpoint): string {
   return start + DOT + (pairs.length > 2 ? curveThrough(pairs, grainAt(from)) : '');
 }
 
+/** A point just short of the end keeps the curve into the cap from narrowing a long last step. */
+function pinEnd(points: number[][]): void {
+  const [[fromX = 0, fromY = 0] = [], [x = fromX, y = fromY, pressure = 0] = []] = points.slice(-2);
+  const back = NIB / Math.hypot(x - fromX, y - fromY);
+  if (back < 0.5) points.splice(-1, 0, [x + (fromX - x) * back, y + (fromY - y) * back, pressure]);
+}
+
 function outlineSteps(line: Polyline, width: number, grain: number): string {
   const scale = NIB / width;
   const startX = line[0] ?? 0;
@@ -118,6 +125,7 @@ function outlineSteps(line: Polyline, width: number, grain: number): string {
     const y = ((line[i + 1] ?? 0) - startY) * scale;
     points.push([x, y, line[i + 2] ?? 0]);
   }
+  pinEnd(points);
   const pairs = [];
   let lastX = Infinity;
   let lastY = Infinity;

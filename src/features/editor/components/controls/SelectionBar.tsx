@@ -97,7 +97,8 @@ function Beside({ box, children }: { box: Box; children: ReactNode }) {
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[
         styles.bar,
-        { maxWidth: widthOf(area), opacity: width > 0 ? 1 : 0 },
+        width === 0 && styles.unmeasured,
+        { maxWidth: widthOf(area) },
         {
           transform: [
             { translateX: Math.round(placed.left) },
@@ -126,4 +127,5 @@ export function SelectionBar() {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, top: 0, flexWrap: 'wrap', boxShadow: shadow.floating },
+  unmeasured: { opacity: 0, pointerEvents: 'none' },
 });
