@@ -1,3 +1,4 @@
+import { dateOf, weekStart } from '@/domain/time';
 import { createPerson } from '../dev/node/client';
 import { strokeElement } from '../tests/support/board';
 import { createBoardFor, drawnBy, liveElementsOn, writeElements } from '../tests/support/boards';
@@ -62,7 +63,10 @@ test('calendar: a term is booked, moved and broken by a holiday, as its student 
   const block = (on, text) => on.getByRole('button', { name: new RegExp(text) });
   const nextWeek = () => Promise.all([page, student].map((on) => button(on, 'Next week').click()));
   await radio(student, 'Week').click();
-  await nextWeek();
+  // Late on a Sunday in Dubai, next week has already begun in Tokyo.
+  const mondayIn = (zone) => weekStart(dateOf(new Date(), zone));
+  const inStep = mondayIn('Asia/Dubai') === mondayIn('Asia/Tokyo');
+  await (inStep ? nextWeek() : button(page, 'Next week').click());
 
   await test.step('an empty slot opens the form, which shows the student’s time', async () => {
     await block(page, '^Schedule on Tuesday').click({ position: { x: 40, y: 10 * 60 + 10 } });

@@ -1,6 +1,6 @@
 import { plannedEndOf, type Lesson } from './lesson';
 
-export type Slot = Pick<Lesson, 'startAt' | 'plannedMinutes'>;
+type Slot = Pick<Lesson, 'startAt' | 'plannedMinutes'>;
 
 const overlap = (one: Slot, other: Slot) =>
   one.startAt < plannedEndOf(other) && other.startAt < plannedEndOf(one);

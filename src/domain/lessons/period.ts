@@ -1,7 +1,7 @@
 import { shiftDate, shiftMonth, weekStart } from '../time';
 
 export const VIEWS = ['day', 'week', 'month'] as const;
-export type View = (typeof VIEWS)[number];
+type View = (typeof VIEWS)[number];
 
 /** What the calendar shows: the day, week or month that holds `date`. */
 export interface Period {

@@ -25,7 +25,7 @@ export const repeatSchema = z.object({
 export type Holiday = z.infer<typeof holidaySchema>;
 export type Repeat = z.infer<typeof repeatSchema>;
 
-export interface Timing extends WallClock {
+interface Timing extends WallClock {
   timezone: string;
   repeat: Repeat | null;
 }

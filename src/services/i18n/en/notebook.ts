@@ -2,7 +2,6 @@ export const notebook = {
   title: 'Notebook',
   contents: 'Contents',
   contentsHint: 'Jump to any lesson in this notebook.',
-  thisLesson: 'This lesson',
   noSections: 'Each lesson adds a dated section here when it starts.',
   lastEdited: 'Last written in on {{date}}',
 } as const;
