@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, space, Text, type ColorName } from '@/design-system';
 
 const CHARACTER_WIDTH = 14;
-const USUAL_LENGTH = 9;
+const USUAL_LENGTH = 8;
 
 /** Cards are equally wide, unless a long amount needs more. */
 const roomFor = (values: string[]) => ({
