@@ -30,7 +30,17 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    // As in the preset, but with `import()` made into the `require` that Jest can follow.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', platform },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!(${publishedAsSource.join('|')}))`],
   setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
   testMatch: ['<rootDir>/tests/native/**/*.test.{ts,tsx}'],
