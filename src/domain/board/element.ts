@@ -98,5 +98,4 @@ function isWithinSpan(element: Draft): boolean {
 export const fitsAsText = (draft: Draft<'text'>): boolean =>
   textData.safeParse(draft.data).success && isWithinSpan(draft);
 
-/** Compiled, since every element from every other device passes through it. */
-export const boardElementSchema = z.compile(anyElement.refine(isWithinSpan));
+export const boardElementSchema = anyElement.refine(isWithinSpan);
