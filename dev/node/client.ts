@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { initializeAuth, signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
 import { createProfile } from '@/domain/accounts/contracts';
-import type { ChosenRole } from '@/domain/accounts/profile';
+import { profilePath, type ChosenRole } from '@/domain/accounts/profile';
 import type { Backend } from '@/services/firebase/backend';
 import { openFirestore } from '@/services/firebase/firestoreDatabase';
 import { createServer, type Server } from '@/services/firebase/server';
@@ -56,7 +56,7 @@ export async function createPerson(
   const client = createClient();
   await signInWithEmailAndPassword(client.auth, email, PASSWORD);
   await client.call(createProfile, { role, displayName: name, timezone });
-  const practiceId = (await adminDb.doc(`profiles/${uid}`).get()).get('practiceId') ?? '';
+  const practiceId = (await adminDb.doc(profilePath(uid)).get()).get('practiceId') ?? '';
   return { ...client, uid, email, password: PASSWORD, name, practiceId };
 }
 

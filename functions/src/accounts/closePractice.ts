@@ -1,11 +1,11 @@
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 import { teamInvitationsPath } from '@/domain/accounts/links';
 import { profilePath } from '@/domain/accounts/profile';
+import { practicePath, teamMemberPath } from '@/domain/organisation/practice';
 import { contactPath } from '@/domain/people/contact';
 import { destroyBoard } from '../boards/destroyBoard';
 import { db } from '../lib/admin';
 import { deleteAll, updateAll } from '../lib/bulk';
-import { practicePath, teamPath } from '../lib/staff';
 import { anonymised, contactsWith } from '../people/contacts';
 
 export const FORMER_TEACHER = 'Former teacher';
@@ -45,7 +45,7 @@ export async function closePractice(practiceId: string, uid: string): Promise<vo
   await db
     .batch()
     .update(db.doc(practicePath(practiceId)), { name: FORMER_TEACHER })
-    .delete(db.doc(`${teamPath(practiceId)}/${uid}`))
+    .delete(db.doc(teamMemberPath(practiceId, uid)))
     .update(db.doc(profilePath(uid)), { practiceIds: FieldValue.arrayRemove(practiceId) })
     .commit();
 }

@@ -1,9 +1,9 @@
 import { profilePath } from '@/domain/accounts/profile';
 import { AppError } from '@/domain/errors';
-import { planStateOf } from '@/domain/organisation/practice';
+import { planStateOf, teamPath } from '@/domain/organisation/practice';
 import { removeFromAllBoards } from '../boards/staffAccess';
 import { auth, db } from '../lib/admin';
-import { requireStaff, teamPath } from '../lib/staff';
+import { requireStaff } from '../lib/staff';
 import { leaveCentre } from '../organisation/leaveCentre';
 import { anonymised, changeContacts, contactsWith } from '../people/contacts';
 import { closePractice, destroyBoards, FORMER_TEACHER } from './closePractice';

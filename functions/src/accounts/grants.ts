@@ -3,7 +3,8 @@ import type { Profile } from '@/domain/accounts/profile';
 import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { openContactInvitation } from '../people/invitations';
-import { requireOpenLink, type Link } from './links';
+import { requireOpenLink } from './links';
+import type { Link } from './storedLink';
 import { openTeamInvitation } from './teamInvitations';
 
 /** Gives a login what it was invited to. Returns any contacts whose viewers have changed. */

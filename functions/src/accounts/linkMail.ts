@@ -1,5 +1,5 @@
 import type { Message } from '../mail/message';
-import type { LinkRequest } from './links';
+import type { LinkRequest } from './storedLink';
 
 function wordingOf({ grant, invitedBy, suggested }: LinkRequest) {
   switch (grant.purpose) {

@@ -1,38 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
-import * as z from 'zod';
-import { suggestedProfile } from '@/domain/accounts/contracts';
-import { LINK_PATH, ownLinkPurpose, type LinkPurpose } from '@/domain/accounts/links';
+import { LINK_PATH, type LinkPurpose } from '@/domain/accounts/links';
 import { AppError } from '@/domain/errors';
-import { documentId, instant } from '@/domain/fields';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { db } from '../lib/admin';
 import { deleteAll } from '../lib/bulk';
 import { findRow } from '../lib/documents';
-import { sha256, spend } from '../lib/throttle';
+import { sha256 } from '../lib/sha256';
+import { spend } from '../lib/throttle';
 import { appLink, trySendMail } from '../mail/send';
 import { linkMail } from './linkMail';
-
-const grantSchema = z.discriminatedUnion('purpose', [
-  z.object({ purpose: ownLinkPurpose }),
-  z.object({ purpose: z.literal('contact'), practiceId: documentId, contactId: documentId }),
-  z.object({ purpose: z.literal('team'), practiceId: documentId }),
-]);
-
-/** `emailLinks/{hash of the code}`. A TTL policy on `forgetAt` clears old ones. */
-const linkSchema = z.object({
-  email: z.string(),
-  grant: grantSchema,
-  invitedBy: z.string().nullable(),
-  suggested: suggestedProfile,
-  sentAt: instant,
-  expiresAt: instant,
-  forgetAt: instant,
-  used: z.boolean(),
-});
-
-export type Link = z.infer<typeof linkSchema>;
-export type LinkRequest = Pick<Link, 'email' | 'grant' | 'invitedBy' | 'suggested'>;
+import { linkSchema, type Link, type LinkRequest } from './storedLink';
 
 const LIFETIME_MS: Record<LinkPurpose, number> = {
   signIn: 15 * MINUTE_MS,

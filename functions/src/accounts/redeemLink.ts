@@ -11,9 +11,10 @@ import { implement } from '../lib/implement';
 import { spreadAccess } from '../people/contacts';
 import { eraseAccount } from './eraseAccount';
 import { checkLink, openLink } from './grants';
-import { markLinkUsed, type Link } from './links';
+import { markLinkUsed } from './links';
 import { findLogin, reclaimLogin, type Login } from './logins';
 import { ensureProfile, requireProfile } from './profiles';
+import type { Link } from './storedLink';
 
 function assertRoleFits({ invitedBy, suggested }: Link, actual: ChosenRole) {
   if (invitedBy && suggested.role && suggested.role !== actual) {

@@ -5,9 +5,10 @@ import { AppError } from '@/domain/errors';
 import type { Practice } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
-import { sha256 } from '../lib/throttle';
+import { sha256 } from '../lib/sha256';
 import { joinTeam } from '../organisation/joinTeam';
-import { sendLink, type Link } from './links';
+import { sendLink } from './links';
+import type { Link } from './storedLink';
 
 const invitationPath = (practiceId: string, email: string) =>
   `${teamInvitationsPath(practiceId)}/${sha256(email)}`;

@@ -1,9 +1,10 @@
 import * as contracts from '@/domain/accounts/contracts';
 import { profilePath } from '@/domain/accounts/profile';
+import { practicePath, teamMemberPath } from '@/domain/organisation/practice';
 import { contactPath } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
-import { findStaff, practicePath, teamPath } from '../lib/staff';
+import { findStaff } from '../lib/staff';
 import { contactsWith, spreadPracticeName } from '../people/contacts';
 import { renameOnLessons, requireProfile } from './profiles';
 
@@ -22,7 +23,7 @@ export const updateProfile = implement(contracts.updateProfile, async (changes, 
     transaction.update(db.doc(profilePath(uid)), { displayName, timezone, reminders });
     for (const { id } of contacts) transaction.update(db.doc(contactPath(id)), { timezone });
     for (const { id } of practices) {
-      transaction.update(db.doc(`${teamPath(id)}/${uid}`), { displayName });
+      transaction.update(db.doc(teamMemberPath(id, uid)), { displayName });
     }
     for (const { id } of ownPractices) {
       transaction.update(db.doc(practicePath(id)), { name: displayName, timezone });

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import { joinIds } from '@/domain/billing/ids';
 import { formatMoney } from '@/domain/billing/money';
-import { rateOf, type Rate, type RatePackage } from '@/domain/billing/ratePackage';
+import { packagePath, rateOf, type Rate, type RatePackage } from '@/domain/billing/ratePackage';
 import type { ImportRow } from '@/domain/importing/contracts';
 import type { Family } from '@/domain/importing/Register';
 import type { Staff } from '@/domain/organisation/staff';
@@ -64,7 +64,7 @@ export class Intake {
       transaction.set(db.doc(contactPath(id)), fields);
     });
     for (const { id, ...fields } of this.packages) {
-      transaction.create(db.doc(`ratePackages/${id}`), fields);
+      transaction.create(db.doc(packagePath(id)), fields);
     }
     postEntries(
       transaction,

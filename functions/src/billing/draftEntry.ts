@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import type { postEntry } from '@/domain/billing/contracts';
 import { joinIds } from '@/domain/billing/ids';
 import { entrySchema } from '@/domain/billing/ledger';
-import { lessonRecordSchema } from '@/domain/billing/record';
+import { lessonRecordSchema, recordPath } from '@/domain/billing/record';
 import { AppError } from '@/domain/errors';
 import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
 import { payerOf } from '@/domain/people/contact';
@@ -49,7 +49,7 @@ const adjustment: Draft<'adjustment'> = async ({ id, type, recordId, ...posting 
     reason: 'manual',
   };
   if (!recordId) return entry;
-  const path = `lessonRecords/${recordId}`;
+  const path = recordPath(recordId);
   const record = await requireRow(lessonRecordSchema, path, context.transaction);
   if (record.payerId !== entry.accountId) throw new AppError('notFound');
   if (record.currency && record.currency !== entry.currency) {

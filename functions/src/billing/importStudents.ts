@@ -5,8 +5,8 @@ import { mayChange } from '@/domain/organisation/staff';
 import { db } from '../lib/admin';
 import { listRows } from '../lib/documents';
 import { implement } from '../lib/implement';
+import { sha256 } from '../lib/sha256';
 import { assertAdmin, requireStaff } from '../lib/staff';
-import { sha256 } from '../lib/throttle';
 import { contactsWith } from '../people/contacts';
 import { Intake } from './Intake';
 

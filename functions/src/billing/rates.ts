@@ -1,12 +1,17 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { rateOf, ratePackageSchema, rateSchema, type Rate } from '@/domain/billing/ratePackage';
+import {
+  packagePath,
+  rateOf,
+  ratePackageSchema,
+  rateSchema,
+  type Rate,
+} from '@/domain/billing/ratePackage';
 import type { Lesson } from '@/domain/lessons/lesson';
-import { teamMemberSchema } from '@/domain/organisation/practice';
+import { teamMemberPath, teamMemberSchema } from '@/domain/organisation/practice';
 import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
-import { teamPath } from '../lib/staff';
 import { requireContact } from '../people/contacts';
 
 export interface RatedStudent {
@@ -26,10 +31,10 @@ export async function currentRate(terms: Terms, student: Contact, within?: Trans
   const packageId =
     terms.packageId ??
     student.packageId ??
-    (await findRow(teamMemberSchema, `${teamPath(practiceId)}/${teacherId}`, within))
+    (await findRow(teamMemberSchema, teamMemberPath(practiceId, teacherId), within))
       ?.defaultPackageId;
   if (!packageId) return null;
-  const ratePackage = await findRow(ratePackageSchema, `ratePackages/${packageId}`, within);
+  const ratePackage = await findRow(ratePackageSchema, packagePath(packageId), within);
   return ratePackage?.practiceId === practiceId ? rateOf(ratePackage) : null;
 }
 

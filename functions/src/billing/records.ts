@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { joinIds } from '@/domain/billing/ids';
-import { monthOfDate } from '@/domain/billing/period';
-import { isVoid, type LessonRecord } from '@/domain/billing/record';
+import { isVoid, recordPath, type LessonRecord } from '@/domain/billing/record';
+import { monthOfDate } from '@/domain/time';
 import { db } from '../lib/admin';
 import { postEntries, type NewEntry } from './ledger';
 import { Tallies } from './Tallies';
@@ -59,7 +59,7 @@ export function writeRecords(
   const tallies = new Tallies();
   records.forEach((record, index) => {
     const { id, ...fields } = record;
-    transaction.create(db.doc(`lessonRecords/${id}`), fields);
+    transaction.create(db.doc(recordPath(id)), fields);
     tally(tallies, record, record.lessonId !== records[index - 1]?.lessonId);
   });
   tallies.writeIn(transaction);

@@ -1,15 +1,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as contracts from '@/domain/billing/contracts';
-import { ratePackageSchema, type RatePackage } from '@/domain/billing/ratePackage';
+import { packagePath, ratePackageSchema, type RatePackage } from '@/domain/billing/ratePackage';
 import { AppError } from '@/domain/errors';
 import { lessonSchema } from '@/domain/lessons/lesson';
-import { teamMemberSchema } from '@/domain/organisation/practice';
+import { teamMemberSchema, teamPath } from '@/domain/organisation/practice';
 import { managesTeam } from '@/domain/organisation/staff';
 import { contactSchema } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { findRow, listRows, type Stored } from '../lib/documents';
 import { implement } from '../lib/implement';
-import { assertAdmin, assertMayChange, requireStaff, teamPath } from '../lib/staff';
+import { assertAdmin, assertMayChange, requireStaff } from '../lib/staff';
 
 function holdersOfDefault({ id, practiceId }: RatePackage, transaction: Transaction) {
   const holders = db.collection(teamPath(practiceId)).where('defaultPackageId', '==', id);
@@ -35,7 +35,7 @@ export const savePackage = implement(contracts.savePackage, ({ id, ...fields }, 
   db.runTransaction(async (transaction) => {
     const staff = await requireStaff(uid, fields.practiceId, transaction);
     assertAdmin(staff);
-    const path = `ratePackages/${id}`;
+    const path = packagePath(id);
     const saved = await findRow(ratePackageSchema, path, transaction);
     if (saved && saved.practiceId !== fields.practiceId) throw new AppError('notAllowed');
 

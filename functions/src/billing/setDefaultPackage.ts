@@ -1,11 +1,11 @@
 import * as contracts from '@/domain/billing/contracts';
-import { ratePackageSchema } from '@/domain/billing/ratePackage';
+import { packagePath, ratePackageSchema } from '@/domain/billing/ratePackage';
 import { AppError } from '@/domain/errors';
-import { teamMemberSchema } from '@/domain/organisation/practice';
+import { teamMemberPath, teamMemberSchema } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
 import { requireRow } from '../lib/documents';
 import { implement } from '../lib/implement';
-import { assertAdmin, assertMayChange, requireStaff, teamPath } from '../lib/staff';
+import { assertAdmin, assertMayChange, requireStaff } from '../lib/staff';
 
 export const setDefaultPackage = implement(
   contracts.setDefaultPackage,
@@ -14,15 +14,11 @@ export const setDefaultPackage = implement(
       const staff = await requireStaff(uid, practiceId, transaction);
       assertAdmin(staff);
       assertMayChange(staff, [teacherId]);
-      const memberPath = `${teamPath(practiceId)}/${teacherId}`;
+      const memberPath = teamMemberPath(practiceId, teacherId);
       await requireRow(teamMemberSchema, memberPath, transaction);
 
       if (packageId) {
-        const chosen = await requireRow(
-          ratePackageSchema,
-          `ratePackages/${packageId}`,
-          transaction,
-        );
+        const chosen = await requireRow(ratePackageSchema, packagePath(packageId), transaction);
         if (chosen.practiceId !== practiceId) throw new AppError('notFound');
         if (!chosen.active) throw new AppError('packageDeactivated');
       }

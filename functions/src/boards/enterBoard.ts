@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
-import { profileSchema } from '@/domain/accounts/profile';
+import { profilePath, profileSchema } from '@/domain/accounts/profile';
 import * as contracts from '@/domain/sharing/contracts';
 import { memberPath, type Member } from '@/domain/sharing/member';
 import { roomPath } from '@/domain/sharing/seats';
@@ -23,7 +23,7 @@ const admit = (boardId: string, caller: Caller, seated: boolean) =>
     const name =
       before?.via === 'code'
         ? before.name
-        : (await requireRow(profileSchema, `profiles/${uid}`)).displayName;
+        : (await requireRow(profileSchema, profilePath(uid))).displayName;
     const member: Member = { ...grant, uid, boardId, name };
     if (seated) await leaseSeat(transaction, member);
     if (!isDeepStrictEqual(member, before))

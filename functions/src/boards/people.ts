@@ -1,7 +1,7 @@
 import { boardPath, boardSchema, isTaughtBy, type Board } from '@/domain/sharing/board';
 import type { Member } from '@/domain/sharing/member';
 import { searchKeysOf } from '@/domain/library/searchKeys';
-import { contactSchema, type Contact } from '@/domain/people/contact';
+import { contactPath, contactSchema, type Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { findRow, listRows } from '../lib/documents';
 import { dismiss, listMembers, membersOf } from './members';
@@ -51,7 +51,7 @@ export async function refreshStudentBoards(studentId: string): Promise<void> {
   const theirs = db.collection('boards').where('studentIds', 'array-contains', studentId);
   const boards = await listRows(boardSchema, theirs);
   const ids = [...new Set(boards.flatMap(({ studentIds }) => studentIds))];
-  const contacts = await Promise.all(ids.map((id) => findRow(contactSchema, `contacts/${id}`)));
+  const contacts = await Promise.all(ids.map((id) => findRow(contactSchema, contactPath(id))));
   await Promise.all(
     boards.map(({ id, studentIds }) =>
       changeBoard(id, {

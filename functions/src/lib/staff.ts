@@ -1,16 +1,18 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
-import { practiceSchema, teamMemberSchema } from '@/domain/organisation/practice';
+import {
+  practicePath,
+  practiceSchema,
+  teamMemberPath,
+  teamMemberSchema,
+} from '@/domain/organisation/practice';
 import { isAdmin, mayChange, maySee, runsCentre, type Staff } from '@/domain/organisation/staff';
 import { findRow } from './documents';
-
-export const practicePath = (practiceId: string) => `organisations/${practiceId}`;
-export const teamPath = (practiceId: string) => `${practicePath(practiceId)}/team`;
 
 export async function findStaff(uid: string, practiceId: string, within?: Transaction) {
   const [practice, member] = await Promise.all([
     findRow(practiceSchema, practicePath(practiceId), within),
-    findRow(teamMemberSchema, `${teamPath(practiceId)}/${uid}`, within),
+    findRow(teamMemberSchema, teamMemberPath(practiceId, uid), within),
   ]);
   return practice && member && { practice, member };
 }

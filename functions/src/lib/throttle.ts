@@ -1,12 +1,13 @@
-import { createHash } from 'node:crypto';
 import type { CallableRequest } from 'firebase-functions/https';
 import * as z from 'zod';
 import { AppError } from '@/domain/errors';
 import { instant } from '@/domain/fields';
+import { MINUTE_MS } from '@/domain/time';
 import { db } from './admin';
 import { findRow } from './documents';
+import { sha256 } from './sha256';
 
-export interface Allowance {
+interface Allowance {
   action: string;
   most: number;
   minutes: number;
@@ -16,8 +17,6 @@ export interface Allowance {
 const tallySchema = z.object({ count: z.int(), expiresAt: instant });
 
 const WHOLE_CLASS_AT_ONCE = { maxAttempts: 15 };
-
-export const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
 
 /** Google's front end appends the address that it saw; anything before it is the client's claim. */
 export function addressOf({ rawRequest }: CallableRequest): string {
@@ -34,7 +33,7 @@ export async function spend({ action, most, minutes }: Allowance, subject: strin
   const add = (change: number) =>
     db.runTransaction(async (transaction) => {
       const stored = await findRow(tallySchema, path, transaction);
-      const fresh = { count: 0, expiresAt: new Date(Date.now() + minutes * 60_000) };
+      const fresh = { count: 0, expiresAt: new Date(Date.now() + minutes * MINUTE_MS) };
       const tally = stored && stored.expiresAt > new Date() ? stored : fresh;
       if (tally.count + change > most) throw new AppError('tooManyAttempts');
       transaction.set(db.doc(path), { ...tally, count: Math.max(0, tally.count + change) });

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
+import { teamPath } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
-import { teamPath } from '../lib/staff';
 
 /** Read in the transaction, so that two admins cannot both step down at once. */
 export async function assertAnotherAdmin(within: Transaction, practiceId: string, uid: string) {

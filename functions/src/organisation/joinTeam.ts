@@ -1,10 +1,9 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { profilePath, type Profile } from '@/domain/accounts/profile';
 import { AppError } from '@/domain/errors';
-import { hasActivePlan, practiceSchema } from '@/domain/organisation/practice';
+import { hasActivePlan, practicePath, practiceSchema } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
 import { requireRow } from '../lib/documents';
-import { practicePath } from '../lib/staff';
 import { addToTeam } from './openPractice';
 import { workingIn } from './workplace';
 

@@ -1,9 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { profilePath } from '@/domain/accounts/profile';
+import { teamMemberPath } from '@/domain/organisation/practice';
 import { requireProfile } from '../accounts/profiles';
 import { removeTeacherFromBoards } from '../boards/staffAccess';
 import { db } from '../lib/admin';
-import { findStaff, teamPath } from '../lib/staff';
+import { findStaff } from '../lib/staff';
 import { changeContacts, contactsWith } from '../people/contacts';
 import { openPractice } from './openPractice';
 import { workingIn } from './workplace';
@@ -16,7 +17,7 @@ export async function dropFromTeam(transaction: Transaction, practiceId: string,
   const other = kept[0] ? await findStaff(uid, kept[0], transaction) : null;
   const next = other?.practice ?? { id: openPractice(transaction, profile), isCentre: false };
 
-  transaction.delete(db.doc(`${teamPath(practiceId)}/${uid}`));
+  transaction.delete(db.doc(teamMemberPath(practiceId, uid)));
   transaction.update(db.doc(profilePath(uid)), {
     practiceIds: other ? kept : [next.id],
     ...(profile.practiceId === practiceId && workingIn(next, other?.member.role ?? 'admin')),

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Profile } from '@/domain/accounts/profile';
-import type { Practice, TeamMember } from '@/domain/organisation/practice';
+import {
+  practicePath,
+  teamMemberPath,
+  type Practice,
+  type TeamMember,
+} from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
 import type { Stored } from '../lib/documents';
-import { practicePath, teamPath } from '../lib/staff';
 
 type Tutor = Pick<Profile, 'id' | 'displayName' | 'email' | 'timezone'>;
 
@@ -15,7 +19,7 @@ export function addToTeam(
   role: TeamMember['role'],
 ): void {
   const member: Stored<TeamMember> = { role, displayName, email, defaultPackageId: null };
-  transaction.create(db.doc(`${teamPath(practiceId)}/${id}`), member);
+  transaction.create(db.doc(teamMemberPath(practiceId, id)), member);
 }
 
 /** Gives a tutor a private practice, and returns its id. */

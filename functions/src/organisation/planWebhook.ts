@@ -3,12 +3,11 @@ import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import * as z from 'zod';
 import { instant } from '@/domain/fields';
 import { planEventSchema, type PlanEvent } from '@/domain/organisation/planEvent';
-import { practiceSchema } from '@/domain/organisation/practice';
+import { practicePath, practiceSchema } from '@/domain/organisation/practice';
 import { reviewTeamAccess } from '../boards/staffAccess';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
 import { PLAN_WEBHOOK_SECRET } from '../lib/settings';
-import { practicePath } from '../lib/staff';
 
 /** The time of the newest event applied, and the ids of all that carried that time. */
 const billedPractice = practiceSchema.extend({

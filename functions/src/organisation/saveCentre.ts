@@ -1,8 +1,9 @@
 import { profilePath } from '@/domain/accounts/profile';
 import * as contracts from '@/domain/organisation/contracts';
+import { practicePath } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
-import { assertAdmin, assertManagesTeam, practicePath, requireStaff } from '../lib/staff';
+import { assertAdmin, assertManagesTeam, requireStaff } from '../lib/staff';
 import { spreadPracticeName } from '../people/contacts';
 import { workingIn } from './workplace';
 

@@ -1,11 +1,12 @@
 import { profilePath } from '@/domain/accounts/profile';
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/organisation/contracts';
+import { teamMemberPath } from '@/domain/organisation/practice';
 import { requireProfile } from '../accounts/profiles';
 import { reviewTeamAccess } from '../boards/staffAccess';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
-import { assertManagesTeam, requireStaff, teamPath } from '../lib/staff';
+import { assertManagesTeam, requireStaff } from '../lib/staff';
 import { assertAnotherAdmin } from './admins';
 import { workingIn } from './workplace';
 
@@ -18,7 +19,7 @@ export const setTeamRole = implement(contracts.setTeamRole, async (input, caller
     if (!profile.practiceIds.includes(practiceId)) throw new AppError('notFound');
     if (role === 'teacher') await assertAnotherAdmin(transaction, practiceId, uid);
 
-    transaction.update(db.doc(`${teamPath(practiceId)}/${uid}`), { role });
+    transaction.update(db.doc(teamMemberPath(practiceId, uid)), { role });
     if (profile.practiceId === practiceId) {
       transaction.update(db.doc(profilePath(uid)), workingIn(staff.practice, role));
     }

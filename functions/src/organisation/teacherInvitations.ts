@@ -1,9 +1,10 @@
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/organisation/contracts';
+import { teamPath } from '@/domain/organisation/practice';
 import { sendTeamInvitation, withdrawTeamInvitation } from '../accounts/teamInvitations';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
-import { assertManagesTeam, requireStaff, teamPath } from '../lib/staff';
+import { assertManagesTeam, requireStaff } from '../lib/staff';
 import { SENDS_MAIL } from '../mail/send';
 
 export const inviteTeacher = implement(

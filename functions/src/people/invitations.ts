@@ -2,7 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Profile } from '@/domain/accounts/profile';
 import { AppError } from '@/domain/errors';
 import { contactPath, type Contact } from '@/domain/people/contact';
-import { sendLink, type Link } from '../accounts/links';
+import { sendLink } from '../accounts/links';
+import type { Link } from '../accounts/storedLink';
 import { db } from '../lib/admin';
 import { findContact, storeContacts } from './contacts';
 

@@ -1,13 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
+import { packagePath } from '@/domain/billing/ratePackage';
 import { AppError } from '@/domain/errors';
+import { teamPath } from '@/domain/organisation/practice';
 import { isAdmin, type Staff } from '@/domain/organisation/staff';
 import type { Contact } from '@/domain/people/contact';
 import * as contracts from '@/domain/people/contracts';
 import { mayReaddress, newContact } from '@/domain/people/family';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
-import { assertManagesTeam, assertMayChange, requireStaff, teamPath } from '../lib/staff';
+import { assertManagesTeam, assertMayChange, requireStaff } from '../lib/staff';
 import { changeContacts, findContact } from './contacts';
 
 /** The stored contact, if it is the caller's to change, or else a new one that they teach. */
@@ -48,7 +50,7 @@ function checkPayer(staff: Staff, before: Contact, after: Contact) {
 async function checkPackage(transaction: Transaction, staff: Staff, packageId: string | null) {
   if (!isAdmin(staff)) throw new AppError('adminsManageFamilies');
   if (!packageId) return;
-  const ratePackage = await transaction.get(db.doc(`ratePackages/${packageId}`));
+  const ratePackage = await transaction.get(db.doc(packagePath(packageId)));
   if (ratePackage.get('practiceId') !== staff.practice.id) throw new AppError('notFound');
 }
 

@@ -1,7 +1,7 @@
 import { recordIdOf } from '@/domain/billing/ids';
 import { balanceSchema, type Balance } from '@/domain/billing/ledger';
 import { formatMoney } from '@/domain/billing/money';
-import { lessonRecordSchema } from '@/domain/billing/record';
+import { lessonRecordSchema, recordPath } from '@/domain/billing/record';
 import { byStart, lessonSchema, type Lesson } from '@/domain/lessons/lesson';
 import type { Contact } from '@/domain/people/contact';
 import { dateOf } from '@/domain/time';
@@ -14,7 +14,7 @@ import type { Recipient } from '../mail/recipients';
 import { appLink } from '../mail/send';
 
 async function chargeFor(lesson: Lesson, student: Contact, payerId: string): Promise<Fact[]> {
-  const path = `lessonRecords/${recordIdOf(lesson.id, student.id)}`;
+  const path = recordPath(recordIdOf(lesson.id, student.id));
   const record = await findRow(lessonRecordSchema, path);
   if (record?.payerId !== payerId || !record.currency) return [];
   const label = `Charge for ${student.name}, ${record.actualMinutes} min`;

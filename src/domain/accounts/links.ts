@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { documentId, failsWith, instant } from '../fields';
+import { practicePath } from '../organisation/practice';
 
 /** The secret in an e-mailed link: 128 random bits, in hexadecimal. */
 export const linkCode = z
@@ -24,4 +25,4 @@ export const teamInvitationSchema = z.object({
 export type TeamInvitation = z.infer<typeof teamInvitationSchema>;
 
 export const teamInvitationsPath = (practiceId: string) =>
-  `organisations/${practiceId}/invitations`;
+  `${practicePath(practiceId)}/invitations`;

@@ -28,6 +28,8 @@ export type Basis = z.infer<typeof basisSchema>;
 export type RatePackage = z.infer<typeof ratePackageSchema>;
 export type Rate = z.infer<typeof rateSchema>;
 
+export const packagePath = (packageId: string) => `ratePackages/${packageId}`;
+
 export const rateOf = ({ basis, amountMinor, currency }: RatePackage): Rate => ({
   basis,
   rateMinor: amountMinor,

@@ -44,5 +44,7 @@ export type Attendance = z.infer<typeof attendanceSchema>;
 export type Outcome = z.infer<typeof outcomeSchema>;
 export type LessonRecord = z.infer<typeof lessonRecordSchema>;
 
+export const recordPath = (recordId: string) => `lessonRecords/${recordId}`;
+
 /** The lesson did not take place: its records hold no minutes and no charge. */
 export const isVoid = (outcome: Outcome) => outcome === 'mistake' || outcome === 'neverMet';

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { instant } from '../fields';
+import { boardPath } from '../sharing/board';
 import type { TimeRange } from '../time';
 
 export const HEARTBEAT_MS = 30_000;
 /** Someone unheard of for this long has left. firestore.rules has the same figure. */
 export const SILENCE_MS = 90_000;
 
-export const heartbeatsPath = (boardId: string) => `boards/${boardId}/heartbeats`;
+export const heartbeatsPath = (boardId: string) => `${boardPath(boardId)}/heartbeats`;
 
 /**
  * `boards/{boardId}/heartbeats/{id}`: an unbroken run of one person's heartbeats, both ends stamped

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { instant, requiredText } from '../fields';
+import { boardPath } from '../sharing/board';
 
 /** firestore.rules has the same figure. */
 export const LONGEST_MESSAGE = 1000;
 
-export const chatPath = (boardId: string) => `boards/${boardId}/chat`;
+export const chatPath = (boardId: string) => `${boardPath(boardId)}/chat`;
 
 export const chatText = requiredText(LONGEST_MESSAGE);
 

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { overruns, spanFrom } from '../billing/span';
+import { boardPath } from '../sharing/board';
 import { MINUTE_MS, type TimeRange } from '../time';
 
-export const liveLessonsPath = (boardId: string) => `boards/${boardId}/liveLessons`;
+export const liveLessonsPath = (boardId: string) => `${boardPath(boardId)}/liveLessons`;
 
 /**
  * `boards/{boardId}/liveLessons/{lessonId}`, there from Start to End. It is all that a guest, who

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { instant } from '../fields';
+import { boardPath } from '../sharing/board';
 
-export const callersPath = (boardId: string) => `boards/${boardId}/callers`;
-export const signalsPath = (boardId: string) => `boards/${boardId}/signals`;
+export const callersPath = (boardId: string) => `${boardPath(boardId)}/callers`;
+export const signalsPath = (boardId: string) => `${boardPath(boardId)}/signals`;
 
 /** `boards/{boardId}/callers/{uid}`. One a person, so rejoining can never make a second tile. */
 export const callerSchema = z.object({

@@ -30,6 +30,10 @@ export type PlanStatus = Practice['planStatus'];
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 export type PlanState = PlanStatus | 'free';
 
+export const practicePath = (practiceId: string) => `organisations/${practiceId}`;
+export const teamPath = (practiceId: string) => `${practicePath(practiceId)}/team`;
+export const teamMemberPath = (practiceId: string, uid: string) => `${teamPath(practiceId)}/${uid}`;
+
 export const planStateOf = ({ plan, planStatus }: Practice): PlanState =>
   plan === 'free' ? 'free' : planStatus;
 

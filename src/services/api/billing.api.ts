@@ -1,8 +1,9 @@
 import { balanceSchema, entrySchema, type Entry } from '@/domain/billing/ledger';
-import { monthOfDate, type Period } from '@/domain/billing/period';
+import type { Period } from '@/domain/billing/period';
 import { ratePackageSchema } from '@/domain/billing/ratePackage';
-import { lessonRecordSchema, type LessonRecord } from '@/domain/billing/record';
+import { lessonRecordSchema, recordPath, type LessonRecord } from '@/domain/billing/record';
 import { ledgerTotalsSchema, lessonTotalsSchema } from '@/domain/billing/totals';
+import { monthOfDate } from '@/domain/time';
 import type { Filter, ListSource } from '../firebase/database';
 
 /** Staff name the practice, and themselves unless they see the team. A family names the payer. */
@@ -64,7 +65,7 @@ export const entriesForLesson = (payer: Payer, lessonId: string) => ({
 });
 
 export const recordById = (recordId: string) => ({
-  document: `lessonRecords/${recordId}`,
+  document: recordPath(recordId),
   schema: lessonRecordSchema,
 });
 

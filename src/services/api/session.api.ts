@@ -1,21 +1,27 @@
-import { profileSchema } from '@/domain/accounts/profile';
-import { practiceSchema, teamMemberSchema } from '@/domain/organisation/practice';
+import { profilePath, profileSchema } from '@/domain/accounts/profile';
+import {
+  practicePath,
+  practiceSchema,
+  teamMemberPath,
+  teamMemberSchema,
+  teamPath,
+} from '@/domain/organisation/practice';
 
-export const profileOf = (uid: string) => ({ document: `profiles/${uid}`, schema: profileSchema });
+export const profileOf = (uid: string) => ({ document: profilePath(uid), schema: profileSchema });
 
 export const practiceById = (practiceId: string) => ({
-  document: `organisations/${practiceId}`,
+  document: practicePath(practiceId),
   schema: practiceSchema,
 });
 
 export const teamMemberOf = (practiceId: string, uid: string) => ({
-  document: `organisations/${practiceId}/team/${uid}`,
+  document: teamMemberPath(practiceId, uid),
   schema: teamMemberSchema,
 });
 
 export const teamOf = (practiceId: string) =>
   ({
-    collection: `organisations/${practiceId}/team`,
+    collection: teamPath(practiceId),
     schema: teamMemberSchema,
     orderBy: [['displayName', 'asc']],
   }) as const;

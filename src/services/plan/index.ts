@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { practiceSchema, type PlanStatus } from '@/domain/organisation/practice';
+import { practicePath, practiceSchema, type PlanStatus } from '@/domain/organisation/practice';
 import type { Backend } from '../firebase/backend';
 
 export interface PlanBilling {
@@ -19,7 +19,7 @@ export function createPlanBilling({ database, settings }: Backend): PlanBilling 
   return {
     async getPlanStatus(orgId) {
       const practice = await database.get({
-        document: `organisations/${orgId}`,
+        document: practicePath(orgId),
         schema: practiceSchema,
       });
       return practice?.plan === 'organisation' ? practice.planStatus : null;
