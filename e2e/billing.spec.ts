@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { monthOfDate } from '@/domain/billing/period';
-import { shiftMonth } from '@/domain/time';
+import { monthOfDate, shiftMonth } from '@/domain/time';
 import { adminDb } from '../dev/node/admin';
 import { createPerson } from '../dev/node/client';
 import { teachLesson, today } from '../tests/support/billing';

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/time';
 import { saveWrapUp } from '@/domain/wrapUp/contracts';
 import { createPerson } from '../dev/node/client';
 import { addPackage, teachLesson } from '../tests/support/billing';
@@ -7,7 +8,7 @@ import { boardReady } from './support/board';
 import { PHONE } from './support/devices';
 import { button, choose, expect, shown, test } from './support/test';
 
-const tomorrow = () => new Date(Date.now() + 86_400_000);
+const tomorrow = () => new Date(Date.now() + DAY_MS);
 
 async function acceptInvitation(device, email) {
   const { path } = await mailedLink(email, /Maya Lindqvist invited you/);

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { STRIDE, type BoardElement, type Camera } from '@/domain/board';
+import { sum } from '@/domain/numbers';
 import type { BoardExtension, ExtensionProps } from '@/features/editor';
 import { WHEEL_ZOOM_PIXELS } from '@/features/editor/input/listeners.web';
 import type { OpenBoard } from '@/services/sync';
@@ -13,7 +14,7 @@ interface GivenStroke {
 const ID_DIGITS = 7;
 
 function elementsOf(strokes: GivenStroke[], board: OpenBoard): BoardElement[] {
-  const total = strokes.reduce((sum, { points }) => sum + points.length, 0);
+  const total = sum(strokes.map(({ points }) => points.length));
   // One buffer for all, as when a board is read from the device.
   const packed = new Float32Array(total * STRIDE);
   // A board that is loaded has its ids already. These are as long as real ones.

@@ -1,5 +1,7 @@
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 24 * 60;
 
 /** What a clock and a calendar on the wall show, in no zone: `2027-03-09` and `18:00`. */
 export interface WallClock {
@@ -41,7 +43,8 @@ export function wallClockOf(moment: Date, timeZone: string): WallClock {
 export const dateOf = (moment: Date, timeZone: string) => wallClockOf(moment, timeZone).date;
 
 /** `2027-03` */
-export const monthOf = (moment: Date, timeZone: string) => dateOf(moment, timeZone).slice(0, 7);
+export const monthOfDate = (date: string) => date.slice(0, 7);
+export const monthOf = (moment: Date, timeZone: string) => monthOfDate(dateOf(moment, timeZone));
 
 const readAsUtc = ({ date, time }: WallClock) => Date.parse(`${date}T${time}:00Z`);
 
@@ -69,7 +72,7 @@ export const daysBetween = (from: string, to: string) =>
 export function shiftMonth(month: string, months: number): string {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + months);
-  return first.toISOString().slice(0, 7);
+  return monthOfDate(first.toISOString());
 }
 
 /** Weekdays count from Sunday as 0. */

@@ -5,6 +5,7 @@ import { isOwnMark, storedEditSchema } from '@/domain/sync/edit';
 import { liveElementsOf } from '@/domain/sync/merge';
 import { packEdits } from '@/domain/sync/packedEdit';
 import { finish } from '@/domain/sync/steps';
+import { HOUR_MS } from '@/domain/time';
 import { SERVER_TIME } from '@/services/firebase/database';
 import { adminDb } from '../../dev/node/admin';
 import { clientWithToken, createClient } from '../../dev/node/client';
@@ -69,7 +70,7 @@ export async function packNow(boardId) {
   const version = (await board.get()).get('version');
   for (const name of ['edits', 'changeMarks']) {
     const { docs } = await board.collection(name).select('at').get();
-    const earlier = (each) => new Date(each.get('at').toMillis() - 3_600_000);
+    const earlier = (each) => new Date(each.get('at').toMillis() - HOUR_MS);
     await Promise.all(docs.map((each) => each.ref.update({ at: earlier(each) })));
   }
   await runSweep();

@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { balanceIdOf, joinIds } from '@/domain/billing/ids';
 import type { Entry } from '@/domain/billing/ledger';
-import { monthOfDate } from '@/domain/billing/period';
 import { NO_TEACHER } from '@/domain/billing/totals';
+import { monthOfDate } from '@/domain/time';
 import { db } from '../lib/admin';
 import type { Stored } from '../lib/documents';
 import { Tallies } from './Tallies';

@@ -1,9 +1,9 @@
 import { AggregateField, type Transaction } from 'firebase-admin/firestore';
 import { balanceSchema, entrySchema, withRunningTotals } from '@/domain/billing/ledger';
-import { sum } from '@/domain/billing/money';
 import type { Period } from '@/domain/billing/period';
 import type { Statement, StatementLedger } from '@/domain/billing/statement';
 import { AppError } from '@/domain/errors';
+import { sum } from '@/domain/numbers';
 import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { listRows } from '../lib/documents';

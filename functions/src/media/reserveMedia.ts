@@ -8,6 +8,7 @@ import {
 } from '@/domain/documents/asset';
 import * as contracts from '@/domain/documents/contracts';
 import { AppError } from '@/domain/errors';
+import { sum } from '@/domain/numbers';
 import { requireBoardAccess } from '../boards/access';
 import { db } from '../lib/admin';
 import { listRows, type Stored } from '../lib/documents';
@@ -17,7 +18,7 @@ import { reservations, reservationsBy, reservationSchema, type Reservation } fro
 const GUEST_ALLOWANCE = { files: 40, megabytes: 60 };
 
 function assertGuestHasRoom(stored: readonly Reservation[], bytes: number) {
-  const total = stored.reduce((sum, reservation) => sum + reservation.bytes, bytes);
+  const total = sum(stored.map((reservation) => reservation.bytes)) + bytes;
   if (stored.length >= GUEST_ALLOWANCE.files || total > GUEST_ALLOWANCE.megabytes * MEGABYTE) {
     throw new AppError('guestMediaFull', GUEST_ALLOWANCE);
   }

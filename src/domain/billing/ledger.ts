@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { documentId, instant, localDate } from '../fields';
+import { sum } from '../numbers';
 import { ledgerId } from './ids';
-import { sum } from './money';
 
 /** `transactions/{id}`: one line of a payer's ledger, written once and never changed or deleted. */
 export const entrySchema = z.object({

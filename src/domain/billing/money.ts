@@ -47,5 +47,3 @@ export function formatMoney(minor: number, currency: string, locale = 'en-GB'): 
   // Negating a zero gives -0, which would be written with a sign.
   return format.format(minor === 0 ? 0 : minor / 10 ** decimals);
 }
-
-export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);

@@ -9,8 +9,6 @@ export const periodSchema = z
 
 export type Period = z.infer<typeof periodSchema>;
 
-export const monthOfDate = (date: string) => date.slice(0, 7);
-
 export const wholeMonths = (first: string, last = first): Period => ({
   from: `${first}-01`,
   to: shiftDate(`${shiftMonth(last, 1)}-01`, -1),

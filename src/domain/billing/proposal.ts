@@ -1,5 +1,5 @@
 import type { Lesson } from '../lessons/lesson';
-import { dateOf, dayStart, instantAt, MINUTE_MS, shiftDate } from '../time';
+import { dateOf, DAY_MINUTES, dayStart, instantAt, MINUTE_MS, shiftDate } from '../time';
 import type { Quote } from './contracts';
 import { overruns, spanFrom, type Span } from './span';
 
@@ -45,7 +45,7 @@ export function retimed(span: Span, typed: TypedTimes, quote: Clock, timeZone: s
   if (!typed.startedAt && !typed.endedAt) return span;
   const { startedAt: start, now } = quote;
   const whole = start && { startedAt: start, endedAt: now };
-  const day = spanFrom(dayStart(dateOf(span.startedAt, timeZone), timeZone), 24 * 60);
+  const day = spanFrom(dayStart(dateOf(span.startedAt, timeZone), timeZone), DAY_MINUTES);
   const exact = (moment: Date) =>
     start && onTheMinute(start).getTime() === moment.getTime() ? start : moment;
 

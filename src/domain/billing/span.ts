@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import type { ErrorCode } from '../errors';
 import { instant } from '../fields';
-import { MINUTE_MS } from '../time';
+import { DAY_MINUTES, MINUTE_MS } from '../time';
 
-const LONGEST_MINUTES = 24 * 60;
+const LONGEST_MINUTES = DAY_MINUTES;
 const OVERRUN_MINUTES = 30;
 
 /** The part of a lesson that is billed. */

@@ -1,5 +1,5 @@
-import { shiftMonth } from '../time';
-import { monthOfDate, monthsBetween, type Period } from './period';
+import { monthOfDate, shiftMonth } from '../time';
+import { monthsBetween, type Period } from './period';
 import type { Figures, LedgerTotals, LessonTotals } from './totals';
 
 interface Teaching {

@@ -18,9 +18,6 @@ export interface Transform {
   dy: number;
 }
 
-export const clamp = (value: number, least: number, most: number) =>
-  Math.min(most, Math.max(least, value));
-
 export const distance = (from: Point, to: Point) => Math.hypot(to.x - from.x, to.y - from.y);
 
 export const widthOf = (box: Box) => box.maxX - box.minX;

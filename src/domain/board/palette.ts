@@ -1,3 +1,5 @@
+import { sum } from '../numbers';
+
 /** Ink is part of the work, not of the theme. Each of these reads on white at 4.5 to 1 or better. */
 export const INKS = {
   black: '#1f2b2a',
@@ -27,6 +29,6 @@ const PEOPLE = [INKS.blue, INKS.red, INKS.green, INKS.orange, INKS.purple, INKS.
 
 /** A colour that stands for one person, the same on every device. */
 export function inkOf(uid: string): string {
-  const sum = [...uid].reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  return PEOPLE[sum % PEOPLE.length] ?? INKS.blue;
+  const total = sum([...uid].map((letter) => letter.charCodeAt(0)));
+  return PEOPLE[total % PEOPLE.length] ?? INKS.blue;
 }

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { contract } from '../contract';
 import { documentId } from '../fields';
-import { MINUTE_MS } from '../time';
+import { HOUR_MS } from '../time';
 
-export const RELAY_CREDENTIALS_LAST_MS = 60 * MINUTE_MS;
+export const RELAY_CREDENTIALS_LAST_MS = HOUR_MS;
 
 export const getRelay = contract({
   name: 'getRelay',

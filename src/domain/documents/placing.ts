@@ -1,5 +1,6 @@
 import { boundsOfAll, centreOf, grow, heightOf, widthOf } from '../board';
 import type { Box, Draft, Scene } from '../board';
+import { sum } from '../numbers';
 import type { Size } from './pages';
 
 /** At 100% a page is as large as in any PDF viewer. */
@@ -32,7 +33,7 @@ export function pageColumn(assetId: string, sizes: readonly Size[], view: Box, s
   const frames = sizes.map(onBoard);
   const middle = centreOf(view).x;
   const half = Math.max(...frames.map(({ w }) => w)) / 2;
-  const length = frames.reduce((sum, { h }) => sum + h + PAGE_GAP, 0);
+  const length = sum(frames.map(({ h }) => h + PAGE_GAP));
   const wanted = { ...view, minX: middle - half, maxX: middle + half, maxY: view.minY + length };
   let top = firstClearTop(wanted, scene);
   return frames.map(({ w, h }, index): Draft<'pdfPage'> => {

@@ -1,7 +1,6 @@
-import { instantAt, MINUTE_MS, shiftDate, wallClockOf } from '../time';
+import { DAY_MINUTES, instantAt, MINUTE_MS, shiftDate, wallClockOf } from '../time';
 import type { Lesson } from './lesson';
 
-export const DAY_MINUTES = 24 * 60;
 /** A shorter lesson is still drawn this long, so that it can be read and tapped. */
 const SHORTEST_DRAWN = 25;
 

@@ -1,4 +1,4 @@
-import { shiftDate, shiftMonth, weekStart } from '../time';
+import { monthOfDate, shiftDate, shiftMonth, weekStart } from '../time';
 
 export const VIEWS = ['day', 'week', 'month'] as const;
 type View = (typeof VIEWS)[number];
@@ -8,8 +8,6 @@ export interface Period {
   view: View;
   date: string;
 }
-
-export const monthOfDate = (date: string) => date.slice(0, 7);
 
 export const daysOfWeek = (first: string) =>
   Array.from({ length: 7 }, (_, day) => shiftDate(first, day));

@@ -1,6 +1,7 @@
 import UPNG from '@pdf-lib/upng';
 import { buf as crc32 } from 'crc-32';
 import { Deflate } from 'pako';
+import { sum } from '../numbers';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const EIGHT_BIT_RGBA = [8, 6];
@@ -56,7 +57,7 @@ function scanlinesOf(png: Uint8Array, { width, height }: PixelSize): Uint8Array 
 }
 
 function joined(parts: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  const whole = new Uint8Array(sum(parts.map((part) => part.length)));
   let offset = 0;
   for (const part of parts) {
     whole.set(part, offset);

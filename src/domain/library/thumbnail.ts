@@ -1,4 +1,5 @@
-import { boundsOf, centreOf, clamp, grow, heightOf, widthOf, type Scene } from '../board';
+import { boundsOf, centreOf, grow, heightOf, widthOf, type Scene } from '../board';
+import { clamp } from '../numbers';
 import type { Framing } from './artwork';
 
 const PIXELS_WIDE = 480;

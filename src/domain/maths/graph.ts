@@ -1,6 +1,6 @@
 import type { FigurePath } from '../board';
-import { clamp } from '../board/geometry';
 import { AppError } from '../errors';
+import { clamp } from '../numbers';
 import { readAxis, type Axis } from './axis';
 import type { Figure } from './figure';
 import { readFormula, splitFormulas, type Formula } from './formula';

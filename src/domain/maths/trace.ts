@@ -1,5 +1,6 @@
 import { rounded } from '../board/drawing';
-import { clamp, type Point } from '../board/geometry';
+import type { Point } from '../board/geometry';
+import { clamp } from '../numbers';
 import type { Curve } from './vocabulary';
 
 const STEP = 0.5;

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { documentId } from '../fields';
+import { MINUTE_MS } from '../time';
 import { practiceSchema } from './practice';
 
-const CLOCK_SKEW_MS = 5 * 60_000;
+const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** The body that an operator's billing system posts to `planWebhook`. */
 export const planEventSchema = z.object({

@@ -1,4 +1,5 @@
-import { clamp, Scene } from '../board';
+import { Scene } from '../board';
+import { clamp } from '../numbers';
 import { elementIdsIn, type Rewind, type Step, type Timeline } from './timeline';
 
 /**

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { documentId, failsWith, instant } from '../fields';
 import { plannedEndOf, type Lesson } from '../lessons/lesson';
-import { DAY_MS, MINUTE_MS } from '../time';
+import { DAY_MS, HOUR_MS } from '../time';
 
 /** No 0, O, 1 or I, which are read for one another. */
 export const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const CODE_LENGTH = 8;
 
-const AFTER_LESSON_MS = 60 * MINUTE_MS;
+const AFTER_LESSON_MS = HOUR_MS;
 export const CODE_LIFE_MS = { day: DAY_MS, term: 120 * DAY_MS } as const;
 export type CodeLife = keyof typeof CODE_LIFE_MS;
 

@@ -1,4 +1,5 @@
 import type { BoardElement } from '../board';
+import { sum } from '../numbers';
 
 // A block is the packed form of some elements: a 32-bit length, that many bytes of JSON with one
 // row an element, padding to a multiple of four, then all the strokes' points as 32-bit floats.
@@ -48,7 +49,7 @@ export function entryOf(element: BoardElement, ...extras: unknown[]): Entry {
 export function writeBlock(entries: readonly Entry[]): Uint8Array {
   const json = new TextEncoder().encode(`[${entries.map(({ row }) => row).join()}]`);
   const start = WORD + toWords(json.length);
-  const count = entries.reduce((sum, { points }) => sum + (points?.length ?? 0), 0);
+  const count = sum(entries.map(({ points }) => points?.length ?? 0));
   const block = new Uint8Array(start + count * WORD);
   new DataView(block.buffer).setUint32(0, json.length, true);
   block.set(json, WORD);

@@ -1,3 +1,4 @@
+import { sum } from '../numbers';
 import { aligned } from './block';
 import type { Steps } from './steps';
 
@@ -20,9 +21,7 @@ function checksumOf(words: Int32Array): number {
 }
 
 export function* joinFrames(blocks: readonly Uint8Array[]): Steps<Uint8Array> {
-  const bytes = new Uint8Array(
-    blocks.reduce((sum, { length }) => sum + length + FRAME_OVERHEAD, 0),
-  );
+  const bytes = new Uint8Array(sum(blocks.map(({ length }) => length + FRAME_OVERHEAD)));
   const joined = wordsOf(bytes);
   let next = 0;
   for (const words of blocks.map(wordsOf)) {

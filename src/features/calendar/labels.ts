@@ -1,5 +1,5 @@
-import { daysOfWeek, monthOfDate, type Period } from '@/domain/lessons/period';
-import { MINUTE_MS } from '@/domain/time';
+import { daysOfWeek, type Period } from '@/domain/lessons/period';
+import { MINUTE_MS, monthOfDate } from '@/domain/time';
 import { dateFormatsIn } from '@/services/i18n/dates';
 
 /** Days and hours of the grid belong to no zone, so they are written as if in UTC. */

@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SECTION_WIDTH, type NotebookSection } from '@/domain/lessons/sections';
+import { clamp } from '@/domain/numbers';
 import type { BoardExtension, BoardParts, Editor, ExtensionProps } from '@/features/editor';
 import { ContentsDialog } from './components/ContentsDialog';
 import { useSections } from './hooks/useSections';
@@ -15,7 +16,7 @@ const SMALLEST_ZOOM = 0.6;
 function showSection({ view }: Editor, { x, y }: NotebookSection) {
   const { minX, maxX } = view.visibleBox();
   const windowWidth = (maxX - minX) * view.camera.getState().zoom;
-  const zoom = Math.min(1, Math.max(SMALLEST_ZOOM, (windowWidth - 2 * INSET.x) / SECTION_WIDTH));
+  const zoom = clamp((windowWidth - 2 * INSET.x) / SECTION_WIDTH, SMALLEST_ZOOM, 1);
   const left = Math.max(INSET.x, (windowWidth - SECTION_WIDTH * zoom) / 2);
   view.moveTo({ x: x - left / zoom, y: y - INSET.y / zoom, zoom });
 }

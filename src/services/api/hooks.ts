@@ -1,12 +1,13 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import type * as z from 'zod';
 import type { Contract } from '@/domain/contract';
+import { MINUTE_MS } from '@/domain/time';
 import { useServices } from '../context';
 import type { Database, DocumentSource, ListSource } from '../firebase/database';
 import { liveQuery, type Watch } from './liveQuery';
 
 /** A listener outlives its screen by this long, so that coming back is instant and reads nothing. */
-const LINGER_MS = 5 * 60_000;
+const LINGER_MS = 5 * MINUTE_MS;
 
 function liveOptions<Data>(source: { schema: unknown } | null, watch: Watch<Data> | null) {
   return {

@@ -1,9 +1,10 @@
 import { AppError, type ErrorCode } from '@/domain/errors';
+import { MINUTE_MS } from '@/domain/time';
 import { openPage } from './openPage';
 import { READY, type Message, type Methods, type OpenPage, type Payload } from './protocol';
 
 const STARTING_MS = 120_000;
-const IDLE_MS = 10 * 60_000;
+const IDLE_MS = 10 * MINUTE_MS;
 
 interface EngineOptions {
   /** A page that owes an answer and stays silent this long is stopped. */

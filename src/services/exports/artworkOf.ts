@@ -8,6 +8,7 @@ import {
   type Scene,
 } from '@/domain/board';
 import type { Artwork, Framing } from '@/domain/library/artwork';
+import { sum } from '@/domain/numbers';
 import { embeddedPicture, type DocumentSource } from '../documents';
 import type { Transfer } from '../media';
 import { stopIfCancelled } from '../media/stopIfCancelled';
@@ -28,7 +29,7 @@ const inkDetail = (scene: Scene, scale: number) =>
   scene.size > CROWDED && scale < 1 ? scale / 2 : scale;
 
 async function embed(subject: Subject, pictures: DrawnPicture[], scale: number, job: Transfer) {
-  const area = pictures.reduce((sum, { w, h }) => sum + w * h, 0);
+  const area = sum(pictures.map(({ w, h }) => w * h));
   const wanted = Number.isFinite(scale) ? scale : VECTOR_PICTURE_SCALE;
   const affordable = Math.min(wanted, Math.sqrt(PICTURE_PIXELS / area));
   const embedded: Artwork['pictures'] = [];

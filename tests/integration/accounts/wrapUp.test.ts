@@ -1,4 +1,5 @@
 import { recordIdOf } from '@/domain/billing/ids';
+import { DAY_MS } from '@/domain/time';
 import { mailWrapUp, markHomework, saveWrapUp } from '@/domain/wrapUp/contracts';
 import { removeFromTeam } from '@/domain/organisation/contracts';
 import { attendedBy, taughtBy } from '@/services/api/lessons.api';
@@ -44,7 +45,7 @@ beforeAll(async () => {
 test('each linked person gets one e-mail, and only the payer hears of money', async () => {
   await bookLesson(teacher, {
     studentIds: [leo.id],
-    startAt: new Date(Date.now() + 7 * 86_400_000),
+    startAt: new Date(Date.now() + 7 * DAY_MS),
   });
   const lessonId = await wrappedUp(leo, ada, zoe);
   await Promise.all([1, 2].map(() => teacher.call(mailWrapUp, { lessonId, pages })));

@@ -1,9 +1,9 @@
 import { issueStatement, setDefaultPackage } from '@/domain/billing/contracts';
 import { recordIdOf } from '@/domain/billing/ids';
-import { sum } from '@/domain/billing/money';
 import { wholeMonths } from '@/domain/billing/period';
 import { summariseLedger } from '@/domain/billing/summaries';
 import { importStudents } from '@/domain/importing/contracts';
+import { sum } from '@/domain/numbers';
 import * as api from '@/services/api/billing.api';
 import { createClient, createPerson } from '../../../dev/node/client';
 import { addPackage, pay, teachLesson } from '../../support/billing';

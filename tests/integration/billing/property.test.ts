@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { postEntry } from '@/domain/billing/contracts';
-import { sum } from '@/domain/billing/money';
 import { summariseLedger, summariseTeaching } from '@/domain/billing/summaries';
+import { sum } from '@/domain/numbers';
 import { shiftDate } from '@/domain/time';
 import * as api from '@/services/api/billing.api';
 import { createPerson } from '../../../dev/node/client';

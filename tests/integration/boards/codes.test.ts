@@ -6,13 +6,13 @@ import {
   revokeInviteCode,
   setScope,
 } from '@/domain/sharing/contracts';
+import { HOUR_MS } from '@/domain/time';
 import { adminDb } from '../../../dev/node/admin';
 import { clientWithToken, createClient, createPerson } from '../../../dev/node/client';
 import { runSweep } from '../../../dev/stack/sweep';
 import { createBoardFor, createGuest, enter, inviteTo, joinAsGuest } from '../../support/boards';
 import { eventually } from '../../support/eventually';
 
-const HOUR = 3_600_000;
 let teacher, visitor;
 
 beforeAll(async () => {
@@ -26,7 +26,7 @@ const memberOf = async (boardId, { uid }) =>
   (await adminDb.doc(`boards/${boardId}/members/${uid}`).get()).data();
 const readEdits = (who, boardId) =>
   who.database.list({ collection: `boards/${boardId}/edits`, schema: z.unknown() });
-const hoursLeft = ({ expiresAt }) => Math.round((expiresAt - Date.now()) / HOUR);
+const hoursLeft = ({ expiresAt }) => Math.round((expiresAt - Date.now()) / HOUR_MS);
 
 async function sharedBoard(fields?, options?) {
   const boardId = await createBoardFor(teacher, fields);
@@ -80,7 +80,7 @@ test('the sweep clears an expired code’s members, but not while its lesson is 
   const plain = await sharedBoard();
   const boardId = await createBoardFor(teacher);
   const lesson = adminDb.doc(`lessons/${randomUUID()}`);
-  const startAt = new Date(Date.now() - 5 * HOUR);
+  const startAt = new Date(Date.now() - 5 * HOUR_MS);
   await lesson.set({
     ...{
       boardId,
@@ -116,7 +116,7 @@ test('the sweep clears an expired code’s members, but not while its lesson is 
   expect(await memberOf(boardId, kept)).toBeDefined();
   expect((await join(live.code)).lessonId).toBe(lesson.id);
 
-  await lesson.update({ state: 'completed', endedAt: new Date(Date.now() - 1.1 * HOUR) });
+  await lesson.update({ state: 'completed', endedAt: new Date(Date.now() - 1.1 * HOUR_MS) });
   await expect(join(live.code)).rejects.toThrow('codeExpired');
 });
 

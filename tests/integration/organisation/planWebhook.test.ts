@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/domain/time';
 import { practiceById } from '@/services/api/session.api';
 import { LOOPBACK } from '../../../dev/addresses';
 import { createPerson } from '../../../dev/node/client';
@@ -9,7 +10,7 @@ beforeEach(async () => {
   admin = await createCentre();
 });
 
-const minutesFromNow = (minutes) => new Date(Date.now() + minutes * 60_000);
+const minutesFromNow = (minutes) => new Date(Date.now() + minutes * MINUTE_MS);
 const request = (status, options?) => planEventRequest(LOOPBACK, admin.practiceId, status, options);
 const send = async (status, options?) => (await fetch(...request(status, options))).status;
 const planStatus = async () =>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { HOUR_MS } from '@/domain/time';
 import { InviteDialog } from '@/features/sharing/components/InviteDialog';
 import { blankBoard } from '../../support/blankBoard';
 import { renderInApp } from '../render';
@@ -9,7 +10,7 @@ test('makes a code on opening, and hands it to the share sheet with its link', a
   const invite = {
     code: 'ABCD2345',
     createdAt: new Date(),
-    expiresAt: new Date(Date.now() + 3_600_000),
+    expiresAt: new Date(Date.now() + HOUR_MS),
   };
   let codes;
   const database = {

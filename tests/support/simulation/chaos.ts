@@ -2,15 +2,15 @@ import { deepStrictEqual, ok } from 'node:assert';
 import { readFrames } from '@/domain/sync/frames';
 import { readEdit, readElements } from '@/domain/sync/packedEdit';
 import { finish } from '@/domain/sync/steps';
+import { MINUTE_MS } from '@/domain/time';
 import { strokeElement } from '../board';
 import { CLOUD_BOARD, SimulatedDevice } from './device';
 import { LATEST_COMMIT_MS } from './link';
 import { SimulatedServer } from './server';
 
-const MINUTE = 60_000;
 const EVENTS = 40;
 const SHORT_PAUSES = [0, 3, 10, 60, 400, 2500];
-const LONG_PAUSES = [MINUTE, MINUTE, MINUTE, 6 * MINUTE];
+const LONG_PAUSES = [MINUTE_MS, MINUTE_MS, MINUTE_MS, 6 * MINUTE_MS];
 
 const nameOf = ({ id, updatedAt, z, deleted }) => `${id}@${updatedAt}/${z}${deleted ? 'x' : ''}`;
 const byId = (one, other) => (one.id < other.id ? -1 : 1);
@@ -75,7 +75,7 @@ function eventsIn(world, server) {
     server.admit(device.uid, scope);
   };
   const changeWithWrongClock = (device, page) => {
-    device.clockError += world.pick([-10, 10]) * MINUTE;
+    device.clockError += world.pick([-10, 10]) * MINUTE_MS;
     change(device, page);
   };
   return [
@@ -98,7 +98,7 @@ function eventsIn(world, server) {
 function createDevice(world, server, uid) {
   const device = new SimulatedDevice(server, uid);
   device.badLuck = world.pick([0, 0.05, 0.2]);
-  device.clockError = world.pick([-10, 0, 10]) * MINUTE;
+  device.clockError = world.pick([-10, 0, 10]) * MINUTE_MS;
   device.stored = [];
   device.missed = [];
   device.onStored = (key, bytes) => device.stored.push(...queuedElements(key, bytes));

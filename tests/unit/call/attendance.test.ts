@@ -1,7 +1,8 @@
 import { attendanceOf } from '@/domain/call/attendance';
 import { emptyDeadline, endingWhenLeft } from '@/domain/call/liveLesson';
+import { MINUTE_MS } from '@/domain/time';
 
-const at = (minutes) => new Date(Date.UTC(2027, 2, 9, 17) + minutes * 60_000);
+const at = (minutes) => new Date(Date.UTC(2027, 2, 9, 17) + minutes * MINUTE_MS);
 const between = (from, to) => ({ from: at(from), to: at(to) });
 const run = (uid, from, to, more = {}) => ({
   uid,

@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '@/domain/time';
 import { strokeElement } from '../../support/board';
 import { draw, story } from '../../support/simulation/story';
-
-const MINUTE = 60_000;
 
 test(
   'an edit that is committed behind newer ones reaches a device that had read those',
@@ -11,14 +10,14 @@ test(
     const visit = await device.open();
     const requestedAt = world.now;
     slow.link.setAll = (writes) =>
-      world.sleep(4 * MINUTE).then(() => server.commit('guest', writes, requestedAt));
+      world.sleep(4 * MINUTE_MS).then(() => server.commit('guest', writes, requestedAt));
     draw(slow.board);
-    await world.pass(3 * MINUTE);
+    await world.pass(3 * MINUTE_MS);
     draw(visit.board);
     await world.pass(1000);
     visit.kill();
 
-    await world.pass(60 * MINUTE);
+    await world.pass(60 * MINUTE_MS);
     const { board } = await device.open();
     await world.until(board.whenCurrent());
     expect(board.scene.size).toBe(2);
@@ -32,7 +31,7 @@ test(
     const device = deviceOf('guest');
     for (let writes of [1, 1, 1, 1, 2, 2, 2, 3, 3]) {
       draw(teacher, 100);
-      await world.pass(7 * MINUTE);
+      await world.pass(7 * MINUTE_MS);
       draw(teacher);
       await world.pass(1000);
       const page = device.launch();
@@ -51,7 +50,7 @@ test(
   'a new device gets the whole board when the checkpoint is replaced under it',
   story(async ({ world, server, deviceOf }) => {
     draw((await deviceOf('teacher').open()).board);
-    await world.pass(10 * MINUTE);
+    await world.pass(10 * MINUTE_MS);
     await world.until(server.pack());
 
     const { link, opening } = deviceOf('guest').launch();
@@ -70,7 +69,7 @@ test(
     const device = deviceOf('teacher');
     const { board } = await device.open();
     draw(board);
-    await world.pass(20 * MINUTE);
+    await world.pass(20 * MINUTE_MS);
     await world.until((await device.open(null)).engine.forget(board.place));
     draw(board);
     await world.pass(1000);
@@ -110,7 +109,7 @@ test(
   story(async ({ world, deviceOf }) => {
     const device = deviceOf('teacher');
     const first = await device.open();
-    for (const pause of [20 * MINUTE, 1000]) {
+    for (const pause of [20 * MINUTE_MS, 1000]) {
       draw(first.board);
       await world.pass(pause);
     }

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@/domain/time';
 import { strokeElement } from '../../support/board';
 import { CLOUD_BOARD } from '../../support/simulation/device';
 import { draw, story } from '../../support/simulation/story';
 
-const MINUTE = 60_000;
 const PROJECT = { kind: 'project', id: 'project' };
 
 const statusOf = (board) => board.status.getState();
@@ -14,7 +14,7 @@ test.each([PROJECT, CLOUD_BOARD])(
     const { board, kill } = await device.open(place);
     device.full = true;
     draw(board);
-    await world.pass(MINUTE);
+    await world.pass(MINUTE_MS);
     expect(statusOf(board)).toMatchObject({ sync: 'syncing', storageFull: true });
     await expect(board.whenSaved()).rejects.toThrow('storageFull');
     expect(board.scene.size).toBe(1);
@@ -58,7 +58,7 @@ test(
 test.each([10, -10])(
   'a stale device whose clock is %i minutes out loses nothing newer',
   story(async ({ world, deviceOf }, minutes) => {
-    const stale = Object.assign(deviceOf('guest'), { clockError: minutes * MINUTE });
+    const stale = Object.assign(deviceOf('guest'), { clockError: minutes * MINUTE_MS });
     const { board } = await deviceOf('teacher').open();
     const stroke = draw(board);
     const visit = await stale.open();
@@ -68,9 +68,9 @@ test.each([10, -10])(
 
     const asleep = await stale.open();
     asleep.board.commit([{ ...stroke, color: '#000001' }]);
-    await world.pass(MINUTE);
+    await world.pass(MINUTE_MS);
     board.commit([{ ...stroke, color: '#000002' }]);
-    await world.pass(MINUTE);
+    await world.pass(MINUTE_MS);
     stale.setOnline(true);
     await world.pass(5000);
     for (const { scene } of [board, asleep.board])

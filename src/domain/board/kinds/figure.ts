@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { sum } from '../../numbers';
 import { rounded } from '../drawing';
 import { extent, hexColor, inkWidth, LIMITS } from '../limits';
 import { framed, frameFields } from './frame';
@@ -32,7 +33,7 @@ export const figureData = z.object({
   paths: z
     .array(figurePath)
     .max(LIMITS.figurePaths)
-    .refine((paths) => paths.reduce((sum, { d }) => sum + d.length, 0) <= LIMITS.figureData),
+    .refine((paths) => sum(paths.map(({ d }) => d.length)) <= LIMITS.figureData),
 });
 
 export type FigurePath = z.infer<typeof figurePath>;

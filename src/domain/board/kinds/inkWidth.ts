@@ -1,4 +1,5 @@
-import { clamp, type Transform } from '../geometry';
+import { clamp } from '../../numbers';
+import type { Transform } from '../geometry';
 import { LIMITS } from '../limits';
 
 export const THINNEST_INK = 0.1;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { clamp } from '../../numbers';
 import { rounded, type Drawn, type DrawnText } from '../drawing';
-import { clamp, transformPoint } from '../geometry';
+import { transformPoint } from '../geometry';
 import { coordinate, LIMITS } from '../limits';
 import type { Kind } from './kind';
 

@@ -1,5 +1,6 @@
 import type { BoardElement } from '@/domain/board';
 import { AppError } from '@/domain/errors';
+import { sum } from '../../numbers';
 import { assetIdsOf } from '../assetIds';
 import { decodeElements, encodeElements } from './elements';
 import {
@@ -30,7 +31,7 @@ export async function writeBoardFile({ title, elements, assets }: BoardFile): Pr
     [ELEMENTS_ENTRY, encodeElements(elements)],
     ...assets.map((asset): ZipEntry => [assetEntry(asset), asset.bytes]),
   ];
-  const size = entries.reduce((sum, [, bytes]) => sum + bytes.length + ENTRY_OVERHEAD, 0);
+  const size = sum(entries.map(([, bytes]) => bytes.length + ENTRY_OVERHEAD));
   const couldBeOpened =
     size <= MAX_FILE_BYTES &&
     entries.length <= FILE_LIMITS.entries &&

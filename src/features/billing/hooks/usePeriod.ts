@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import {
-  monthOfDate,
   PERIOD_PRESETS,
   periodSchema,
   type Period,
   type PeriodPreset,
 } from '@/domain/billing/period';
+import { monthOfDate } from '@/domain/time';
 import { useToday } from './useToday';
 
 export type PeriodChoice = ReturnType<typeof usePeriod>;

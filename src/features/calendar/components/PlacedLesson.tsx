@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, shadow } from '@/design-system';
 import { draggedStart, type PlacedStretch } from '@/domain/lessons/dayLayout';
+import { clamp } from '@/domain/numbers';
 import { useMayRun, type LessonLabel, type Move } from '@/features/lessons';
 import { useDateFormats } from '@/state/session';
 import { useDrag, type Offset } from '../hooks/useDrag';
@@ -33,7 +34,7 @@ export function PlacedLesson({ stretch, column, label, grid }: PlacedLessonProps
   const movable = useMayRun()(lesson) && lesson.state === 'scheduled';
 
   function landing({ dx, dy }: Offset) {
-    const target = Math.min(Math.max(column + Math.round(dx / grid.columnWidth), 0), grid.days - 1);
+    const target = clamp(column + Math.round(dx / grid.columnWidth), 0, grid.days - 1);
     const days = grid.days > 0 ? target - column : 0;
     const minutes = Math.round(dy / grid.minuteHeight / SNAP_MINUTES) * SNAP_MINUTES;
     return { days, minutes, startAt: draggedStart(lesson, days, minutes, timeZone) };

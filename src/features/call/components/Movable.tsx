@@ -9,7 +9,8 @@ import {
   type LayoutChangeEvent,
   type ViewProps,
 } from 'react-native';
-import { clamp, type Point } from '@/domain/board';
+import type { Point } from '@/domain/board';
+import { clamp } from '@/domain/numbers';
 
 const DragContext = createContext<GestureResponderHandlers>({});
 

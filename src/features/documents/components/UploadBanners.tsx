@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner, Button } from '@/design-system';
+import { sum } from '@/domain/numbers';
 import { useServices } from '@/services/context';
 import type { Upload } from '@/services/media';
 import type { OpenBoard } from '@/services/sync';
@@ -65,7 +66,7 @@ export function UploadBanners({ board }: { board: OpenBoard }) {
       {!isOffline && going.length > 0 && (
         <TransferBanner
           message={t('sending', words)}
-          fraction={going.reduce((sum, { progress }) => sum + progress, 0) / going.length}
+          fraction={sum(going.map(({ progress }) => progress)) / going.length}
           onCancel={cancel}
         />
       )}

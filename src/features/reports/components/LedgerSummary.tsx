@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, Section, Stack, Text } from '@/design-system';
-import { monthOfDate, monthsBetween, type Period } from '@/domain/billing/period';
+import { monthsBetween, type Period } from '@/domain/billing/period';
 import { currenciesIn, summariseLedger } from '@/domain/billing/summaries';
 import type { LedgerTotals } from '@/domain/billing/totals';
+import { monthOfDate } from '@/domain/time';
 import {
   CurrencyTabs,
   ExportButton,

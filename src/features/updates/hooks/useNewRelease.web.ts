@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Workbox } from 'workbox-window';
+import { HOUR_MS } from '@/domain/time';
 
-const CHECK_EVERY_MS = 60 * 60_000;
+const CHECK_EVERY_MS = HOUR_MS;
 
 interface NewRelease {
   install: () => void;

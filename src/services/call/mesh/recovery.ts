@@ -1,4 +1,5 @@
 import type { LinkState } from '@/domain/call/peers';
+import { clamp } from '@/domain/numbers';
 
 const NO_ROUTE_AFTER_MS = 12_000;
 /** A link that drops often comes back by itself within this. */
@@ -23,7 +24,7 @@ export function watchRecovery(restart: () => void, report: (state: LinkState) =>
     clearTimeout(retry);
     retry = setTimeout(() => {
       restart();
-      retryIn(Math.min(Math.max(2 * wait, FIRST_RETRY_MS), LONGEST_RETRY_MS));
+      retryIn(clamp(2 * wait, FIRST_RETRY_MS, LONGEST_RETRY_MS));
     }, wait);
   }
 

@@ -1,9 +1,9 @@
 import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
 import parsePath from 'svgpath';
 import type { FigurePath } from '@/domain/board';
-import { clamp } from '@/domain/board/geometry';
 import { AppError } from '@/domain/errors';
 import { movePath } from '@/domain/maths/movePath';
+import { clamp } from '@/domain/numbers';
 
 /** What MathJax's style sheet gives the rules and frames of tables. */
 const TABLE_RULE = 70;
