@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import { wait } from '@/services/wait';
 
 const MENU_CLOSING_MS = 400;
 
@@ -9,6 +10,6 @@ export const openSettings: (() => void) | null = () => void Linking.openSettings
 
 /** iOS shows no picker while the menu that asked for it is still closing. */
 export async function afterMenuCloses<Picked>(pick: () => Promise<Picked>): Promise<Picked> {
-  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, MENU_CLOSING_MS));
+  if (Platform.OS === 'ios') await wait(MENU_CLOSING_MS);
   return pick();
 }

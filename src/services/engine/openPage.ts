@@ -4,6 +4,7 @@ import { File } from 'expo-file-system';
 import { createRef, type RefObject } from 'react';
 import type { WebView } from 'react-native-webview';
 import { create } from 'zustand';
+import { wait } from '../wait';
 import type { Message, OpenPage, PageEvents } from './protocol';
 import { createFrameReader, framesOf } from './textFrames';
 
@@ -27,7 +28,7 @@ async function post({ view }: MountedPage, message: Message) {
     if (!view.current) return;
     view.current.postMessage(frame);
     if (Date.now() < pauseAt) continue;
-    await new Promise((resolve) => setTimeout(resolve));
+    await wait(0);
     pauseAt = Date.now() + SENDING_SLICE_MS;
   }
 }

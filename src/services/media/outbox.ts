@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { AppError, hasCode } from '@/domain/errors';
 import { toAppError } from '../firebase/errors';
 import type { ByteStore } from '../storage/byteStore';
+import { wait } from '../wait';
 import type { MediaCloud } from './mediaCloud';
 import type { Upload } from './mediaStore';
 import { recordsIn, type Shelf } from './shelf';
@@ -57,7 +58,7 @@ export function openOutbox({ cloud, device, shelf, uploads }: OutboxParts) {
       } catch (error) {
         if (!hasCode(error, 'offline', 'timedOut')) throw error;
         update(id, { state: 'offline' });
-        await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+        await wait(RETRY_MS);
       }
     }
   }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppError } from '@/domain/errors';
 import { projectSchema, type Project } from '@/domain/library/project';
-import { inTurn } from '../sync/pacing';
+import { inTurn } from '../inTurn';
 
 // Each project has a key of its own, so that two tabs never overwrite each other's lists.
 const PREFIX = 'project:';

@@ -1,2 +1,4 @@
+import { wait } from '../wait';
+
 /** Lets waiting touches and frames be handled. */
-export const nextTurn = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
+export const nextTurn = () => wait(0);

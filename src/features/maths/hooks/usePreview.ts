@@ -3,6 +3,7 @@ import type { Draft } from '@/domain/board';
 import { figureData } from '@/domain/maths/figure';
 import type { MathsSource } from '@/domain/maths/source';
 import { drawMaths } from '@/services/maths';
+import { wait } from '@/services/wait';
 
 /** Long enough that a half-typed command is rarely complained about. */
 const PAUSE_MS = 180;
@@ -18,7 +19,7 @@ export function usePreview(source: MathsSource | undefined): Preview {
   const { result, error } = useLatestResult(
     source ? JSON.stringify(source) : null,
     async (isWanted) => {
-      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+      await wait(PAUSE_MS);
       return source && isWanted() ? figureData(source, await drawMaths(source)) : null;
     },
   );

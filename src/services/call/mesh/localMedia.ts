@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { inTurn } from '../../sync/pacing';
+import { inTurn } from '../../inTurn';
 import { platform } from '../platform';
 import { DEVICE_KINDS, type Device, type DeviceKind, type Devices } from '../transport';
 import { capture, type Captured, type Wishes } from './capture';

@@ -1,5 +1,5 @@
 import { MOST_CANDIDATES, type Signal } from '@/domain/call/signalling';
-import { inTurn } from '../../sync/pacing';
+import { inTurn } from '../../inTurn';
 
 export type Proposal = Pick<Signal, 'round' | 'sdp' | 'candidates'>;
 

@@ -1,5 +1,6 @@
 import { getRelay, RELAY_CREDENTIALS_LAST_MS } from '@/domain/call/contracts';
 import type { Server } from '../../firebase/server';
+import { wait } from '../../wait';
 
 const RETRY_MS = 15_000;
 /** Joining waits no longer than this for credentials; an ICE restart picks up late ones. */
@@ -18,7 +19,7 @@ export function openRelay(server: Server, boardId: string) {
   }
 
   return {
-    ready: Promise.race([renew(), new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]),
+    ready: Promise.race([renew(), wait(PATIENCE_MS)]),
     configuration: (): RTCConfiguration => ({ iceServers, bundlePolicy: 'max-bundle' }),
     close() {
       closed = true;

@@ -4,7 +4,7 @@ import {
   type LinkSample,
   type VideoQuality,
 } from '@/domain/call/videoQuality';
-import { inTurn } from '../../sync/pacing';
+import { inTurn } from '../../inTurn';
 
 const SAMPLE_EVERY_MS = 2000;
 const TRY_VIDEO_AGAIN_MS = 15_000;

@@ -1,7 +1,7 @@
 import { IDLE, packActivity, presencePath, type Activity } from '@/domain/sync/presence';
 import { SERVER_TIME } from '../../firebase/database';
+import { wait } from '../../wait';
 import { changesNothing } from '../changesNothing';
-import { wait } from '../pacing';
 import type { BoardContext } from '../surroundings';
 
 /** A finished stroke's edit is stored before it is sent; this keeps its draft from going first. */

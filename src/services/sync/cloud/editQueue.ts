@@ -3,9 +3,10 @@ import { isOwnMark } from '@/domain/sync/edit';
 import { versionsOf, type Version } from '@/domain/sync/merge';
 import { packEdits, type EditBody } from '@/domain/sync/packedEdit';
 import type { Replica } from '@/domain/sync/replica';
+import { inTurn } from '../../inTurn';
 import { Disk } from '../device/disk';
 import { QueueStore, type StoredCommit } from '../device/queueStore';
-import { inSlices, inTurn } from '../pacing';
+import { inSlices } from '../inSlices';
 import type { BoardContext } from '../surroundings';
 
 export interface QueuedEdit extends EditBody {

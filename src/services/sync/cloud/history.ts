@@ -1,7 +1,7 @@
 import { editsPath, storedEditSchema, type Edit, type StoredEdit } from '@/domain/sync/edit';
 import { readEdit } from '@/domain/sync/packedEdit';
 import type { Steps } from '@/domain/sync/steps';
-import { inSlices } from '../pacing';
+import { inSlices } from '../inSlices';
 import type { BoardContext } from '../surroundings';
 
 const PAGE = 2000;

@@ -7,7 +7,7 @@ import {
   type StoredEdit,
 } from '@/domain/sync/edit';
 import { SERVER_TIME, type Fields } from '../../firebase/database';
-import { wait } from '../pacing';
+import { wait } from '../../wait';
 import type { BoardContext } from '../surroundings';
 import type { EditQueue, QueuedEdit } from './editQueue';
 

@@ -5,10 +5,11 @@ import type { Version } from '@/domain/sync/merge';
 import { readVersions } from '@/domain/sync/packedVersions';
 import type { Replica } from '@/domain/sync/replica';
 import { MINUTE_MS } from '@/domain/time';
+import { inTurn } from '../../inTurn';
 import type { ByteStore } from '../../storage/byteStore';
+import { inSlices } from '../inSlices';
 import { boardLog, sealKey, summaryKey } from '../keys';
 import type { BoardStatus } from '../openBoard';
-import { inSlices, inTurn } from '../pacing';
 import type { BoardContext } from '../surroundings';
 import { DeviceLog } from './deviceLog';
 

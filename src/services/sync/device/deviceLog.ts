@@ -1,7 +1,8 @@
 import { mergeVersion, type Version, type Versions } from '@/domain/sync/merge';
 import { packVersions, PART_BYTES, readVersions } from '@/domain/sync/packedVersions';
 import type { Replica } from '@/domain/sync/replica';
-import { inSlices, inTurn } from '../pacing';
+import { inTurn } from '../../inTurn';
+import { inSlices } from '../inSlices';
 import type { Surroundings } from '../surroundings';
 import { Disk } from './disk';
 

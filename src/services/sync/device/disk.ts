@@ -1,4 +1,4 @@
-import { wait } from '../pacing';
+import { wait } from '../../wait';
 
 const RETRY_MS = 3000;
 

@@ -3,8 +3,8 @@ import { joinFrames, readFrames } from '@/domain/sync/frames';
 import { readElements, type EditBody } from '@/domain/sync/packedEdit';
 import type { Steps } from '@/domain/sync/steps';
 import { DAY_MS } from '@/domain/time';
+import { inSlices } from '../inSlices';
 import { boardQueue, namesUnder } from '../keys';
-import { inSlices } from '../pacing';
 import type { BoardContext } from '../surroundings';
 
 /** One call of `commit`, as the edits that carry it. */

@@ -13,15 +13,3 @@ export async function inSlices<Result>(steps: Steps<Result>): Promise<Result> {
     began = performance.now();
   }
 }
-
-export const wait = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));
-
-/** Runs jobs one at a time, in the order that they were given. */
-export function inTurn() {
-  let last: Promise<unknown> = Promise.resolve();
-  return <Result>(job: () => Promise<Result>): Promise<Result> => {
-    const result = last.then(job);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
