@@ -98,4 +98,5 @@ function isWithinSpan(element: Draft): boolean {
 export const fitsAsText = (draft: Draft<'text'>): boolean =>
   textData.safeParse(draft.data).success && isWithinSpan(draft);
 
-export const boardElementSchema = anyElement.refine(isWithinSpan);
+/** Compiled, since every element from every other device passes through it. */
+export const boardElementSchema = z.compile(anyElement.refine(isWithinSpan));
