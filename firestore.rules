@@ -13,12 +13,13 @@ service cloud.firestore {
       return request.auth != null && request.auth.token.get('email_verified', false);
     }
 
-    // Signed in, and not with an invitation code. Someone who registered another person's address
-    // is shut out as soon as its owner claims it, although their token lasts another hour.
+    // Signed in, and not with an invitation code. A guest is also known by their uid, since adding a
+    // password would shed their claims. Someone who registered another person's address is shut
+    // out as soon as its owner claims it, although their token lasts another hour.
     function isAccount() {
-      return isVerified() || (request.auth != null
-        && !request.auth.token.get('guest', false)
-        && !exists(/databases/$(database)/documents/reclaimedLogins/$(request.auth.uid)));
+      return request.auth != null
+        && !request.auth.token.get('guest', false) && !request.auth.uid.matches('guest-.*')
+        && (isVerified() || !exists(/databases/$(database)/documents/reclaimedLogins/$(request.auth.uid)));
     }
 
     function practice(practiceId) {
@@ -343,7 +344,11 @@ service cloud.firestore {
             && message.sentAt == request.time;
         }
 
-        allow read: if isBoardMember(boardId);
+        function cameAfter(member) {
+          return !('joinedAt' in member) || resource.data.sentAt >= member.joinedAt;
+        }
+
+        allow read: if isBoardMember(boardId) && cameAfter(myMembership(boardId));
         allow create: if isUser(request.resource.data.uid) && isBoardMember(boardId)
           && isSound(request.resource.data);
       }

@@ -1,3 +1,5 @@
+export { ButtonGroup } from './ButtonGroup';
+export { Columns } from './Columns';
 export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { ErrorBoundary } from './ErrorBoundary';
@@ -13,7 +15,7 @@ export {
 } from './forms/fields';
 export { FormDialog } from './forms/FormDialog';
 export { SearchField } from './forms/SearchField';
-export { MultiSelect, Select } from './forms/Select';
+export { Select } from './forms/Select';
 export { useNewId } from './forms/useNewId';
 export { useSchemaForm, type SchemaForm } from './forms/useSchemaForm';
 export { HeaderButton } from './HeaderButton';
@@ -22,5 +24,11 @@ export { Loading } from './Loading';
 export { Dialog } from './overlays/Dialog';
 export { Menu, MenuButton, type MenuItem } from './overlays/Menu';
 export { Notices } from './overlays/Notices';
+export { LongList } from './paging/LongList';
+export type { Growing } from './paging/page';
+export { ShowMore } from './paging/ShowMore';
+export { useLiveLists } from './paging/useLiveLists';
+export { usePagedLists } from './paging/usePagedLists';
+export { usePagedRows } from './paging/usePagedRows';
 export { Screen } from './Screen';
 export { useGoBack, useGoHome } from './useGoBack';

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Icon, ListRow, Stack, Text, type Choice } from '@/design-system';
 import { matchesSearch } from '@/domain/search';
 import { Dialog } from '../overlays/Dialog';
+import { ShowMore } from '../paging/ShowMore';
+import { usePagedRows } from '../paging/usePagedRows';
 import { SearchField } from './SearchField';
 
 const SEARCHABLE_FROM = 8;
@@ -22,8 +24,8 @@ export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Valu
   const { title, choices, chosen, multiple, onPick, onClose } = props;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const [shown, setShown] = useState(PAGE);
   const found = choices.filter((choice) => matchesSearch(search, choice.label, choice.description));
+  const page = usePagedRows(found, PAGE);
 
   return (
     <Dialog
@@ -38,7 +40,7 @@ export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Valu
         <Text color="muted">{t(search ? 'noMatches' : 'noChoices')}</Text>
       ) : (
         <Stack gap="none" role={multiple ? 'group' : 'radiogroup'} aria-label={title}>
-          {found.slice(0, shown).map(({ value, label, description }) => (
+          {page.rows.map(({ value, label, description }) => (
             <ListRow
               key={value}
               role={multiple ? 'checkbox' : 'radio'}
@@ -52,9 +54,7 @@ export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Valu
           ))}
         </Stack>
       )}
-      {found.length > shown && (
-        <Button variant="quiet" label={t('showMore')} onPress={() => setShown(shown + PAGE)} />
-      )}
+      <ShowMore page={page} />
     </Dialog>
   );
 }

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Loaded } from '@/components';
+import { Loaded, ShowMore, usePagedLists } from '@/components';
 import { ListCard } from '@/design-system';
 import { isReversed, withRunningTotals, type Balance } from '@/domain/billing/ledger';
 import { entriesIn } from '@/services/api/billing.api';
-import { usePagedLists } from '../hooks/useLiveLists';
 import { EntryRow, ReverseButton } from './EntryRow';
-import { ShowMore } from './ShowMore';
 
 /** One currency's entries, newest first, each with the balance that it left. */
 export function Ledger({ balance, mayPost }: { balance: Balance; mayPost: boolean }) {

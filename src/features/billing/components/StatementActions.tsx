@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
+import { ButtonGroup } from '@/components';
 import { Button } from '@/design-system';
 import type { Period } from '@/domain/billing/period';
 import type { Contact } from '@/domain/people/contact';
@@ -10,7 +11,6 @@ import { printer } from '@/services/print';
 import { showError } from '@/state/toast';
 import { useMayPostFor } from '../hooks/useBalances';
 import { useSendStatement } from '../hooks/useStatement';
-import { ButtonGroup } from './ButtonGroup';
 
 interface StatementActionsProps {
   payer: Contact;

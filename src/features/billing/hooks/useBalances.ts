@@ -1,4 +1,4 @@
-import type { Loadable } from '@/components';
+import { useLiveLists, type Loadable } from '@/components';
 import { mayPostFor, seesWholeLedger } from '@/domain/billing/access';
 import type { Balance } from '@/domain/billing/ledger';
 import { isAdmin } from '@/domain/organisation/staff';
@@ -6,7 +6,6 @@ import type { Contact } from '@/domain/people/contact';
 import { balancesIn, balancesOf, type Payer } from '@/services/api/billing.api';
 import { useLiveList } from '@/services/api/hooks';
 import { useOptionalStaff, useSession } from '@/state/session';
-import { useLiveLists } from './useLiveLists';
 
 /** Balances are for parents and admins: not for students, nor for a centre's teachers. */
 export function useSeesBalances(): boolean {

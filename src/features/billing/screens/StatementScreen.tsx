@@ -1,13 +1,12 @@
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Screen } from '@/components';
+import { Columns, EmptyState, Loaded, Screen } from '@/components';
 import { ListCard, ListRow } from '@/design-system';
 import type { Statement } from '@/domain/billing/statement';
 import type { ScreenProps } from '@/navigation';
 import { useLiveDocument } from '@/services/api/hooks';
 import { contactById } from '@/services/api/people.api';
 import { Standing } from '../components/BalanceFigures';
-import { Columns } from '../components/Columns';
 import { EntryRow } from '../components/EntryRow';
 import { PeriodFields } from '../components/PeriodFields';
 import { StatementActions } from '../components/StatementActions';

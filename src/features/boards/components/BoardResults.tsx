@@ -2,12 +2,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, type Loadable } from '@/components';
-import { Button, Stack, Text } from '@/design-system';
+import { EmptyState, Loaded, ShowMore, type Growing, type Loadable } from '@/components';
+import { Stack, Text } from '@/design-system';
 import { CardGrid } from './CardGrid';
 
 interface BoardResultsProps<Item> {
-  list: Loadable<Item[]> & { offline?: boolean; searching?: boolean; showMore?: () => void };
+  list: Loadable<Item[]> & Growing & { offline?: boolean; searching?: boolean };
   /** Shown when there is nothing at all. */
   empty: ReactNode;
   children: (item: Item) => ReactNode;
@@ -44,9 +44,7 @@ export function BoardResults<Item extends { id: string }>(props: BoardResultsPro
               {t('onlyOnDevice')}
             </Text>
           )}
-          {list.showMore && (
-            <Button variant="quiet" label={t('common:showMore')} onPress={list.showMore} />
-          )}
+          <ShowMore page={list} />
         </Stack>
       )}
     </Loaded>

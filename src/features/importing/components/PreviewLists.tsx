@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LongList } from '@/components';
 import { ListRow, Section, Text } from '@/design-system';
 import type { NumberedRow, Preview } from '@/domain/importing/preview';
-import { LongList, Standing } from '@/features/billing';
+import { Standing } from '@/features/billing';
 import { dotted } from '@/services/i18n/dotted';
 import { describeRate } from '@/services/i18n/money';
 

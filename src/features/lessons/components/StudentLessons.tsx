@@ -1,12 +1,10 @@
-import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { allOf, Loaded } from '@/components';
+import { allOf, Loaded, ShowMore, usePagedLists, usePagedRows, type Growing } from '@/components';
 import { useNow, useToday } from '@/components/useNow';
-import { Button, Section, Stack } from '@/design-system';
+import { Section, Stack } from '@/design-system';
 import { isAhead, type Lesson } from '@/domain/lessons/lesson';
 import { mayChange } from '@/domain/organisation/staff';
 import type { Contact } from '@/domain/people/contact';
-import { ShowMore, usePagedLists } from '@/features/billing';
 import {
   attendedBy,
   inState,
@@ -21,18 +19,12 @@ import { NoLessons } from './NoLessons';
 const AT_FIRST = 3;
 
 /** A few lessons, so that the rest of the student's page stays within reach. */
-function ShortList({ lessons, more }: { lessons: Lesson[]; more: ReactNode }) {
-  const { t } = useTranslation();
-  const [opened, setOpened] = useState(false);
-  const cut = !opened && lessons.length > AT_FIRST;
+function ShortList({ lessons, page }: { lessons: Lesson[]; page: Growing }) {
+  const few = usePagedRows(lessons, AT_FIRST, Infinity);
   return (
     <>
-      {lessons.length > 0 && <LessonList lessons={cut ? lessons.slice(0, AT_FIRST) : lessons} />}
-      {cut ? (
-        <Button variant="quiet" label={t('showMore')} onPress={() => setOpened(true)} />
-      ) : (
-        more
-      )}
+      {lessons.length > 0 && <LessonList lessons={few.rows} />}
+      <ShowMore page={few.showMore ? few : page} />
     </>
   );
 }
@@ -58,14 +50,14 @@ export function StudentLessons({ student }: { student: Contact }) {
           <Stack gap="xl">
             <Section title={t('upcoming')}>
               {coming.length > 0 || pages.later.showMore ? (
-                <ShortList lessons={coming} more={<ShowMore page={pages.later} />} />
+                <ShortList lessons={coming} page={pages.later} />
               ) : (
                 <NoLessons message={t('noneAhead')} offer={bookable && { studentId: student.id }} />
               )}
             </Section>
             {(past.length > 0 || pages.earlier.showMore) && (
               <Section title={t('past')}>
-                <ShortList lessons={past} more={<ShowMore page={pages.earlier} />} />
+                <ShortList lessons={past} page={pages.earlier} />
               </Section>
             )}
           </Stack>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded, Screen } from '@/components';
+import { Columns, Loaded, Screen } from '@/components';
 import { Card } from '@/design-system';
-import { Columns, LessonBilling } from '@/features/billing';
+import { LessonBilling } from '@/features/billing';
 import { LessonWrapUp } from '@/features/wrapUp';
 import type { ScreenProps } from '@/navigation';
 import { useLiveDocument } from '@/services/api/hooks';

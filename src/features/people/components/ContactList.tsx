@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Button, ListCard, ListRow, Row, Stack, Text } from '@/design-system';
+import { ShowMore, usePagedRows } from '@/components';
+import { ListCard, ListRow, Row, Stack, Text } from '@/design-system';
 import { payerOf } from '@/domain/people/contact';
 import type { DirectoryEntry } from '@/domain/people/directory';
 import { BalanceBadge } from '@/features/billing';
@@ -54,19 +54,16 @@ function ContactRow(props: DirectoryEntry & Assignment) {
 }
 
 export function ContactList({ entries }: { entries: DirectoryEntry[] }) {
-  const { t } = useTranslation();
   const assignmentOf = useAssignments();
-  const [shown, setShown] = useState(PAGE);
+  const page = usePagedRows(entries, PAGE);
   return (
     <Stack>
       <ListCard>
-        {entries.slice(0, shown).map((entry) => (
+        {page.rows.map((entry) => (
           <ContactRow key={entry.contact.id} {...entry} {...assignmentOf(entry.contact)} />
         ))}
       </ListCard>
-      {entries.length > shown && (
-        <Button variant="quiet" label={t('showMore')} onPress={() => setShown(shown + PAGE)} />
-      )}
+      <ShowMore page={page} />
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
+import { Columns } from '@/components';
 import { payerOf } from '@/domain/people/contact';
 import type { DirectoryEntry } from '@/domain/people/directory';
-import { BalanceSummary, Columns } from '@/features/billing';
+import { BalanceSummary } from '@/features/billing';
 import { StudentBoards } from '@/features/boards';
 import { StudentLessons } from '@/features/lessons';
 import { StudentNotebook } from '@/features/notebook';

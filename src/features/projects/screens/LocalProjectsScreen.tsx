@@ -3,7 +3,14 @@ import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorBanner, HeaderButton, Screen, SearchField } from '@/components';
+import {
+  EmptyState,
+  ErrorBanner,
+  HeaderButton,
+  Screen,
+  SearchField,
+  usePagedRows,
+} from '@/components';
 import { Button } from '@/design-system';
 import { matchesSearch } from '@/domain/search';
 import { BoardResults, useNameDialog } from '@/features/boards';
@@ -22,11 +29,10 @@ export default function LocalProjectsScreen({ navigation }: ScreenProps<'LocalPr
   const importing = useImport();
   const { askName, dialog } = useNameDialog();
   const [search, setSearch] = useState('');
-  const [shown, setShown] = useState(PAGE);
   const searching = search.trim() !== '';
   const found = projects.data?.filter(({ name }) => matchesSearch(search, name));
   const count = found?.length ?? 0;
-  const showMore = count > shown ? () => setShown(shown + PAGE) : undefined;
+  const { rows, showMore } = usePagedRows(found ?? [], PAGE);
 
   const create = () =>
     askName({
@@ -64,7 +70,7 @@ export default function LocalProjectsScreen({ navigation }: ScreenProps<'LocalPr
         <SearchField label={t('projects.search')} value={search} onChangeText={setSearch} />
       )}
       <BoardResults
-        list={{ ...projects, data: found?.slice(0, shown), searching, showMore }}
+        list={{ ...projects, data: found && rows, searching, showMore }}
         empty={
           <EmptyState
             icon={FolderOpen}

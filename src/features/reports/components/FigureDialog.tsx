@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, Loaded } from '@/components';
+import { Dialog, Loaded, ShowMore, usePagedLists } from '@/components';
 import { Stack, Text } from '@/design-system';
 import { wholeMonths } from '@/domain/billing/period';
 import { NO_TEACHER } from '@/domain/billing/totals';
-import { EntryRow, ledgerDate, RecordRow, ShowMore, usePagedLists } from '@/features/billing';
+import { EntryRow, ledgerDate, RecordRow } from '@/features/billing';
 import { entriesIn, recordsIn } from '@/services/api/billing.api';
 import type { ListSource } from '@/services/firebase/database';
 import { dotted } from '@/services/i18n/dotted';

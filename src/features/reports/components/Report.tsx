@@ -1,10 +1,10 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded } from '@/components';
+import { EmptyState, Loaded, ShowMore } from '@/components';
 import { ListCard, Section } from '@/design-system';
 import type { LessonRecord } from '@/domain/billing/record';
 import { summariseTeaching } from '@/domain/billing/summaries';
-import { ExportButton, PeriodFields, RecordRow, ShowMore, useCsvExport } from '@/features/billing';
+import { ExportButton, PeriodFields, RecordRow, useCsvExport } from '@/features/billing';
 import { useReport } from '../hooks/useReport';
 import { useTeam } from '../hooks/useTeam';
 import { StudentFilter, TeacherFilter } from './Filters';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { allOf } from '@/components';
+import { allOf, useLiveLists, usePagedLists } from '@/components';
 import type { LessonRecord } from '@/domain/billing/record';
-import { useLiveLists, usePagedLists, usePeriod, useRecordScopes } from '@/features/billing';
+import { usePeriod, useRecordScopes } from '@/features/billing';
 import { lessonTotalsIn, recordsIn } from '@/services/api/billing.api';
 
 const newestFirst = (one: LessonRecord, other: LessonRecord) =>

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Presentation from 'lucide-react-native/icons/presentation';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Screen } from '@/components';
+import { ButtonGroup, Columns, Loaded, Screen } from '@/components';
 import { Button } from '@/design-system';
 import type { LessonRecord } from '@/domain/billing/record';
 import type { Lesson } from '@/domain/lessons/lesson';
 import {
   AdjustmentButton,
-  ButtonGroup,
-  Columns,
   useContactName,
   useMayPostFor,
   useSeesBalances,

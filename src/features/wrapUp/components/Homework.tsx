@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components';
+import { ErrorBanner, ShowMore, usePagedRows } from '@/components';
 import { Button, Section } from '@/design-system';
 import { hasCode } from '@/domain/errors';
 import { DAY_MS } from '@/domain/time';
@@ -17,8 +16,8 @@ const isCurrent = ({ doneAt }: WrapUp) => !doneAt || Date.now() - doneAt.getTime
 export function Homework({ studentId }: { studentId?: string }) {
   const { t } = useTranslation(['wrapUp', 'common']);
   const { data = [], error, refetch } = useHomework(studentId);
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const current = data.filter(isCurrent);
+  const page = usePagedRows(current, SHOWN_AT_FIRST, Infinity);
   // The screen already says when it is offline.
   const failure = hasCode(error, 'offline') ? null : error;
   if (current.length === 0 && !failure) return null;
@@ -27,10 +26,8 @@ export function Homework({ studentId }: { studentId?: string }) {
       <ErrorBanner error={failure}>
         <Button variant="quietDanger" label={t('common:retry')} onPress={() => refetch()} />
       </ErrorBanner>
-      {current.length > 0 && <HomeworkList wrapUps={current.slice(0, shown)} />}
-      {current.length > shown && (
-        <Button variant="quiet" label={t('common:showMore')} onPress={() => setShown(Infinity)} />
-      )}
+      {current.length > 0 && <HomeworkList wrapUps={page.rows} />}
+      <ShowMore page={page} />
     </Section>
   );
 }

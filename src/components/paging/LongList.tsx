@@ -12,7 +12,7 @@ export function LongList<Row>(props: { rows: readonly Row[]; draw: (row: Row) =>
   return (
     <>
       <ListCard>{rows.map(props.draw)}</ListCard>
-      <ShowMore page={{ rows, showMore, loadingMore: false }} />
+      <ShowMore page={{ showMore }} />
     </>
   );
 }

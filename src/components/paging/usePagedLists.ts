@@ -1,30 +1,11 @@
-import { hashKey, useQueries } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Loadable } from '@/components';
-import { liveListOptions } from '@/services/api/hooks';
-import { useServices } from '@/services/context';
 import type { ListSource } from '@/services/firebase/database';
+import type { Loadable } from '../Loaded';
+import type { Page } from './page';
+import { useLiveLists } from './useLiveLists';
 
 const FIRST_PAGE = 20;
-
-/** Several lists as one. Rules look a family up by payer, so it needs a query for each. */
-export function useLiveLists<Row>(sources: readonly ListSource<Row>[]): Loadable<Row[]> {
-  const { database } = useServices();
-  const lists = useQueries({ queries: sources.map((source) => liveListOptions(database, source)) });
-  const failed = lists.filter((list) => list.error);
-  return {
-    data: lists.every((list) => list.data) ? lists.flatMap((list) => list.data ?? []) : undefined,
-    error: failed[0]?.error,
-    refetch: () => failed.forEach((list) => list.refetch()),
-  };
-}
-
-export interface Page<Row> {
-  rows: Row[];
-  loadingMore: boolean;
-  /** Null at the end of the list. */
-  showMore: (() => void) | null;
-}
 
 /** The head of long lists, kept live. It doubles on request, so no row is read many times over. */
 export function usePagedLists<Row>(

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/design-system';
-import type { Page } from '../hooks/useLiveLists';
+import type { Growing } from './page';
 
-export function ShowMore({ page: { showMore, loadingMore } }: { page: Page<unknown> }) {
+export function ShowMore({ page: { showMore, loadingMore } }: { page: Growing }) {
   const { t } = useTranslation();
   if (!showMore) return null;
   return <Button variant="quiet" label={t('showMore')} busy={loadingMore} onPress={showMore} />;
