@@ -2,10 +2,7 @@ import { json } from 'node:stream/consumers';
 import { createPerson } from '../dev/node/client';
 import { addStudent, mailedLink, newAddress } from '../tests/support/people';
 import { PHONE } from './support/devices';
-import { button, expect, shown, test } from './support/test';
-
-const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
-const tab = (page, name) => page.getByRole('tab', { name });
+import { button, expect, field, shown, tab, test } from './support/test';
 
 async function signIn(page, email, password) {
   await field(page, 'E-mail').fill(email);

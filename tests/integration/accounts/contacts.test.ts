@@ -19,8 +19,7 @@ import {
   newAddress,
   storedContact,
 } from '../../support/people';
-
-const fails = (call, code = 'notAllowed') => expect(call).rejects.toMatchObject({ code });
+import { refused } from '../../support/refused';
 
 let teacher;
 beforeAll(async () => {
@@ -47,31 +46,31 @@ test('a student and a new parent are added together, once however often it is tr
 test('roles and links between people are written only by the server', async () => {
   const student = await addStudent(teacher, { userId: teacher.uid, viewerIds: [teacher.uid] });
   expect(student).toMatchObject({ userId: null, viewerIds: [] });
-  await fails(teacher.database.update(`contacts/${student.id}`, { userId: teacher.uid }));
-  await fails(teacher.database.update(`profiles/${teacher.uid}`, { role: 'admin' }));
-  await fails(editContact(teacher, student, { parentId: student.id }));
+  await refused(teacher.database.update(`contacts/${student.id}`, { userId: teacher.uid }));
+  await refused(teacher.database.update(`profiles/${teacher.uid}`, { role: 'admin' }));
+  await refused(editContact(teacher, student, { parentId: student.id }));
   const id = randomUUID();
   const ownParent = { name: 'Leo', parentId: id, newParent: { name: 'Leo', email: null } };
-  await fails(editContact(teacher, { id, kind: 'student' }, ownParent));
+  await refused(editContact(teacher, { id, kind: 'student' }, ownParent));
 });
 
 test('who sees a student’s lessons follows the links as they change', async () => {
   const [grace, leo] = await Promise.all([addParent(teacher), addStudent(teacher)]);
   const lesson = lessonById((await bookLesson(teacher, { studentIds: [leo.id] })).id);
   const [parent, student] = [await linkLogin(teacher, grace), await linkLogin(teacher, leo)];
-  await fails(parent.database.get(lesson));
+  await refused(parent.database.get(lesson));
 
   await editContact(teacher, leo, { parentId: grace.id });
   expect((await parent.database.get(lesson)).viewerIds).toEqual([student.uid, parent.uid]);
   expect(await student.database.get(profileOf(student.uid))).toMatchObject({
     parentId: parent.uid,
   });
-  await fails(student.database.get(contactById(grace.id)));
+  await refused(student.database.get(contactById(grace.id)));
 
   await editContact(teacher, grace, { email: newAddress() });
   await teacher.call(changeContactLogin, { contactId: leo.id, action: 'remove' });
-  await fails(parent.database.get(lesson));
-  await fails(student.database.get(lesson));
+  await refused(parent.database.get(lesson));
+  await refused(student.database.get(lesson));
 });
 
 test('an invitation ends when it is replaced, withdrawn or readdressed', async () => {
@@ -84,7 +83,7 @@ test('an invitation ends when it is replaced, withdrawn or readdressed', async (
   for (const end of endings) {
     const { code } = await inviteContact(teacher, leo, student.email);
     await end();
-    await fails(student.call(redeemLink, { code }), 'invitationWithdrawn');
+    await refused(student.call(redeemLink, { code }), 'invitationWithdrawn');
   }
   expect((await waitForMail(student.email)).html).not.toContain('<b>');
 });
@@ -93,7 +92,7 @@ test('with the mail server down, inviting says so and the earlier invitation sta
   const [leo, student] = await Promise.all([addStudent(teacher), createPerson('student')]);
   const { code } = await inviteContact(teacher, leo, student.email);
   await setMailOutage(student.email, true);
-  await fails(inviteContact(teacher, leo, student.email), 'mailFailed');
+  await refused(inviteContact(teacher, leo, student.email), 'mailFailed');
   await student.call(redeemLink, { code });
   expect(await storedContact(leo.id)).toMatchObject({ userId: student.uid, invitedAt: null });
 });
@@ -121,18 +120,18 @@ test('two tutors of one family see nothing of each other’s, and the parent see
   }
 
   const { database } = maths.tutor;
-  await fails(database.list(familyContacts(parent.uid)));
-  await fails(database.get(profileOf(parent.uid)));
-  await fails(database.get(contactById(piano.child.id)));
-  await fails(database.get(lessonById(piano.lesson.id)));
-  await fails(database.list(balancesOf(piano.payer)));
-  await fails(
+  await refused(database.list(familyContacts(parent.uid)));
+  await refused(database.get(profileOf(parent.uid)));
+  await refused(database.get(contactById(piano.child.id)));
+  await refused(database.get(lessonById(piano.lesson.id)));
+  await refused(database.list(balancesOf(piano.payer)));
+  await refused(
     database.list(recordsIn({ practiceId: piano.tutor.practiceId, teacherId: piano.tutor.uid })),
   );
-  await fails(editContact(maths.tutor, piano.child, { name: 'Mine' }));
-  await fails(editContact(maths.tutor, maths.child, { parentId: piano.payer.id }));
-  await fails(editContact(maths.tutor, maths.child, { packageId: piano.packageId }), 'notFound');
-  await fails(
+  await refused(editContact(maths.tutor, piano.child, { name: 'Mine' }));
+  await refused(editContact(maths.tutor, maths.child, { parentId: piano.payer.id }));
+  await refused(editContact(maths.tutor, maths.child, { packageId: piano.packageId }), 'notFound');
+  await refused(
     maths.tutor.call(changeContactLogin, { contactId: piano.payer.id, action: 'remove' }),
   );
 });
@@ -146,22 +145,22 @@ test('in a centre, admins assign students and a teacher keeps to their own', asy
   ]);
   const leo = await addStudent(admin, { parentId: grace.id });
   const ada = await addStudent(admin, { name: 'Ada', parentId: grace.id });
-  await fails(priya.database.get(contactById(grace.id)));
+  await refused(priya.database.get(contactById(grace.id)));
 
   await editContact(admin, leo, { teacherIds: [priya.uid], packageId });
   expect((await priya.database.get(contactById(grace.id))).teacherIds).toHaveLength(2);
   expect(await editContact(priya, leo, { name: 'Leon', packageId })).toMatchObject({
     name: 'Leon',
   });
-  await fails(priya.database.get(contactById(ada.id)));
-  await fails(priya.database.list(balancesOf(grace)));
-  await fails(editContact(priya, leo, { teacherIds: [priya.uid, admin.uid] }));
-  await fails(editContact(priya, leo, { packageId: null }), 'adminsManageFamilies');
-  await fails(editContact(priya, leo, { parentId: null }), 'adminsManageFamilies');
-  await fails(editContact(priya, grace, { email: priya.email }), 'adminsManageFamilies');
-  await fails(editContact(admin, leo, { teacherIds: [teacher.uid] }), 'notFound');
+  await refused(priya.database.get(contactById(ada.id)));
+  await refused(priya.database.list(balancesOf(grace)));
+  await refused(editContact(priya, leo, { teacherIds: [priya.uid, admin.uid] }));
+  await refused(editContact(priya, leo, { packageId: null }), 'adminsManageFamilies');
+  await refused(editContact(priya, leo, { parentId: null }), 'adminsManageFamilies');
+  await refused(editContact(priya, grace, { email: priya.email }), 'adminsManageFamilies');
+  await refused(editContact(admin, leo, { teacherIds: [teacher.uid] }), 'notFound');
 
   await setPlan(admin, 'past_due');
-  await fails(editContact(admin, leo, { archived: true }), 'planInactive');
+  await refused(editContact(admin, leo, { archived: true }), 'planInactive');
   expect(await editContact(admin, ada, { packageId })).toMatchObject({ packageId });
 });

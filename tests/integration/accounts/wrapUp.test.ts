@@ -9,6 +9,7 @@ import { bookLesson } from '../../support/lessons';
 import { mailTo, setMailOutage } from '../../support/mail';
 import { createCentre, hireTeacher } from '../../support/organisation';
 import { addParent, addStudent, linkLogin, newAddress } from '../../support/people';
+import { refused } from '../../support/refused';
 
 const texts = {
   summary: 'Showed that a < b & <i>why</i>',
@@ -18,7 +19,6 @@ const texts = {
 };
 const pages = Buffer.from('%PDF-1.7 pages').toString('base64');
 
-const fails = (call, code = 'notAllowed') => expect(call).rejects.toMatchObject({ code });
 const summariesTo = async ({ email }) =>
   (await mailTo(email)).filter(({ subject }) => subject.startsWith('Lesson summary'));
 
@@ -73,7 +73,7 @@ test('after the mail server was down, sending again reaches only whoever missed 
     Promise.all([parent, student].map(async (one) => (await summariesTo(one)).length));
   const before = await counts();
   await setMailOutage(parent.email, true);
-  await fails(teacher.call(mailWrapUp, { lessonId, pages: null }), 'wrapUpNotMailed');
+  await refused(teacher.call(mailWrapUp, { lessonId, pages: null }), 'wrapUpNotMailed');
   await setMailOutage(parent.email, false);
   await teacher.call(mailWrapUp, { lessonId, pages: null });
   expect(await counts()).toEqual(before.map((count) => count + 1));
@@ -85,9 +85,9 @@ test('a student marks only their own homework, and editing keeps the mark and th
   const seen = await student.database.list(wrapUpsOfLesson(attendedBy(student.uid), lessonId));
   expect(seen).toMatchObject([{ studentId: leo.id, doneAt: null }]);
 
-  await fails(student.call(markHomework, { wrapUpId: recordIdOf(lessonId, zoe.id), done: true }));
-  await fails(student.database.update(`wrapUps/${seen[0].id}`, { homework: '' }));
-  await fails(student.call(saveWrapUp, { lessonId, ...texts }));
+  await refused(student.call(markHomework, { wrapUpId: recordIdOf(lessonId, zoe.id), done: true }));
+  await refused(student.database.update(`wrapUps/${seen[0].id}`, { homework: '' }));
+  await refused(student.call(saveWrapUp, { lessonId, ...texts }));
   await student.call(markHomework, { wrapUpId: seen[0].id, done: true });
   await teacher.call(saveWrapUp, { lessonId, ...texts, homework: 'Questions 4 to 10' });
 
@@ -123,7 +123,7 @@ test('a blank End on a second device keeps the wrap-up, and an edit can clear it
 
 test('a lesson that has not ended cannot be wrapped up', async () => {
   const { id: lessonId } = await bookLesson(teacher, { studentIds: [zoe.id] });
-  await fails(teacher.call(saveWrapUp, { lessonId, ...texts }), 'wrapUpTooEarly');
+  await refused(teacher.call(saveWrapUp, { lessonId, ...texts }), 'wrapUpTooEarly');
 });
 
 test('private notes are read only by their author, and only while on the team', async () => {
@@ -137,11 +137,11 @@ test('private notes are read only by their author, and only while on the team', 
 
   const notes = lessonNotesOf(author.uid, lessonId);
   expect(await author.database.get(notes)).toMatchObject({ text: texts.notes });
-  for (const other of [admin, teacher, parent, student]) await fails(other.database.get(notes));
+  for (const other of [admin, teacher, parent, student]) await refused(other.database.get(notes));
   const told = await parent.database.list(wrapUpsOfLesson(attendedBy(parent.uid), lessonId));
   expect(told).toMatchObject([{ summary: texts.summary }]);
   expect(JSON.stringify(told)).not.toContain(texts.notes);
 
   await admin.call(removeFromTeam, { practiceId: admin.practiceId, uid: author.uid });
-  await fails(author.database.get(notes));
+  await refused(author.database.get(notes));
 });

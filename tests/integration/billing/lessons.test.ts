@@ -17,6 +17,7 @@ import {
 } from '../../support/billing';
 import { bookLesson, storedLesson } from '../../support/lessons';
 import { addParent, addStudent, editContact } from '../../support/people';
+import { refused } from '../../support/refused';
 
 let teacher, packageId;
 
@@ -24,8 +25,6 @@ beforeAll(async () => {
   teacher = await createPerson('teacher');
   packageId = await addPackage(teacher);
 });
-
-const refusedAs = (call, code) => expect(call).rejects.toMatchObject({ code });
 
 test('several Ends at once charge the parent once', async () => {
   const parent = await addParent(teacher);
@@ -60,7 +59,7 @@ test('Start stamps the time and fixes the rate once; End fixes the payer', async
   await endAfter(teacher, lesson, 30);
 
   expect(await storedBalance(parent.id)).toBe(-2000);
-  await refusedAs(teacher.call(startLesson, { lessonId: lesson.id }), 'cannotStartLesson');
+  await refused(teacher.call(startLesson, { lessonId: lesson.id }), 'cannotStartLesson');
 });
 
 test('the lesson’s package comes first, then the student’s, then the teacher’s default', async () => {
@@ -87,9 +86,9 @@ test('the lesson’s package comes first, then the student’s, then the teacher
 
   await addPackage(tutor, { id: own, amountMinor: 2000, active: false });
   expect(await ratesWith({})).toEqual([2000, 1000]);
-  await refusedAs(addPackage(tutor, { id: usual, active: false }), 'packageIsDefault');
+  await refused(addPackage(tutor, { id: usual, active: false }), 'packageIsDefault');
   const assigning = tutor.call(setDefaultPackage, { practiceId, teacherId, packageId: own });
-  await refusedAs(assigning, 'packageDeactivated');
+  await refused(assigning, 'packageDeactivated');
 });
 
 test('a class gets a record each, charged by attendance', async () => {
@@ -113,10 +112,10 @@ test('End can narrow the time but never widen it, and a mistake costs nothing', 
   const lesson = await liveLesson(teacher, { studentIds: [student.id] });
   const earlier = { ...lesson, startedAt: new Date(lesson.startedAt - 1) };
 
-  await refusedAs(endAfter(teacher, earlier, 30), 'spanWidened');
-  await refusedAs(endAfter(teacher, lesson, 60), 'spanWidened');
-  await refusedAs(endAfter(teacher, lesson, -1), 'spanBackwards');
-  await refusedAs(endAfter(teacher, earlier, 30, { outcome: 'logged' }), 'cannotEndLesson');
+  await refused(endAfter(teacher, earlier, 30), 'spanWidened');
+  await refused(endAfter(teacher, lesson, 60), 'spanWidened');
+  await refused(endAfter(teacher, lesson, -1), 'spanBackwards');
+  await refused(endAfter(teacher, earlier, 30, { outcome: 'logged' }), 'cannotEndLesson');
   await endAfter(teacher, lesson, 45, { outcome: 'mistake' });
 
   expect(await storedRecord(lesson.id, student.id)).toMatchObject({
@@ -131,8 +130,8 @@ test('a lesson that was not started cannot be ended, nor logged before it is ove
   const booked = await bookLesson(teacher, { studentIds: [student.id] });
   const lesson = { ...booked, startedAt: booked.startAt };
 
-  await refusedAs(endAfter(teacher, lesson, 0), 'cannotEndLesson');
-  await refusedAs(endAfter(teacher, lesson, 60, { outcome: 'logged' }), 'spanInFuture');
+  await refused(endAfter(teacher, lesson, 0), 'cannotEndLesson');
+  await refused(endAfter(teacher, lesson, 60, { outcome: 'logged' }), 'spanInFuture');
   expect(await storedRecord(lesson.id, student.id)).toBeNull();
 });
 
@@ -142,13 +141,13 @@ test('another tutor can neither see, start or end a lesson, nor take over a pack
   const { id: lessonId, startedAt } = await liveLesson(teacher, { studentIds: [student.id] });
 
   for (const contract of [quoteLesson, startLesson, endLesson]) {
-    await refusedAs(
+    await refused(
       stranger.call(contract, { lessonId, startedAt, endedAt: startedAt }),
       'notAllowed',
     );
   }
   const theft = { id: packageId, name: 'Mine', basis: 'hourly', amountMinor: 1, currency: 'EUR' };
   for (const { practiceId } of [stranger, teacher]) {
-    await refusedAs(stranger.call(savePackage, { ...theft, practiceId }), 'notAllowed');
+    await refused(stranger.call(savePackage, { ...theft, practiceId }), 'notAllowed');
   }
 });

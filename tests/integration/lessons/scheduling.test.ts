@@ -8,10 +8,9 @@ import { createBoardFor, enter, inviteTo, joinAsGuest } from '../../support/boar
 import { bookingBy, bookLesson, storedLesson } from '../../support/lessons';
 import { mailTo, setMailOutage } from '../../support/mail';
 import { addParent, addStudent, editContact, linkLogin, newAddress } from '../../support/people';
+import { refused } from '../../support/refused';
 
 const TERM = { date: '2038-03-16', time: '18:00', repeat: { every: 'week', until: '2038-04-06' } };
-
-const refused = (call, code = 'notAllowed') => expect(call).rejects.toMatchObject({ code });
 
 let teacher, rival, leo;
 

@@ -8,9 +8,9 @@ import { addPackage, pay, storedBalance, teachLesson } from '../../support/billi
 import { enter, inviteTo, joinAsGuest } from '../../support/boards';
 import { createCentre, hireTeacher, setPlan } from '../../support/organisation';
 import { addStudent, mailedLink } from '../../support/people';
+import { refused } from '../../support/refused';
 
 const profile = (person) => person.database.get(profileOf(person.uid));
-const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 async function invite({ call, practiceId }, { email }) {
   await call(contracts.inviteTeacher, { practiceId, email });

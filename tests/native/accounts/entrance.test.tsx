@@ -3,10 +3,10 @@ import { AppError } from '@/domain/errors';
 import EmailLinkScreen from '@/features/auth/screens/EmailLinkScreen';
 import SignInScreen from '@/features/auth/screens/SignInScreen';
 import WelcomeScreen from '@/features/auth/screens/WelcomeScreen';
+import { press } from '../press';
 import { renderInApp } from '../render';
 
 const button = (name) => screen.getByRole('button', { name });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function openLink(call, auth = {}) {
   renderInApp(EmailLinkScreen, { params: { code: 'c0de' }, services: { server: { call }, auth } });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '@/domain/errors';
 import { EndLessonDialog } from '@/features/billing';
+import { press } from '../press';
 import { renderInApp } from '../render';
 
 const at = (time) => new Date(`2027-03-09T${time}Z`);
@@ -46,8 +47,6 @@ function openEnd(replies) {
   renderInApp(() => <EndLessonDialog lesson={lesson} onClose={onClose} />, { services, session });
   return onClose;
 }
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('after an overrun End offers the time together, and commits what it showed', async () => {
   const endLesson = jest.fn(async () => ({ alreadyEnded: false }));

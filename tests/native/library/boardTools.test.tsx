@@ -6,8 +6,8 @@ import { ExportSheet } from '@/features/export/components/ExportSheet';
 import { ReplayPanel } from '@/features/replay/components/ReplayPanel';
 import { shareFile } from '@/services/files';
 import { strokeElement } from '../../support/board';
+import { press } from '../press';
 import { renderInApp } from '../render';
-import { press } from './press';
 
 jest.mock('@/services/files', () => ({ shareFile: jest.fn() }));
 jest.mock('@/services/documents', () => ({}));

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import LocalProjectsScreen from '@/features/projects/screens/LocalProjectsScreen';
 import { addProject, listProjects } from '@/services/projects/projectList';
+import { press } from '../press';
 import { renderInApp } from '../render';
-import { press } from './press';
 
 test('a project is renamed, and deleted only after a question', async () => {
   const services = { boards: { forget: jest.fn() }, media: { removeProject: jest.fn() } };

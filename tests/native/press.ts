@@ -1,0 +1,6 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}

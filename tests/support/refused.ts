@@ -1,0 +1,2 @@
+export const refused = (attempt, code = 'notAllowed') =>
+  expect(attempt).rejects.toMatchObject({ code });
