@@ -1,4 +1,1 @@
-import type { BoardExtension } from '@/features/editor';
-import { useMathsParts } from './hooks/useMathsParts';
-
-export const mathsExtension: BoardExtension = { useParts: useMathsParts };
+export { mathsExtension } from './mathsExtension';

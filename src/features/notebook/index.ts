@@ -1,2 +1,2 @@
 export { StudentNotebook } from './components/StudentNotebook';
-export { notebookExtension } from './extension';
+export { notebookExtension } from './notebookExtension';

@@ -3,7 +3,7 @@ import Rewind from 'lucide-react-native/icons/rewind';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { BoardExtension } from '@/features/editor';
+import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import type { ScreenProps } from '@/navigation';
 import type { BoardStatus } from '@/services/sync';
 import { ReplayPanel } from './components/ReplayPanel';
@@ -12,31 +12,31 @@ import { ReplayPanel } from './components/ReplayPanel';
 const seesHistory = ({ role, details }: BoardStatus) =>
   details !== null && (role === 'teacher' || details.notebookOf !== null);
 
-export const replayExtension: BoardExtension = {
-  useParts(props) {
-    const { t } = useTranslation('replay');
-    const navigation = useNavigation<ScreenProps<'Board'>['navigation']>();
-    const { params } = useRoute<ScreenProps<'Board'>['route']>();
-    const [open, setOpen] = useState(false);
-    const mayReplay = useStore(props.board.status, seesHistory);
-    const isTeacher = useStore(props.board.status, ({ role }) => role === 'teacher');
-    const asOf = Date.parse(params.asOf ?? '') || undefined;
+function useParts(props: ExtensionProps): BoardParts {
+  const { t } = useTranslation('replay');
+  const navigation = useNavigation<ScreenProps<'Board'>['navigation']>();
+  const { params } = useRoute<ScreenProps<'Board'>['route']>();
+  const [open, setOpen] = useState(false);
+  const mayReplay = useStore(props.board.status, seesHistory);
+  const isTeacher = useStore(props.board.status, ({ role }) => role === 'teacher');
+  const asOf = Date.parse(params.asOf ?? '') || undefined;
 
-    if (!open && !asOf) {
-      const label = t(isTeacher ? 'menu' : 'title');
-      return { menu: [mayReplay && { label, icon: Rewind, onPress: () => setOpen(true) }] };
-    }
-    const close = () => (asOf ? navigation.setParams({ asOf: undefined }) : setOpen(false));
-    return {
-      overlay: (
-        <ReplayPanel
-          {...props}
-          asOf={asOf}
-          mayReplay={mayReplay}
-          mayRewind={isTeacher && !asOf}
-          onClose={close}
-        />
-      ),
-    };
-  },
-};
+  if (!open && !asOf) {
+    const label = t(isTeacher ? 'menu' : 'title');
+    return { menu: [mayReplay && { label, icon: Rewind, onPress: () => setOpen(true) }] };
+  }
+  const close = () => (asOf ? navigation.setParams({ asOf: undefined }) : setOpen(false));
+  return {
+    overlay: (
+      <ReplayPanel
+        {...props}
+        asOf={asOf}
+        mayReplay={mayReplay}
+        mayRewind={isTeacher && !asOf}
+        onClose={close}
+      />
+    ),
+  };
+}
+
+export const replayExtension: BoardExtension = { useParts };

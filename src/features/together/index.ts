@@ -1,4 +1,1 @@
-import type { BoardExtension } from '@/features/editor';
-import { useTogetherParts } from './useTogetherParts';
-
-export const togetherExtension: BoardExtension = { useParts: useTogetherParts };
+export { togetherExtension } from './togetherExtension';

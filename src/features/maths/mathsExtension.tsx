@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { BoardElement, ElementOf } from '@/domain/board';
 import { figureData } from '@/domain/maths/figure';
 import { readSource, type MathsSource } from '@/domain/maths/source';
-import type { BoardParts, ExtensionProps } from '@/features/editor';
+import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import { drawMaths } from '@/services/maths';
-import { EquationDialog } from '../components/EquationDialog';
-import { GraphDialog } from '../components/GraphDialog';
+import { EquationDialog } from './components/EquationDialog';
+import { GraphDialog } from './components/GraphDialog';
 
 const NEW_EQUATION: MathsSource = { type: 'equation', latex: '' };
 const NEW_GRAPH: MathsSource = {
@@ -27,7 +27,7 @@ interface Editing {
   element?: ElementOf<'figure'>;
 }
 
-export function useMathsParts({ board, editor }: ExtensionProps): BoardParts {
+function useParts({ board, editor }: ExtensionProps): BoardParts {
   const { t } = useTranslation(['maths', 'common']);
   const [editing, setEditing] = useState<Editing | null>(null);
   const color = editing?.element?.color ?? editor.inkColor();
@@ -92,3 +92,5 @@ export function useMathsParts({ board, editor }: ExtensionProps): BoardParts {
       )),
   };
 }
+
+export const mathsExtension: BoardExtension = { useParts };

@@ -4,7 +4,7 @@ import Wand from 'lucide-react-native/icons/wand';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { BoardParts, ExtensionProps } from '@/features/editor';
+import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import { FollowingBanner } from './components/FollowingBanner';
 import { LaserLayer } from './components/LaserLayer';
 import { ParticipantsDialog } from './components/ParticipantsDialog';
@@ -12,7 +12,7 @@ import { useFollowing } from './hooks/useFollowing';
 import { useSummons } from './hooks/useSummons';
 import { createLaser } from './laser';
 
-export function useTogetherParts(props: ExtensionProps): BoardParts {
+function useParts(props: ExtensionProps): BoardParts {
   const { board } = props;
   const { t } = useTranslation('together');
   const [listing, setListing] = useState(false);
@@ -46,3 +46,5 @@ export function useTogetherParts(props: ExtensionProps): BoardParts {
     ),
   };
 }
+
+export const togetherExtension: BoardExtension = { useParts };

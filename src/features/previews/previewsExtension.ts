@@ -1,0 +1,12 @@
+import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
+import { useEditedDate } from './hooks/useEditedDate';
+import { useThumbnail } from './hooks/useThumbnail';
+
+function useParts({ board }: ExtensionProps): BoardParts {
+  useEditedDate(board);
+  useThumbnail(board);
+  return {};
+}
+
+/** Keeps the open board's card in the lists up to date. It adds no controls. */
+export const previewsExtension: BoardExtension = { useParts };
