@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/services/context';
 import { useCanEdit, useEditor, useEditorState } from '../hooks/useEditor';
-import type { ToolName } from '../tools';
+import type { ToolName } from '../tools/names';
 import { listenToKeys, listenToSpace } from './keyboard.web';
 import { listenToPointers, listenToWheel } from './listeners.web';
 

@@ -2,7 +2,8 @@ import type { ParseKeys } from 'i18next';
 import { copySelection } from '../model/clipboard';
 import * as commands from '../model/commands';
 import type { EditorSession } from '../model/session';
-import { TOOL_NAMES, TOOLS } from '../tools';
+import { TOOLS } from '../tools';
+import { TOOL_NAMES } from '../tools/names';
 
 interface Shortcut {
   label: ParseKeys<'editor'>;

@@ -8,9 +8,16 @@ import {
   type Point,
 } from '@/domain/board';
 import { AppError } from '@/domain/errors';
+import type { OpenBoard } from '@/services/sync';
 import { showError } from '@/state/toast';
+import type { Editor } from '../extension';
 import { usePreferences } from './preferences';
-import type { EditorSession } from './session';
+import type { Stage } from './stage';
+
+interface Host extends Pick<Editor, 'add' | 'commit'> {
+  board: OpenBoard;
+  stage: Stage;
+}
 
 /** Control characters cannot be drawn, and would make an exported SVG unreadable. */
 export const printable = (text: string) =>
@@ -21,7 +28,7 @@ export class Typing {
   readonly store = createStore<{ draft: Draft<'text'> | null }>(() => ({ draft: null }));
   private original: ElementOf<'text'> | null = null;
 
-  constructor(private readonly editor: EditorSession) {}
+  constructor(private readonly editor: Host) {}
 
   startAt({ x, y }: Point): void {
     const { color, size } = usePreferences.getState().text;

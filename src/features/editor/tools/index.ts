@@ -9,22 +9,13 @@ import type { Glyph } from '@/design-system';
 import type { Drag, Sample } from '../extension';
 import type { EditorSession } from '../model/session';
 import { startErasing } from './eraser';
+import type { ToolName } from './names';
 import { startHighlight, startPenStroke } from './pen';
 import { startSelecting } from './select';
 import { startShape } from './shape';
 import { startText } from './text';
 
-export const TOOL_NAMES = [
-  'select',
-  'hand',
-  'pen',
-  'highlighter',
-  'eraser',
-  'shape',
-  'text',
-] as const;
-
-export type ToolName = (typeof TOOL_NAMES)[number];
+export type { ToolName };
 
 interface Tool {
   icon: Glyph;
