@@ -1,57 +1,18 @@
-import { createStore } from 'zustand/vanilla';
 import { assertWithinPageLimit, assertWithinSizeLimit, kindOf } from '@/domain/documents/asset';
-import { AppError } from '@/domain/errors';
-import type { ByteStore } from '../storage/byteStore';
-import type { MediaCloud } from './mediaCloud';
-import type { MediaFile, MediaPlace, MediaStore, Transfer, Upload } from './mediaStore';
-import { openOutbox } from './outbox';
-import { shelfAt } from './shelf';
+import type { MediaFile, MediaPlace, MediaStore, Transfer } from './mediaStore';
+import { createReader } from './reader';
+import { openShelves, type ShelfParts } from './shelves';
 import { stopIfCancelled } from './stopIfCancelled';
 
-/** How much of an account's cloud media the device keeps. */
-const CACHE_BYTES = 600 * 1024 * 1024;
-
-export interface StoreParts {
-  cloud: MediaCloud;
-  device: ByteStore;
+export interface StoreParts extends ShelfParts {
   assetIdOf(bytes: Uint8Array): Promise<string>;
-  /** Reports who is signed in, now and whenever that changes. */
-  watchAccount(listener: (uid: string | null) => void): void;
 }
 
-const accountFolder = (uid: string) => `media/accounts/${uid}`;
-const projectFolder = (projectId: string) => `media/projects/${projectId}`;
-
-/** A media store of a cloud and this device, where each account and project has its own shelf. */
-export function assembleStore({ cloud, device, assetIdOf, watchAccount }: StoreParts): MediaStore {
-  const uploads = createStore<readonly Upload[]>(() => []);
-  const downloads = new Map<string, Promise<MediaFile>>();
-  const addresses = new Map<string, string>();
-  let account: ReturnType<typeof openAccount> | null = null;
-
-  function openAccount(uid: string) {
-    const shelf = shelfAt(device, accountFolder(uid));
-    const outbox = openOutbox({ cloud, device, shelf, uploads });
-    outbox
-      .resume()
-      .then(outbox.waitingAssets)
-      .then((waiting) => shelf.trim(CACHE_BYTES, (assetId) => waiting.has(assetId)))
-      .catch(console.error);
-    return { shelf, outbox };
-  }
-
-  watchAccount((uid) => {
-    account?.outbox.close();
-    account = uid ? openAccount(uid) : null;
-  });
-
-  function signedIn() {
-    if (!account) throw new AppError('signInRequired');
-    return account;
-  }
-
-  const shelfOf = ({ kind, id }: MediaPlace) =>
-    kind === 'project' ? shelfAt(device, projectFolder(id)) : signedIn().shelf;
+/** A media store made of a cloud and this device. */
+export function assembleStore(parts: StoreParts): MediaStore {
+  const { cloud, assetIdOf } = parts;
+  const { uploads, signedIn, shelfOf, removeProject, forgetAccount } = openShelves(parts);
+  const { read, getUrl, forgetUrl } = createReader(cloud, shelfOf);
 
   function identify(file: MediaFile) {
     assertWithinSizeLimit(kindOf(file.mimeType), file.bytes.length);
@@ -72,38 +33,11 @@ export function assembleStore({ cloud, device, assetIdOf, watchAccount }: StoreP
     return assetId;
   }
 
-  async function read(assetId: string, place: MediaPlace): Promise<MediaFile> {
-    const shelf = shelfOf(place);
-    const kept = await shelf.read(assetId);
-    if (kept) return kept;
-    if (place.kind === 'project') throw new AppError('mediaMissing');
-    const key = `${shelf.folder}/${place.id}/${assetId}`;
-    const download = async () => {
-      const file = await cloud.download(assetId, place.id);
-      await shelf.keep(assetId, file).catch(() => {});
-      return file;
-    };
-    const downloading = downloads.get(key) ?? download().finally(() => downloads.delete(key));
-    downloads.set(key, downloading);
-    return downloading;
-  }
-
   return {
     put: (place, file, transfer) => put(place, file, transfer),
     putThumbnail: (id, file) => put({ kind: 'board', id }, file, {}, true),
     read,
-
-    async getUrl(assetId, place) {
-      const shelf = shelfOf(place);
-      const key = `${shelf.folder}/${assetId}`;
-      const address =
-        addresses.get(key) ??
-        (await shelf.addressOf(assetId)) ??
-        (await read(assetId, place).then(() => shelf.addressOf(assetId)));
-      if (!address) throw new AppError('storageFull');
-      addresses.set(key, address);
-      return address;
-    },
+    getUrl,
 
     async remove(assetId, place) {
       const shelf = shelfOf(place);
@@ -111,7 +45,7 @@ export function assembleStore({ cloud, device, assetIdOf, watchAccount }: StoreP
         await cloud.remove(assetId, place.id);
         if ((await signedIn().outbox.waitingAssets()).has(assetId)) return;
       }
-      addresses.delete(`${shelf.folder}/${assetId}`);
+      forgetUrl(assetId, shelf);
       await shelf.remove(assetId);
     },
 
@@ -126,8 +60,8 @@ export function assembleStore({ cloud, device, assetIdOf, watchAccount }: StoreP
       onProgress?.(1);
     },
 
-    removeProject: (projectId) => device.removeFolder(projectFolder(projectId)),
-    forgetAccount: (uid) => device.removeFolder(accountFolder(uid)),
+    removeProject,
+    forgetAccount,
     onArrival: cloud.onArrival,
 
     outbox: {

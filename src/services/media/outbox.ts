@@ -2,10 +2,11 @@ import type { StoreApi } from 'zustand/vanilla';
 import { AppError, hasCode } from '@/domain/errors';
 import { toAppError } from '../firebase/errors';
 import type { ByteStore } from '../storage/byteStore';
+import { recordsIn } from '../storage/records';
 import { wait } from '../wait';
 import type { MediaCloud } from './mediaCloud';
 import type { Upload } from './mediaStore';
-import { recordsIn, type Shelf } from './shelf';
+import type { Shelf } from './shelf';
 
 interface Entry extends Omit<Upload, 'state' | 'progress' | 'error'> {
   /** Kept, so that a file that was rejected is not sent unasked after a restart. */
