@@ -27,7 +27,6 @@ export { Notices } from './overlays/Notices';
 export { LongList } from './paging/LongList';
 export type { Growing } from './paging/page';
 export { ShowMore } from './paging/ShowMore';
-export { useLiveLists } from './paging/useLiveLists';
 export { usePagedLists } from './paging/usePagedLists';
 export { usePagedRows } from './paging/usePagedRows';
 export { Screen } from './Screen';

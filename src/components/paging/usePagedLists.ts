@@ -1,9 +1,9 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useLiveLists } from '@/services/api/hooks';
 import type { ListSource } from '@/services/firebase/database';
 import type { Loadable } from '../Loaded';
 import type { Page } from './page';
-import { useLiveLists } from './useLiveLists';
 
 const FIRST_PAGE = 20;
 

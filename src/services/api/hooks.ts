@@ -1,4 +1,10 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQueries,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type * as z from 'zod';
 import type { Contract } from '@/domain/contract';
 import { MINUTE_MS } from '@/domain/time';
@@ -27,6 +33,23 @@ export function liveListOptions<Row>(database: Database, source: ListSource<Row>
 /** A null source waits, for a query that depends on another. */
 export function useLiveList<Row>(source: ListSource<Row> | null) {
   return useQuery(liveListOptions(useServices().database, source));
+}
+
+/** `data` waits for every list, and a retry asks again only for those that failed. */
+export function asOneList<Row>(lists: UseQueryResult<Row[]>[]) {
+  const failed = lists.filter(({ error }) => error);
+  return {
+    data: lists.every(({ data }) => data) ? lists.flatMap(({ data }) => data ?? []) : undefined,
+    error: failed[0]?.error,
+    refetch: () => failed.forEach((list) => list.refetch()),
+  };
+}
+
+/** Several lists as one. Rules look a family up by payer, so it needs a query for each. */
+export function useLiveLists<Row>(sources: readonly ListSource<Row>[]) {
+  const { database } = useServices();
+  const queries = sources.map((source) => liveListOptions(database, source));
+  return asOneList(useQueries({ queries }));
 }
 
 export function liveDocumentOptions<Row>(database: Database, source: DocumentSource<Row> | null) {

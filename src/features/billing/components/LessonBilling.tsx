@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { allOf, Loaded, useLiveLists } from '@/components';
+import { allOf, Loaded } from '@/components';
 import { ListCard, Section } from '@/design-system';
 import type { Lesson } from '@/domain/lessons/lesson';
 import { recordsOfLesson } from '@/services/api/billing.api';
+import { useLiveLists } from '@/services/api/hooks';
 import { useRecordScopes } from '../hooks/useRecordScopes';
 import { CancellationFees } from './CancellationFees';
 import { RecordRow } from './RecordRow';

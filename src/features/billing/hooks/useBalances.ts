@@ -1,10 +1,10 @@
-import { useLiveLists, type Loadable } from '@/components';
+import type { Loadable } from '@/components';
 import { mayPostFor, seesWholeLedger } from '@/domain/billing/access';
 import type { Balance } from '@/domain/billing/ledger';
 import { isAdmin } from '@/domain/organisation/staff';
 import type { Contact } from '@/domain/people/contact';
 import { balancesIn, balancesOf, type Payer } from '@/services/api/billing.api';
-import { useLiveList } from '@/services/api/hooks';
+import { useLiveList, useLiveLists } from '@/services/api/hooks';
 import { useOptionalStaff, useSession } from '@/state/session';
 
 /** Balances are for parents and admins: not for students, nor for a centre's teachers. */

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { allOf, useLiveLists, usePagedLists } from '@/components';
+import { allOf, usePagedLists } from '@/components';
 import type { LessonRecord } from '@/domain/billing/record';
 import { usePeriod, useRecordScopes } from '@/features/billing';
 import { lessonTotalsIn, recordsIn } from '@/services/api/billing.api';
+import { useLiveLists } from '@/services/api/hooks';
 
 const newestFirst = (one: LessonRecord, other: LessonRecord) =>
   other.startedAt.getTime() - one.startedAt.getTime();
