@@ -3,7 +3,7 @@ export { BoardResults } from './components/BoardResults';
 export { PreviewCard } from './components/PreviewCard';
 export { RecentBoards } from './components/RecentBoards';
 export { StudentBoards } from './components/StudentBoards';
-export { confirmDeletion } from './hooks/confirmDeletion';
+export { confirmDeletion } from './confirmDeletion';
 export { useBoardActions } from './hooks/useBoardActions';
 export { useBoardLists } from './hooks/useBoardLists';
 export { useMyBoards } from './hooks/useMyBoards';

@@ -5,7 +5,7 @@ import { Button } from '@/design-system';
 import { newPassword } from '@/domain/accounts/credentials';
 import { useServices } from '@/services/context';
 import { showToast } from '@/state/toast';
-import { inTime } from '../hooks/inTime';
+import { inTime } from '../inTime';
 import { EntranceForm } from './EntranceForm';
 import { PasswordField } from './fields';
 

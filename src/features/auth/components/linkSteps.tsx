@@ -6,9 +6,9 @@ import type { LinkPreview } from '@/domain/accounts/contracts';
 import { credentials } from '@/domain/accounts/credentials';
 import { profileChoices } from '@/domain/accounts/profile';
 import { useServices } from '@/services/context';
-import { inTime } from '../hooks/inTime';
 import type { Redeem } from '../hooks/useEmailLink';
 import { blankProfile } from '../hooks/useSignUpForm';
+import { inTime } from '../inTime';
 import { NameField, PasswordField, RoleField } from './fields';
 
 export interface LinkStepProps {

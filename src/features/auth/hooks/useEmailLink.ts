@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type * as z from 'zod';
 import { previewLink, redeemLink } from '@/domain/accounts/contracts';
 import { useServices } from '@/services/context';
-import { inTime } from './inTime';
+import { inTime } from '../inTime';
 
 export type Redeem = (choices?: Omit<z.input<typeof redeemLink.input>, 'code'>) => Promise<void>;
 

@@ -5,7 +5,7 @@ import { requestLink } from '@/domain/accounts/contracts';
 import { useServices } from '@/services/context';
 import { useAccount } from '@/state/session';
 import { showError, showToast } from '@/state/toast';
-import { inTime } from './inTime';
+import { inTime } from '../inTime';
 
 export type LinkRequest = z.input<typeof requestLink.input>;
 

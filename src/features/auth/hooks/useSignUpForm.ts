@@ -6,7 +6,7 @@ import { useServices } from '@/services/context';
 import { deviceTimeZone } from '@/services/device/locale';
 import { useSession } from '@/state/session';
 import { showError } from '@/state/toast';
-import { inTime } from './inTime';
+import { inTime } from '../inTime';
 
 const signUpSchema = credentials.extend({ ...profileChoices.shape, password: newPassword });
 

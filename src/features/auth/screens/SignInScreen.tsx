@@ -9,8 +9,8 @@ import { EntranceForm } from '../components/EntranceForm';
 import { EmailField, PasswordField } from '../components/fields';
 import { LinkSent } from '../components/LinkSent';
 import { OtherWayIn } from '../components/OtherWayIn';
-import { inTime } from '../hooks/inTime';
 import { useLinkRequest } from '../hooks/useLinkRequest';
+import { inTime } from '../inTime';
 
 export default function SignInScreen() {
   const { t } = useTranslation('accounts');

@@ -15,7 +15,7 @@ import { localDate } from '@/domain/fields';
 import { useServerCall } from '@/services/api/hooks';
 import { showToast } from '@/state/toast';
 import { amountFields, withAmount } from '../amountForm';
-import { useToday } from '../hooks/useToday';
+import { useLedgerToday } from '../hooks/useLedgerToday';
 import { FormAmount } from './FormAmount';
 
 const directions = z.enum(['credit', 'debit']);
@@ -39,7 +39,7 @@ export function AdjustmentDialog({ accountId, currency, record, onClose }: Adjus
   const likely = record?.amountMinor === 0 ? 'debit' : 'credit';
   const form = useSchemaForm(
     schema,
-    { direction: likely, amount: '', currency, date: useToday(), note: '' },
+    { direction: likely, amount: '', currency, date: useLedgerToday(), note: '' },
     async ({ direction, ...fields }) => {
       const amountMinor = direction === 'credit' ? fields.amountMinor : -fields.amountMinor;
       await post({

@@ -7,7 +7,7 @@ import { useServerCall } from '@/services/api/hooks';
 import { money } from '@/services/i18n/money';
 import { showToast } from '@/state/toast';
 import { amountFields, withAmount } from '../amountForm';
-import { useToday } from '../hooks/useToday';
+import { useLedgerToday } from '../hooks/useLedgerToday';
 import { FormAmount } from './FormAmount';
 
 const schema = withAmount(
@@ -30,7 +30,7 @@ export function PaymentDialog({ accountId, currency, owedMinor, onClose }: Payme
   const amount = owedMinor > 0 ? plainAmount(owedMinor, currency) : '';
   const form = useSchemaForm(
     schema,
-    { amount, currency, date: useToday(), note: '' },
+    { amount, currency, date: useLedgerToday(), note: '' },
     async (payment) => {
       await post({ type: 'payment', id, accountId, ...payment });
       showToast(t('payment.done', { amount: money(payment.amountMinor, payment.currency) }));

@@ -6,13 +6,13 @@ import {
   type PeriodPreset,
 } from '@/domain/billing/period';
 import { monthOfDate } from '@/domain/time';
-import { useToday } from './useToday';
+import { useLedgerToday } from './useLedgerToday';
 
 export type PeriodChoice = ReturnType<typeof usePeriod>;
 
 /** A period chosen by name or by its dates. While the dates make none, the last good one holds. */
 export function usePeriod(initial: PeriodPreset) {
-  const month = monthOfDate(useToday());
+  const month = monthOfDate(useLedgerToday());
   const [preset, setPreset] = useState<PeriodPreset | 'custom'>(initial);
   const [custom, setCustom] = useState(PERIOD_PRESETS[initial](month));
   const [typed, setTyped] = useState(custom);

@@ -9,7 +9,7 @@ import type { Board } from '@/domain/sharing/board';
 import { useServices } from '@/services/context';
 import { useOptionalStaff } from '@/state/session';
 import { showToast } from '@/state/toast';
-import { confirmDeletion } from './confirmDeletion';
+import { confirmDeletion } from '../confirmDeletion';
 import { useNameDialog } from './useNameDialog';
 
 type Kind = 'board' | 'template';
