@@ -2,6 +2,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { sweepBoards } from './boards/sweep';
 import { sweepCalls } from './call/sweep';
 import { finishAll } from './lib/finishAll';
+import { sweepFollowUps } from './lib/followUps';
 import { sweepMedia } from './media/sweep';
 
 /** All timed work. Each part is a plain function of the time. */
@@ -9,6 +10,6 @@ export const sweep = onSchedule(
   { schedule: 'every 1 minutes', timeoutSeconds: 300, memory: '1GiB' },
   () => {
     const now = new Date();
-    return finishAll([sweepCalls(now), sweepBoards(now), sweepMedia(now)]);
+    return finishAll([sweepCalls(now), sweepFollowUps(now), sweepBoards(now), sweepMedia(now)]);
   },
 );

@@ -5,7 +5,7 @@ import { practicePath, teamMemberPath } from '@/domain/organisation/practice';
 import { contactPath } from '@/domain/people/contact';
 import { destroyBoard } from '../boards/destroyBoard';
 import { db } from '../lib/admin';
-import { deleteAll, updateAll } from '../lib/bulk';
+import { deleteAll, updateAll, writeEach } from '../lib/bulk';
 import { anonymised, contactsWith } from '../people/contacts';
 
 export const FORMER_TEACHER = 'Former teacher';
@@ -20,13 +20,11 @@ export async function destroyBoards(boards: Query): Promise<void> {
 
 /** A family with a login keeps its own names, so that it can still read its records. */
 async function retireContacts(practiceId: string) {
-  const batch = db.batch();
-  for (const contact of await contactsWith('practiceId', practiceId)) {
+  await writeEach(await contactsWith('practiceId', practiceId), (transaction, contact) => {
     const { id, ...fields } = contact.viewerIds.length > 0 ? contact : anonymised(contact);
     const retired = { practiceName: FORMER_TEACHER, packageId: null, invitedAt: null };
-    batch.set(db.doc(contactPath(id)), { ...fields, ...retired, archived: true });
-  }
-  await batch.commit();
+    transaction.set(db.doc(contactPath(id)), { ...fields, ...retired, archived: true });
+  });
 }
 
 /** Deletes the work of a practice whose only teacher is leaving, and keeps its ledgers. */

@@ -1,14 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Profile } from '@/domain/accounts/profile';
-import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { openContactInvitation } from '../people/invitations';
 import { requireOpenLink } from './links';
 import type { Link } from './storedLink';
 import { openTeamInvitation } from './teamInvitations';
 
-/** Gives a login what it was invited to. Returns any contacts whose viewers have changed. */
-type Accept = (profile: Profile) => Promise<Contact[] | void>;
+/** Gives a login what it was invited to. */
+type Accept = (profile: Profile) => Promise<void>;
 
 async function invitationIn(transaction: Transaction, link: Link): Promise<Accept | undefined> {
   const { grant } = link;

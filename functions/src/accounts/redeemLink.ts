@@ -7,8 +7,8 @@ import {
 } from '@/domain/accounts/profile';
 import { AppError } from '@/domain/errors';
 import { auth, db } from '../lib/admin';
+import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
-import { spreadAccess } from '../people/contacts';
 import { eraseAccount } from './eraseAccount';
 import { checkLink, openLink } from './grants';
 import { markLinkUsed } from './links';
@@ -41,16 +41,13 @@ async function carryOn(link: Link, { uid, confirmed }: Login, callerUid?: string
 }
 
 /** Of two taps at once, only one gets past this. */
-async function consume(code: string, uid: string) {
-  const relinked = await db.runTransaction(async (transaction) => {
+const consume = (code: string, uid: string) =>
+  runWithFollowUps(async (transaction) => {
     const { accept } = await openLink(transaction, code);
-    const contacts = await accept?.(await requireProfile(uid, transaction));
+    await accept?.(await requireProfile(uid, transaction));
     markLinkUsed(transaction, code);
     transaction.update(db.doc(profilePath(uid)), { emailConfirmed: true });
-    return contacts;
   });
-  await spreadAccess(relinked ?? []);
-}
 
 export const redeemLink = implement(
   contracts.redeemLink,

@@ -9,6 +9,7 @@ import { payerOf } from '@/domain/people/contact';
 import { dateOf } from '@/domain/time';
 import { moveLessonCodes } from '../boards/codes';
 import { announceEnded } from '../call/liveLesson';
+import { endCoverAfterWrapUp } from '../lessons/notebookAccess';
 import { db } from '../lib/admin';
 import { requireRow } from '../lib/documents';
 import { noteLessonPrice } from './ledger';
@@ -68,6 +69,7 @@ async function complete(transaction: Transaction, lesson: Lesson, ending: Ending
   transaction.update(db.doc(lessonPath(lesson.id)), completion);
   announceEnded(transaction, lesson);
   releaseRates(transaction, lesson);
+  endCoverAfterWrapUp(transaction, lesson);
   const records = students.map((rated) => recordOf(lesson, rated, ending, practice.timezone));
   writeRecords(transaction, records, ending.endedBy ?? 'sweep');
   for (const { payerId, studentId, basis, rateMinor, currency, amountMinor } of records) {

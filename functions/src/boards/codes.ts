@@ -8,6 +8,8 @@ import {
 } from '@/domain/sharing/inviteCode';
 import { db } from '../lib/admin';
 import { findRow, listRows } from '../lib/documents';
+import { finishAll } from '../lib/finishAll';
+import { defineFollowUp } from '../lib/followUps';
 import { dismiss, listMembers, membersOf } from './members';
 
 export const activeCodes = () => db.collection('inviteCodes').where('active', '==', true);
@@ -38,7 +40,9 @@ export async function revokeCodes(query: Query): Promise<void> {
 
 const codesOfLesson = (lessonId: string) => activeCodes().where('lessonId', '==', lessonId);
 
-export const revokeLessonCodes = (lessonId: string) => revokeCodes(codesOfLesson(lessonId));
+export const revokeLessonCodes = defineFollowUp('lessonCodes', (...lessonIds) =>
+  finishAll(lessonIds.map((id) => revokeCodes(codesOfLesson(id)))),
+);
 
 /** Call this once a lesson's move or end is saved, so that its codes show their new expiry. */
 export async function moveLessonCodes(lessonId: string): Promise<void> {

@@ -49,10 +49,11 @@ async function fillerFrom(sourceId: string, authorId: string) {
   };
 }
 
-async function isStillToMake({ id, ownerId }: NewBoard): Promise<boolean> {
+async function isStillToMake({ id, ownerId, practiceId }: NewBoard): Promise<boolean> {
   const existing = await findRow(boardSchema, boardPath(id));
-  if (existing && existing.ownerId !== ownerId) throw new AppError('notAllowed');
-  return !existing;
+  if (!existing) return true;
+  if (existing.ownerId === ownerId && existing.practiceId === practiceId) return false;
+  throw new AppError('notAllowed');
 }
 
 /**

@@ -4,7 +4,7 @@ import type { CallableRequest } from 'firebase-functions/https';
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/sharing/contracts';
 import { inviteCodePath, inviteCodeSchema, type InviteCode } from '@/domain/sharing/inviteCode';
-import { memberPath, type Member } from '@/domain/sharing/member';
+import { GUEST_PREFIX, memberPath, type Member } from '@/domain/sharing/member';
 import { auth, db } from '../lib/admin';
 import { findRow, requireRow } from '../lib/documents';
 import { implement, type Caller } from '../lib/implement';
@@ -35,9 +35,9 @@ const isAccount = (caller: Caller | null): caller is Caller => caller?.guestBoar
 
 function uidFor({ boardId, studentId }: InviteCode, caller: Caller | null): string {
   if (studentId && isAccount(caller)) throw new AppError('codeIsPersonal');
-  if (studentId) return `guest-${sha256(`${boardId}/${studentId}`).slice(0, 32)}`;
+  if (studentId) return GUEST_PREFIX + sha256(`${boardId}/${studentId}`).slice(0, 32);
   if (caller && (caller.guestBoardId ?? boardId) === boardId) return caller.uid;
-  return `guest-${randomUUID()}`;
+  return GUEST_PREFIX + randomUUID();
 }
 
 async function isClosedTo(uid: string, code: InviteCode): Promise<boolean> {
@@ -61,7 +61,8 @@ async function newMember(
   if (onAnotherDevice) return onAnotherDevice;
   if (await isClosedTo(uid, code)) throw new AppError('codeClosed');
   const { defaultScope: scope } = await requireBoard(boardId, transaction);
-  return { uid, boardId, name, role: 'guest', scope, via: 'code', practiceId: null, inviteId };
+  const byCode = { via: 'code', practiceId: null, inviteId, joinedAt: new Date() } as const;
+  return { uid, boardId, name, role: 'guest', scope, ...byCode };
 }
 
 /** Joining never changes the place that someone has already. */

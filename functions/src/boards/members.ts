@@ -2,6 +2,7 @@ import { FieldValue, type Query, type Transaction } from 'firebase-admin/firesto
 import { memberPath, memberSchema, membersPath, type Member } from '@/domain/sharing/member';
 import { roomPath } from '@/domain/sharing/seats';
 import { db } from '../lib/admin';
+import { writeEach } from '../lib/bulk';
 import { findRow, listRows } from '../lib/documents';
 
 export const membersOf = (boardId: string) => db.collection(membersPath(boardId));
@@ -19,7 +20,4 @@ export function dismiss(transaction: Transaction, { boardId, uid }: Member): voi
   transaction.set(db.doc(roomPath(boardId)), { seats }, { merge: true });
 }
 
-export const dismissAll = (members: readonly Member[]): Promise<void> =>
-  db.runTransaction(async (transaction) =>
-    members.forEach((member) => dismiss(transaction, member)),
-  );
+export const dismissAll = (members: readonly Member[]) => writeEach(members, dismiss);

@@ -17,11 +17,8 @@ export const removeParticipant = implement(
       if (!member) return;
       if (member.via !== 'code' && member.via !== 'family') throw new AppError('notAllowed');
       // A guest has no account, so could otherwise come straight back under another name.
-      const theirCodes = await listCodes(
-        activeCodes().where('inviteId', '==', member.inviteId),
-        transaction,
-      );
-      for (const { code } of theirCodes)
+      const codes = await listCodes(activeCodes().where('boardId', '==', boardId), transaction);
+      for (const { code } of codes.filter(({ inviteId }) => inviteId === member.inviteId))
         transaction.update(db.doc(inviteCodePath(code)), { closed: true });
       noteRemoval(transaction, boardId, uid);
       dismiss(transaction, member);

@@ -1,25 +1,12 @@
-import * as logger from 'firebase-functions/logger';
 import { boardPath, boardSchema } from '@/domain/sharing/board';
 import { inviteCodePath, type InviteCode } from '@/domain/sharing/inviteCode';
 import { changeMarksPath, MARK_INTERVAL_MS, SETTLING_MS } from '@/domain/sync/edit';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
+import { MOST_A_SWEEP, workThrough } from '../lib/workThrough';
 import { noteChanges } from './changeMarks';
 import { activeCodes, expiryOf, listCodes, retireCode } from './codes';
 import { packBoard } from './packBoard';
-
-const MOST_A_SWEEP = 500;
-/** A board is packed in memory, so only a few at a time. */
-const AT_ONCE = 4;
-
-/** One item's failure is logged, and holds up no other. */
-async function workThrough<Item>(items: Iterable<Item>, work: (item: Item) => Promise<void>) {
-  const waiting = [...items].values();
-  const worker = async () => {
-    for (const item of waiting) await work(item).catch(logger.error);
-  };
-  await Promise.all(Array.from({ length: AT_ONCE }, worker));
-}
 
 async function expireCode(code: InviteCode, now: Date): Promise<void> {
   const expiresAt = await expiryOf(code, now);

@@ -4,21 +4,24 @@ import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
 import { revokeLessonCodes } from '../boards/codes';
 import { db } from '../lib/admin';
 import { requireRow } from '../lib/documents';
+import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
 import { assertMayChange, requireStaff } from '../lib/staff';
 import { SENDS_MAIL } from '../mail/send';
-import { shareNotebooksOf } from './notebook';
+import { shareNotebooksOf } from './notebookAccess';
 import { tellFamilies } from './tellFamilies';
 
 /** One lesson, the rest of a series or a holiday: all of them are cancelled, or none. */
 export const cancelLessons = implement(
   contracts.cancelLessons,
   async ({ practiceId, lessonIds }, { uid }) => {
-    const updates = await db.runTransaction(async (transaction) => {
+    const updates = await runWithFollowUps(async (transaction) => {
       const staff = await requireStaff(uid, practiceId, transaction);
       const lessons = await Promise.all(
         [...new Set(lessonIds)].map((id) => requireRow(lessonSchema, lessonPath(id), transaction)),
       );
+      revokeLessonCodes.after(transaction, lessonIds);
+      shareNotebooksOf(transaction, lessons);
       return lessons.flatMap((before) => {
         if (before.practiceId !== practiceId) throw new AppError('notAllowed');
         assertMayChange(staff, [before.teacherId]);
@@ -30,11 +33,7 @@ export const cancelLessons = implement(
       });
     });
 
-    await Promise.all([
-      ...lessonIds.map(revokeLessonCodes),
-      shareNotebooksOf(updates.map(({ after }) => after)),
-      tellFamilies(updates),
-    ]);
+    await tellFamilies(updates);
   },
   SENDS_MAIL,
 );

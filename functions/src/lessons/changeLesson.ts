@@ -4,16 +4,18 @@ import { wasMoved, withChanges } from '@/domain/lessons/changes';
 import * as contracts from '@/domain/lessons/contracts';
 import { lessonPath, lessonSchema, type Lesson } from '@/domain/lessons/lesson';
 import { mayChange, type Staff } from '@/domain/organisation/staff';
-import type { Contact } from '@/domain/people/contact';
 import { moveLessonCodes } from '../boards/codes';
-import { changeBoard } from '../boards/people';
+import { renameBoard } from '../boards/people';
 import { db } from '../lib/admin';
 import { listRows, requireRow } from '../lib/documents';
+import { finishAll } from '../lib/finishAll';
+import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
 import { assertAdmin, assertMayChange, requireStaff } from '../lib/staff';
 import { SENDS_MAIL } from '../mail/send';
 import { checkChosenRate, chosenStudents, chosenTeacher } from './choices';
-import { shareNotebooksOf } from './notebook';
+import { shareFreshBoards } from './freshBoards';
+import { shareNotebooksOf } from './notebookAccess';
 import { studentsIn, studentsOf, viewersOf } from './students';
 import { tellFamilies } from './tellFamilies';
 
@@ -53,22 +55,21 @@ function assertSound(before: Lesson, after: Lesson): void {
   if (after.inNotebook && !sameStudents) throw new AppError('notebookForOne');
 }
 
-interface Update {
-  before: Lesson;
-  after: Lesson;
-  students: Contact[];
+function shareBoardsOf(transaction: Transaction, lessons: Lesson[]): void {
+  const freshIds = lessons.flatMap(({ inNotebook, boardId }) => (inNotebook ? [] : boardId));
+  shareFreshBoards.after(transaction, freshIds);
+  shareNotebooksOf(transaction, lessons);
 }
 
-async function updateFreshBoard({ before, after, students }: Update) {
-  const title = after.title !== before.title && { title: after.title };
-  await changeBoard(after.boardId, { ownerId: after.teacherId, students, ...title });
+async function updateFreshBoard({ before, after }: { before: Lesson; after: Lesson }) {
+  if (after.title !== before.title) await renameBoard(after.boardId, after.title);
   if (wasMoved(before, after)) await moveLessonCodes(after.id);
 }
 
 export const changeLesson = implement(
   contracts.changeLesson,
   async ({ lessonId, following, changes }, { uid }) => {
-    const updates = await db.runTransaction(async (transaction) => {
+    const updates = await runWithFollowUps(async (transaction) => {
       const lesson = await requireRow(lessonSchema, lessonPath(lessonId), transaction);
       const staff = await requireStaff(uid, lesson.practiceId, transaction);
       assertMayChange(staff, [lesson.teacherId]);
@@ -81,18 +82,18 @@ export const changeLesson = implement(
       await checkAdditions(staff, lessons, changes, transaction);
       const everyone = await studentsIn([...lessons, withChanges(lesson, changes)], transaction);
 
+      if (changes.teacherId || changes.studentIds) shareBoardsOf(transaction, lessons);
       return lessons.map((before) => {
         const after = { ...withChanges(before, changes, first), ...teacher };
         assertSound(before, after);
-        const students = studentsOf(after, everyone);
+        const viewerIds = viewersOf(studentsOf(after, everyone));
         const { id, ...fields } = after;
-        transaction.update(db.doc(lessonPath(id)), { ...fields, viewerIds: viewersOf(students) });
-        return { before, after, students };
+        transaction.update(db.doc(lessonPath(id)), { ...fields, viewerIds });
+        return { before, after };
       });
     });
 
-    await Promise.all(updates.filter(({ after }) => !after.inNotebook).map(updateFreshBoard));
-    await shareNotebooksOf(updates.map(({ after }) => after));
+    await finishAll(updates.filter(({ after }) => !after.inNotebook).map(updateFreshBoard));
     await tellFamilies(updates);
   },
   SENDS_MAIL,

@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import { LIMITS, type BoardElement } from '@/domain/board';
-import { lessonSchema, type Lesson } from '@/domain/lessons/lesson';
+import type { Lesson } from '@/domain/lessons/lesson';
 import { nextSectionTop, sectionAt } from '@/domain/lessons/notebook';
 import { headingId, sectionsAmong } from '@/domain/lessons/sections';
 import { assetIdsOf } from '@/domain/library/assetIds';
-import { contactPath, contactSchema, type Contact } from '@/domain/people/contact';
+import type { Contact } from '@/domain/people/contact';
 import { boardPath, boardSchema } from '@/domain/sharing/board';
 import { elementId } from '@/domain/sync/edit';
 import { appendEdit } from '../boards/appendEdit';
 import { boardFields } from '../boards/createBoards';
 import { readLiveElements, requireBoard } from '../boards/log';
-import { changeBoard } from '../boards/people';
 import { db } from '../lib/admin';
 import { findRow, listRows } from '../lib/documents';
 import { copyAssets } from '../media/copyAssets';
 
-async function findNotebook(studentId: string, within?: Transaction) {
+export async function findNotebook(studentId: string, within?: Transaction) {
   const theirs = db.collection('boards').where('notebookOf', '==', studentId);
   return (await listRows(boardSchema, theirs, within))[0];
 }
@@ -37,37 +36,6 @@ export function notebookFor(student: Contact, ownerId: string): Promise<string> 
     transaction.create(db.doc(boardPath(notebook.id)), boardFields(notebook));
     return notebook.id;
   });
-}
-
-/**
- * Keeps a student's notebook with their own teachers, and open to a cover teacher only while that
- * one still has a lesson to teach in it.
- */
-export async function shareNotebook(studentId: string): Promise<void> {
-  const [notebook, student] = await Promise.all([
-    findNotebook(studentId),
-    findRow(contactSchema, contactPath(studentId)),
-  ]);
-  if (!notebook || !student) return;
-  const toTeach = db
-    .collection('lessons')
-    .where('boardId', '==', notebook.id)
-    .where('state', 'in', ['scheduled', 'live']);
-  const teaching = (await listRows(lessonSchema, toTeach)).map(({ teacherId }) => teacherId);
-  const heir = student.teacherIds.includes(notebook.ownerId) ? null : student.teacherIds[0];
-  const ownerId = heir ?? notebook.ownerId;
-  const coverIds = [...new Set([...student.teacherIds, ...teaching])].filter(
-    (id) => id !== ownerId,
-  );
-  await changeBoard(notebook.id, { ownerId, coverIds });
-}
-
-/** Call this once lessons have been booked, changed, started or cancelled. */
-export async function shareNotebooksOf(lessons: readonly Lesson[]): Promise<void> {
-  const studentIds = lessons.flatMap(({ inNotebook, studentIds }) =>
-    inNotebook ? studentIds : [],
-  );
-  await Promise.all([...new Set(studentIds)].map(shareNotebook));
 }
 
 /** The template as it is now, if it still exists. Its paper gives way to the notebook's own. */
@@ -108,5 +76,4 @@ export async function openNotebookSection(lesson: Lesson): Promise<void> {
     appendEdit(transaction, boardId, lesson.teacherId, section);
     transaction.update(db.doc(boardPath(boardId)), { lessonId });
   });
-  await shareNotebooksOf([lesson]);
 }

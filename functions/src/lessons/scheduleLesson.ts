@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/lessons/contracts';
 import { lessonPath, lessonSchema, type Lesson } from '@/domain/lessons/lesson';
@@ -5,15 +6,20 @@ import { startsOf } from '@/domain/lessons/series';
 import type { Contact } from '@/domain/people/contact';
 import { dateOf } from '@/domain/time';
 import { createBoards } from '../boards/createBoards';
+import { requireBoard } from '../boards/log';
+import { studentFields } from '../boards/people';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
+import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
 import { sha256 } from '../lib/sha256';
 import { requireStaff } from '../lib/staff';
 import { requireTemplate } from '../library/templates';
 import { SENDS_MAIL } from '../mail/send';
 import { checkChosenRate, chosenStudents, chosenTeacher } from './choices';
-import { notebookFor, shareNotebooksOf } from './notebook';
+import { shareFreshBoards } from './freshBoards';
+import { notebookFor } from './notebook';
+import { shareNotebooksOf } from './notebookAccess';
 import { studentsIn, viewersOf } from './students';
 import { tellFamilies } from './tellFamilies';
 
@@ -54,14 +60,26 @@ function createFreshBoards(booking: contracts.Booking, lessons: Lesson[], studen
   return createBoards(boards, templateSourceId);
 }
 
+/** Boards are made first, so theirs may be the students of an earlier try, or of a moment ago. */
+async function outdatedBoards(lessons: Lesson[], students: Contact[]) {
+  const fresh = lessons.filter(({ inNotebook }) => !inNotebook);
+  const boards = await Promise.all(fresh.map(({ boardId }) => requireBoard(boardId)));
+  return boards
+    .filter((board) => !isDeepStrictEqual(board, { ...board, ...studentFields(students) }))
+    .map(({ id }) => id);
+}
+
 /** Says whether they are new, which on a retry they are not. */
 function storeOnce(booking: contracts.Booking, lessons: Lesson[]): Promise<boolean> {
-  return db.runTransaction(async (transaction) => {
+  return runWithFollowUps(async (transaction) => {
     const earlier = await findRow(lessonSchema, lessonPath(booking.id), transaction);
     if (earlier && earlier.practiceId !== booking.practiceId) throw new AppError('notAllowed');
     if (earlier) return false;
     // Read again in here, so that a login that is being unlinked cannot keep these lessons.
-    const viewerIds = viewersOf(await studentsIn([booking], transaction));
+    const students = await studentsIn([booking], transaction);
+    const viewerIds = viewersOf(students);
+    shareFreshBoards.after(transaction, await outdatedBoards(lessons, students));
+    shareNotebooksOf(transaction, lessons);
     for (const { id, ...lesson } of lessons) {
       transaction.create(db.doc(lessonPath(id)), { ...lesson, viewerIds });
     }
@@ -88,7 +106,6 @@ export const scheduleLesson = implement(
     if (!notebookId) await createFreshBoards(booking, lessons, students);
     const isNew = await storeOnce(booking, lessons);
 
-    await shareNotebooksOf(lessons);
     if (isNew) await tellFamilies(lessons.map((after) => ({ before: null, after })));
     return { lessonIds: lessons.map(({ id }) => id), boardId: lessons[0].boardId };
   },

@@ -1,19 +1,26 @@
-import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 import { db } from './admin';
 
-const WRITES_AT_ONCE = 500;
+/** A commit may take 10 MiB with its index entries, of which a class's lesson has hundreds. */
+const WRITES_AT_ONCE = 100;
 
-async function writeEach(query: Query, write: (batch: WriteBatch, to: DocumentReference) => void) {
-  const waiting = [...(await query.select().get()).docs];
+export async function writeEach<Item>(
+  items: readonly Item[],
+  write: (transaction: Transaction, item: Item) => void,
+): Promise<void> {
+  const waiting = [...items];
   while (waiting.length > 0) {
-    const batch = db.batch();
-    for (const { ref } of waiting.splice(0, WRITES_AT_ONCE)) write(batch, ref);
-    await batch.commit();
+    const some = waiting.splice(0, WRITES_AT_ONCE);
+    await db.runTransaction(async (transaction) =>
+      some.forEach((item) => write(transaction, item)),
+    );
   }
 }
 
-export const updateAll = (query: Query, fields: object) =>
-  writeEach(query, (batch, reference) => batch.update(reference, fields));
+const matching = async (query: Query) => (await query.select().get()).docs;
 
-export const deleteAll = (query: Query) =>
-  writeEach(query, (batch, reference) => batch.delete(reference));
+export const updateAll = async (query: Query, fields: object) =>
+  writeEach(await matching(query), (transaction, { ref }) => transaction.update(ref, fields));
+
+export const deleteAll = async (query: Query) =>
+  writeEach(await matching(query), (transaction, { ref }) => transaction.delete(ref));

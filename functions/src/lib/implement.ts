@@ -9,6 +9,7 @@ import * as logger from 'firebase-functions/logger';
 import type * as z from 'zod';
 import { toJson, type Audience, type Contract } from '@/domain/contract';
 import { AppError, type ErrorCode } from '@/domain/errors';
+import { GUEST_PREFIX } from '@/domain/sharing/member';
 import { db } from './admin';
 
 export interface Caller {
@@ -33,12 +34,17 @@ const STATUS: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   invalidInput: 'invalid-argument',
 };
 
+type Login = NonNullable<CallableRequest['auth']>;
+
 /** A token issued before the address's real owner claimed the login. */
-const isOusted = async ({ uid, token }: NonNullable<CallableRequest['auth']>) =>
+const isOusted = async ({ uid, token }: Login) =>
   !token.email_verified && !token.guest && (await db.doc(`reclaimedLogins/${uid}`).get()).exists;
 
+/** Firebase lets a guest add a password to their uid, and sign in again without a guest's claims. */
+const isGuestInDisguise = ({ uid, token }: Login) => uid.startsWith(GUEST_PREFIX) && !token.guest;
+
 async function admit({ auth }: CallableRequest, audience: Audience): Promise<Caller | null> {
-  if (!auth || (await isOusted(auth))) {
+  if (!auth || isGuestInDisguise(auth) || (await isOusted(auth))) {
     if (audience === 'anyone') return null;
     throw new AppError('signInRequired');
   }

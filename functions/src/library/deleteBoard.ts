@@ -15,10 +15,14 @@ async function hasOpenLesson(boardId: string): Promise<boolean> {
   return !lessons.empty;
 }
 
-export const deleteBoard = implement(contracts.deleteBoard, async ({ boardId }, caller) => {
-  const { board, grant } = await requireBoardAccess(boardId, caller, 'teach');
-  const onlyCovers = board.ownerId !== caller.uid && grant.via !== 'admin';
-  if (onlyCovers) throw new AppError('notAllowed');
-  if (await hasOpenLesson(boardId)) throw new AppError('boardInUse');
-  await destroyBoard(boardId);
-});
+export const deleteBoard = implement(
+  contracts.deleteBoard,
+  async ({ boardId }, caller) => {
+    const { board, grant } = await requireBoardAccess(boardId, caller, 'teach');
+    const onlyCovers = board.ownerId !== caller.uid && grant.via !== 'admin';
+    if (onlyCovers) throw new AppError('notAllowed');
+    if (await hasOpenLesson(boardId)) throw new AppError('boardInUse');
+    await destroyBoard(boardId);
+  },
+  { timeoutSeconds: 540 },
+);

@@ -2,7 +2,7 @@ import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/library/contracts';
 import { boardPath, type Board } from '@/domain/sharing/board';
 import { requireBoardAccess } from '../boards/access';
-import { changeBoard } from '../boards/people';
+import { renameBoard } from '../boards/people';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
 import { assertManagesTeam, requireStaff } from '../lib/staff';
@@ -21,7 +21,7 @@ export const updateBoard = implement(contracts.updateBoard, async (input, caller
   const { board } = await requireBoardAccess(input.boardId, caller, 'teach');
   switch (input.change) {
     case 'rename':
-      return changeBoard(board.id, { title: input.title });
+      return renameBoard(board.id, input.title);
     case 'share':
       return share(board, caller.uid, input.sharedWithTeam);
     case 'finishUpload':

@@ -14,13 +14,16 @@ export async function copyAssets(
   if (ids.length === 0 || fromBoardId === toBoardId) return [];
   // In a transaction, so that the sweep cannot take a file between the read and the write.
   return db.runTransaction(async (transaction) => {
-    const sources = await transaction.getAll(
-      ...ids.map((id) => db.doc(assetPath(fromBoardId, id))),
-    );
-    for (const source of sources.filter(({ exists }) => exists)) {
-      const asset = { ...source.data(), boardId: toBoardId, addedBy: null, onlyThumbnail: false };
+    const on = (boardId: string) =>
+      transaction.getAll(...ids.map((id) => db.doc(assetPath(boardId, id))));
+    const [sources, held] = await Promise.all([on(fromBoardId), on(toBoardId)]);
+    sources.forEach((source, index) => {
+      if (!source.exists) return;
+      // A board keeps its own upload of the same file, which nothing would ever delete otherwise.
+      const file = held[index]?.data() ?? source.data();
+      const asset = { ...file, boardId: toBoardId, addedBy: null, onlyThumbnail: false };
       transaction.set(db.doc(assetPath(toBoardId, source.id)), asset);
-    }
+    });
     return sources.filter(({ exists }) => !exists).map(({ id }) => id);
   });
 }

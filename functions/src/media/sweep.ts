@@ -1,10 +1,8 @@
 import { mediaPath } from '@/domain/documents/asset';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
+import { MOST_A_SWEEP, workThrough } from '../lib/workThrough';
 import { reservations, reservationSchema } from './reservations';
-
-const FILES_PER_SWEEP = 500;
-const FILES_AT_ONCE = 20;
 
 /** Deletes a file that no board holds. With `dueBy`, not if it has been reserved again since. */
 export async function deleteIfUnheld(mediaId: string, dueBy?: Date): Promise<void> {
@@ -29,10 +27,6 @@ export async function deleteIfUnheld(mediaId: string, dueBy?: Date): Promise<voi
 
 /** Clears abandoned uploads, and files whose last board has let them go. */
 export async function sweepMedia(now: Date): Promise<void> {
-  const { docs } = await reservations.where('checkAt', '<=', now).limit(FILES_PER_SWEEP).get();
-  for (let start = 0; start < docs.length; start += FILES_AT_ONCE) {
-    await Promise.all(
-      docs.slice(start, start + FILES_AT_ONCE).map(({ id }) => deleteIfUnheld(id, now)),
-    );
-  }
+  const { docs } = await reservations.where('checkAt', '<=', now).limit(MOST_A_SWEEP).get();
+  await workThrough(docs, ({ id }) => deleteIfUnheld(id, now));
 }

@@ -4,10 +4,25 @@ import { teamMemberPath } from '@/domain/organisation/practice';
 import { requireProfile } from '../accounts/profiles';
 import { removeTeacherFromBoards } from '../boards/staffAccess';
 import { db } from '../lib/admin';
+import { defineFollowUp, runWithFollowUps } from '../lib/followUps';
 import { findStaff } from '../lib/staff';
 import { changeContacts, contactsWith } from '../people/contacts';
 import { openPractice } from './openPractice';
 import { workingIn } from './workplace';
+
+/** Closes a former teacher's boards and codes, and frees their students for someone else. */
+const handBackWork = defineFollowUp('formerTeacher', async (practiceId, uid) => {
+  if (await findStaff(uid, practiceId)) return;
+  await removeTeacherFromBoards(practiceId, uid);
+  await changeContacts(async (transaction) =>
+    (await contactsWith('practiceId', practiceId, transaction))
+      .filter(({ teacherIds }) => teacherIds.includes(uid))
+      .map((contact) => ({
+        ...contact,
+        teacherIds: contact.teacherIds.filter((id) => id !== uid),
+      })),
+  );
+});
 
 /** Ends a teacher's access. A founder whose only practice became this centre gets a new one. */
 export async function dropFromTeam(transaction: Transaction, practiceId: string, uid: string) {
@@ -22,22 +37,8 @@ export async function dropFromTeam(transaction: Transaction, practiceId: string,
     practiceIds: other ? kept : [next.id],
     ...(profile.practiceId === practiceId && workingIn(next, other?.member.role ?? 'admin')),
   });
+  handBackWork.after(transaction, [practiceId, uid]);
 }
 
-/** Closes a former teacher's boards and codes, and frees their students for someone else. */
-export async function handBackWork(practiceId: string, uid: string): Promise<void> {
-  await removeTeacherFromBoards(practiceId, uid);
-  await changeContacts(async (transaction) =>
-    (await contactsWith('practiceId', practiceId, transaction))
-      .filter(({ teacherIds }) => teacherIds.includes(uid))
-      .map((contact) => ({
-        ...contact,
-        teacherIds: contact.teacherIds.filter((id) => id !== uid),
-      })),
-  );
-}
-
-export async function leaveCentre(practiceId: string, uid: string): Promise<void> {
-  await db.runTransaction((transaction) => dropFromTeam(transaction, practiceId, uid));
-  await handBackWork(practiceId, uid);
-}
+export const leaveCentre = (practiceId: string, uid: string) =>
+  runWithFollowUps((transaction) => dropFromTeam(transaction, practiceId, uid));

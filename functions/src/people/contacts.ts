@@ -1,14 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
-import { profilePath } from '@/domain/accounts/profile';
 import { contactPath, contactSchema, type Contact } from '@/domain/people/contact';
 import { withFamilyTies } from '@/domain/people/family';
-import { shareNotebook } from '../lessons/notebook';
-import { refreshViewers } from '../lessons/viewers';
+import { shareNotebooks } from '../lessons/notebookAccess';
 import { db } from '../lib/admin';
 import { updateAll } from '../lib/bulk';
 import { findRow, listRows, requireRow } from '../lib/documents';
-import { refreshWrapUpViewers } from '../wrapUp/wrapUps';
+import { runWithFollowUps } from '../lib/followUps';
+import { refreshViewers } from './viewers';
 
 export const findContact = (contactId: string, within?: Transaction) =>
   findRow(contactSchema, contactPath(contactId), within);
@@ -40,49 +39,27 @@ async function readFamilies(transaction: Transaction, changed: Contact[]) {
   return byId([...stored, ...families.flat()]);
 }
 
-const audienceOf = ({ viewerIds, teacherIds }: Contact) => ({ viewerIds, teacherIds });
+function spreadAccess(transaction: Transaction, stored: Contact, student: Contact): void {
+  const differs = (field: keyof Contact) => !isDeepStrictEqual(stored[field], student[field]);
+  if (differs('viewerIds')) refreshViewers.after(transaction, [student.id]);
+  if (differs('teacherIds')) shareNotebooks.after(transaction, [student.id]);
+}
 
-/**
- * Stores contacts, and what follows for their relatives. It reads before it writes. Returns those
- * who are now seen by other logins than before, for `spreadAccess` once the transaction is done.
- */
-export async function storeContacts(transaction: Transaction, changed: Contact[]) {
+/** Stores contacts, and what follows for their relatives. It reads before it writes. */
+export async function storeContacts(transaction: Transaction, changed: Contact[]): Promise<void> {
   const before = await readFamilies(transaction, changed);
-  const after = withFamilyTies([...byId([...before.values(), ...changed]).values()]);
-  for (const contact of after) {
+  for (const contact of withFamilyTies([...byId([...before.values(), ...changed]).values()])) {
     const { id, ...fields } = contact;
-    if (isDeepStrictEqual(contact, before.get(id))) continue;
+    const stored = before.get(id);
+    if (isDeepStrictEqual(contact, stored)) continue;
     transaction.set(db.doc(contactPath(id)), fields);
-  }
-  return after.filter((contact) => {
-    const stored = before.get(contact.id);
-    return stored && !isDeepStrictEqual(audienceOf(contact), audienceOf(stored));
-  });
-}
-
-async function noteParentOf(uid: string) {
-  const viewers = (await contactsWith('userId', uid)).flatMap(({ viewerIds }) => viewerIds);
-  await db.doc(profilePath(uid)).update({ parentId: viewers.find((id) => id !== uid) ?? null });
-}
-
-/** Brings all that copies a student's family or teachers in line with their contact. */
-export async function spreadAccess(contacts: Contact[]): Promise<void> {
-  // One at a time, since brothers and sisters can share lessons.
-  for (const student of contacts.filter(({ kind }) => kind === 'student')) {
-    await Promise.all([refreshViewers(student.id), refreshWrapUpViewers(student)]);
-    await shareNotebook(student.id);
-    if (student.userId) await noteParentOf(student.userId);
+    if (stored?.kind === 'student') spreadAccess(transaction, stored, contact);
   }
 }
 
 /** Stores the contacts that `change` returns, and updates who sees their lessons and boards. */
-export async function changeContacts(change: (transaction: Transaction) => Promise<Contact[]>) {
-  await spreadAccess(
-    await db.runTransaction(async (transaction) =>
-      storeContacts(transaction, await change(transaction)),
-    ),
-  );
-}
+export const changeContacts = (change: (transaction: Transaction) => Promise<Contact[]>) =>
+  runWithFollowUps(async (transaction) => storeContacts(transaction, await change(transaction)));
 
 export const spreadPracticeName = (practiceId: string, practiceName: string) =>
   updateAll(db.collection('contacts').where('practiceId', '==', practiceId), { practiceName });

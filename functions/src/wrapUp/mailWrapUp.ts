@@ -41,5 +41,5 @@ export const mailWrapUp = implement(
     });
     if ((await Promise.all(sending)).includes(false)) throw new AppError('wrapUpNotMailed');
   },
-  { ...SENDS_MAIL, memory: '512MiB' },
+  { ...SENDS_MAIL, memory: '1GiB', timeoutSeconds: 300 },
 );

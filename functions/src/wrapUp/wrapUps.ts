@@ -1,10 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
 import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
-import type { Contact } from '@/domain/people/contact';
 import { wrapUpSchema } from '@/domain/wrapUp/wrapUp';
 import { db } from '../lib/admin';
-import { updateAll } from '../lib/bulk';
 import { listRows, requireRow } from '../lib/documents';
 import { assertMayChange, requireStaff } from '../lib/staff';
 
@@ -17,6 +15,3 @@ export async function requireTaughtLesson(uid: string, lessonId: string, within?
   if (lesson.state !== 'completed') throw new AppError('wrapUpTooEarly');
   return lesson;
 }
-
-export const refreshWrapUpViewers = ({ id, viewerIds }: Contact) =>
-  updateAll(db.collection('wrapUps').where('studentId', '==', id), { viewerIds });

@@ -16,6 +16,7 @@ export type BillingErrorCode =
   | 'packageIsDefault'
   | 'packageDeactivated'
   | 'cannotStartLesson'
+  | 'notebookInUse'
   | 'cannotEndLesson'
   | 'spanWidened'
   | 'spanBackwards'

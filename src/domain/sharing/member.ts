@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { documentId } from '../fields';
+import { documentId, instant } from '../fields';
 import { boardPath, scopeSchema } from './board';
 
 /** A `teacher` runs the board, even as its admin or a mere owner; a `colleague` only looks. */
@@ -19,9 +19,14 @@ export const memberSchema = z.object({
   practiceId: documentId.nullable(),
   /** Names the code that let them in, without giving it away to other members. */
   inviteId: documentId.nullable(),
+  /** When that code let them in. They read no chat from before. */
+  joinedAt: instant.optional(),
 });
 
 export type Member = z.infer<typeof memberSchema>;
+
+/** Begins the uid of everyone who joined without an account. firestore.rules has it too. */
+export const GUEST_PREFIX = 'guest-';
 
 export const membersPath = (boardId: string) => `${boardPath(boardId)}/members`;
 export const memberPath = (boardId: string, uid: string) => `${membersPath(boardId)}/${uid}`;

@@ -10,10 +10,12 @@ export const callersOf = (boardId: string) =>
     orderBy: [['joinedAt', 'asc']],
   }) as const;
 
-export const latestChatOf = (boardId: string) =>
+/** Someone who came with a code may ask only for what was written since. */
+export const latestChatOf = (boardId: string, since = new Date(0)) =>
   ({
     collection: chatPath(boardId),
     schema: chatMessageSchema,
+    where: [['sentAt', '>=', since]],
     orderBy: [['sentAt', 'desc']],
     limit: 100,
   }) as const;

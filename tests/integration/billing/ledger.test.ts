@@ -5,7 +5,7 @@ import { prepaidLessons } from '@/domain/billing/ledger';
 import { importStudents } from '@/domain/importing/contracts';
 import { lessonPath } from '@/domain/lessons/lesson';
 import { shiftDate } from '@/domain/time';
-import { balancesOf, entriesForLesson, packagesOf } from '@/services/api/billing.api';
+import { balancesIn, balancesOf, entriesForLesson, packagesOf } from '@/services/api/billing.api';
 import { adminDb } from '../../../dev/node/admin';
 import { createPerson } from '../../../dev/node/client';
 import { addPackage, pay, storedBalance, teachLesson, today } from '../../support/billing';
@@ -128,4 +128,19 @@ test('importing again adds nobody and no money, even after a rename', async () =
   expect(Object.keys(await contacts())).toHaveLength(3);
   expect(await tutor.database.list(packagesOf(practiceId))).toHaveLength(2);
   expect(await storedBalance(grace.id)).toBe(-6500);
+});
+
+test('an import too large for one commit still gives siblings one parent, package and balance', async () => {
+  const tutor = await createPerson('teacher');
+  const { practiceId } = tutor;
+  const rows = Array.from({ length: 201 }, (_, index) => ({
+    student: { name: `Student ${index}`, email: null },
+    parent: index % 200 ? null : { name: 'Grace Okafor', email: null },
+    rate: { basis: 'hourly', rateMinor: 4000 },
+    currency: 'EUR',
+    openingMinor: index % 200 ? 0 : -1000 - index,
+  }));
+  expect(await tutor.call(importStudents, { practiceId, rows })).toEqual({ added: 201 });
+  expect(await tutor.database.list(packagesOf(practiceId))).toHaveLength(1);
+  expect(await tutor.database.list(balancesIn(practiceId))).toMatchObject([{ amountMinor: -2200 }]);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EmailAuthProvider, linkWithCredential, signInWithCredential } from 'firebase/auth';
 import * as z from 'zod';
 import {
   joinWithCode,
@@ -165,6 +166,26 @@ test('a notebook has one code and one identity, which a replaced code no longer 
   await expect(join(code)).rejects.toThrow('codeRevoked');
   await expect(readEdits(laptop, boardId)).rejects.toThrow('notAllowed');
   await expect(enter(laptop, boardId)).rejects.toThrow('notAllowed');
+});
+
+test('a notebook’s guest cannot outlast their code by adding a password', async () => {
+  const { code, boardId } = await sharedBoard({ notebookOf: randomUUID() });
+  const former = await joinAsGuest(code);
+  const password = EmailAuthProvider.credential(`${randomUUID()}@chalkhour.test`, randomUUID());
+  await linkWithCredential(former.auth.currentUser, password);
+  await signInWithCredential(former.auth, password);
+
+  await createGuest(teacher, boardId);
+  await expect(readEdits(former, boardId)).rejects.toThrow('notAllowed');
+  await expect(enter(former, boardId)).rejects.toThrow('signInRequired');
+});
+
+test('removing a guest closes no code of another board', async () => {
+  const { code, inviteId } = await sharedBoard();
+  const namesake = await sharedBoard({}, { inviteId });
+  const { uid } = await joinAsGuest(namesake.code);
+  await teacher.call(removeParticipant, { boardId: namesake.boardId, uid });
+  await expect(join(code)).resolves.toHaveProperty('token');
 });
 
 test('after 40 wrong codes an address must wait, even with a right one', async () => {

@@ -2,11 +2,13 @@ import { createHmac } from 'node:crypto';
 import * as z from 'zod';
 import { getRelay } from '@/domain/call/contracts';
 import { removeParticipant } from '@/domain/sharing/contracts';
+import { latestChatOf } from '@/services/api/call.api';
+import { membershipOf } from '@/services/api/sharing.api';
 import { SERVER_TIME } from '@/services/firebase/database';
 import { SECRETS } from '../../../dev/addresses';
 import { adminDb } from '../../../dev/node/admin';
 import { createClient, createPerson } from '../../../dev/node/client';
-import { createBoardFor, createGuest } from '../../support/boards';
+import { createBoardFor, createGuest, enter } from '../../support/boards';
 
 let teacher, leo, ana, stranger, boardId;
 
@@ -89,11 +91,25 @@ test('heartbeats carry the server’s time, and stretch over no silence', async 
 
 test('a chat message is its writer’s, bounded, and never changed', async () => {
   await set(leo, 'chat/a', message(leo, 'π'.repeat(1000)));
-  expect(await list(ana, 'chat')).toHaveLength(1);
+  expect(await list(teacher, 'chat')).toHaveLength(1);
   await refused(set(ana, 'chat/b', message(leo)));
   await refused(set(leo, 'chat/a', message(leo, 'Edited')));
   await refused(set(leo, 'chat/b', message(leo, 'x'.repeat(1001))));
   await refused(set(leo, 'chat/b', message(leo, 7)));
+});
+
+test('a guest reads only the chat written since they joined, also on coming back', async () => {
+  await set(teacher, 'chat/before', message(teacher, 'Before'));
+  const late = await createGuest(teacher, boardId);
+  await set(teacher, 'chat/since', message(teacher, 'Since'));
+  await enter(late, boardId);
+
+  const { joinedAt } = await late.database.get(membershipOf(boardId, late.uid));
+  expect(await late.database.list(latestChatOf(boardId, joinedAt))).toMatchObject([
+    { text: 'Since' },
+  ]);
+  await refused(late.database.list(latestChatOf(boardId)));
+  await refused(late.database.get({ document: under('chat/before'), schema: z.unknown() }));
 });
 
 test('only the server says that a lesson is live', async () => {

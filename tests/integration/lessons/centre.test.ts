@@ -1,13 +1,15 @@
 import { startLesson } from '@/domain/billing/contracts';
 import * as contracts from '@/domain/lessons/contracts';
+import { HOUR_MS } from '@/domain/time';
 import { lessonById, lessonsFrom } from '@/services/api/lessons.api';
 import { contactById } from '@/services/api/people.api';
 import { adminDb } from '../../../dev/node/admin';
-import { addPackage } from '../../support/billing';
+import { addPackage, teachLesson } from '../../support/billing';
 import { enter } from '../../support/boards';
+import { finishFollowUps } from '../../support/followUps';
 import { bookLesson, storedLesson } from '../../support/lessons';
 import { createCentre, hireTeacher, setPlan } from '../../support/organisation';
-import { addStudent } from '../../support/people';
+import { addStudent, editContact } from '../../support/people';
 
 const refused = (call, code = 'notAllowed') => expect(call).rejects.toMatchObject({ code });
 
@@ -64,6 +66,27 @@ test.each([false, true])(
     await refused(enter(cover, lesson.boardId));
   },
 );
+
+test('a cover teacher keeps a notebook for the wrap-up, and loses it an hour after End', async () => {
+  const child = await addStudent(admin, { teacherIds: [priya.uid] });
+  const inNotebook = { studentIds: [child.id], inNotebook: true };
+  const { id, boardId } = await teachLesson(admin, { ...inNotebook, teacherId: cover.uid });
+  await bookForPriya(inNotebook);
+  await enter(cover, boardId);
+
+  await adminDb.doc(`lessons/${id}`).update({ endedAt: new Date(Date.now() - HOUR_MS) });
+  await finishFollowUps(child.id);
+  await refused(enter(cover, boardId));
+  await enter(priya, boardId);
+});
+
+test('a student’s last teacher loses the notebook with the student', async () => {
+  const child = await addStudent(admin, { teacherIds: [priya.uid] });
+  const { lessonIds, boardId } = await bookForPriya({ studentIds: [child.id], inNotebook: true });
+  await admin.call(contracts.cancelLessons, { practiceId, lessonIds });
+  await editContact(admin, child, { teacherIds: [] });
+  await refused(enter(priya, boardId));
+});
 
 test('past due, an admin reads the team’s lessons but changes none, and teachers carry on', async () => {
   const lesson = await bookForPriya();

@@ -1,4 +1,4 @@
-import { startLesson } from '@/domain/billing/contracts';
+import { endLesson, startLesson } from '@/domain/billing/contracts';
 import { boundsOf } from '@/domain/board';
 import { changeLesson } from '@/domain/lessons/contracts';
 import { sectionsAmong } from '@/domain/lessons/sections';
@@ -37,6 +37,17 @@ test('each lesson opens one dated section, with its template, in the student’s
   const strokes = elements.filter(({ kind }) => kind === 'stroke');
   expect(strokes).toHaveLength(1);
   expect(boundsOf(strokes[0]).minY).toBeGreaterThan(sections[1].y);
+});
+
+test('a lesson left open is not billed for the next one’s call, which must wait for its End', async () => {
+  const online = { studentIds: [(await addStudent(teacher)).id], withCall: true };
+  const [wrong, right] = [await inNotebook(online), await inNotebook(online)];
+  await teacher.call(startLesson, { lessonId: wrong.id });
+  await expect(teacher.call(startLesson, { lessonId: right.id })).rejects.toThrow('notebookInUse');
+
+  const now = { startedAt: new Date(), endedAt: new Date() };
+  await teacher.call(endLesson, { lessonId: wrong.id, outcome: 'mistake', ...now });
+  await teacher.call(startLesson, { lessonId: right.id });
 });
 
 test('no other student is let into a notebook', async () => {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { tombstoneOf } from '@/domain/board';
 import { createBoard, deleteBoard, updateBoard } from '@/domain/library/contracts';
 import { searchKeyFor } from '@/domain/library/searchKeys';
@@ -139,4 +139,12 @@ test('an admin shares a template with the team while the plan is active', async 
   }
   await setPlan(admin, 'active');
   expect(await titles(teacher, shared)).toEqual(['Starter']);
+});
+
+test('a teacher cannot have a centre’s lesson taught on a board of their private practice', async () => {
+  const teacher = await hireTeacher(await createCentre());
+  const id = randomUUID();
+  const boardId = createHash('sha256').update(id).digest('hex').slice(0, 32);
+  await create(teacher, { boardId, practiceId: teacher.privatePracticeId });
+  await refused(bookLesson(teacher, { id }));
 });

@@ -160,3 +160,12 @@ test('a file is stored once and goes with its last board; an abandoned upload go
   await runSweep();
   await eventually(async () => expect(await stored(`${path}/chunks/0`)).toBeUndefined());
 });
+
+test('pasting a file that a board already holds leaves no upload behind for ever', async () => {
+  const [store, file, second] = [mediaStoreOf(teacher), someImage(), await createBoardFor(teacher)];
+  const assetId = await mediaStoreOf(guest).put(onBoard(boardId), file);
+  const path = await storagePathOf(boardId, assetId);
+  await store.put(onBoard(second), file);
+  await store.copy([assetId], onBoard(second), onBoard(boardId));
+  expect(await storagePathOf(boardId, assetId)).toBe(path);
+});

@@ -225,6 +225,7 @@ export const billingErrors: Record<BillingErrorCode, string> = {
   packageIsDefault: 'This package is still a default. Choose another default first.',
   packageDeactivated: 'This package has been deactivated. Choose another.',
   cannotStartLesson: 'This lesson has already ended, or was cancelled.',
+  notebookInUse: 'Another lesson is under way in this notebook. End that one first.',
   cannotEndLesson: 'This lesson was started, ended or cancelled in the meantime.',
   spanWidened: 'You can shorten the lesson, but not go back before Start or on past now.',
   spanBackwards: 'The end can’t be before the start.',

@@ -1,0 +1,18 @@
+import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
+import { changeBoard } from '../boards/people';
+import { findRow } from '../lib/documents';
+import { finishAll } from '../lib/finishAll';
+import { defineFollowUp } from '../lib/followUps';
+import { studentsIn } from './students';
+
+const shareBoard = (boardId: string) =>
+  changeBoard(boardId, async (within, { lessonId }) => {
+    const lesson = lessonId && (await findRow(lessonSchema, lessonPath(lessonId), within));
+    if (!lesson) return {};
+    return { ownerId: lesson.teacherId, students: await studentsIn([lesson], within) };
+  });
+
+/** Gives boards that were each made for one lesson the teacher and students that it has now. */
+export const shareFreshBoards = defineFollowUp('freshBoards', (...boardIds) =>
+  finishAll(boardIds.map(shareBoard)),
+);
