@@ -35,8 +35,12 @@ function clockIn(timeZone: string): Intl.DateTimeFormat {
   return clock;
 }
 
+/** On Android, Hermes writes the hour after midnight as 24, whichever cycle it is asked for. */
+export const formatMoment = (format: Intl.DateTimeFormat, moment: Date) =>
+  format.format(moment).replace(/\b24(?=[:.]\d)/, '00');
+
 export function wallClockOf(moment: Date, timeZone: string): WallClock {
-  const [month, day, year, hour, minute] = clockIn(timeZone).format(moment).split(/\D+/);
+  const [month, day, year, hour, minute] = formatMoment(clockIn(timeZone), moment).split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 

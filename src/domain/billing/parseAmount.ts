@@ -22,6 +22,8 @@ function marksOf(currency: string): string[] {
     currency,
     symbol('symbol'),
     narrow,
+    // Hermes has no narrow symbols, and gives CA$ for $.
+    narrow.replace(/^[A-Z]+(?=[$¥])/, ''),
     currency.slice(0, 2) + narrow,
     word,
     `${word}s`,

@@ -1,3 +1,4 @@
+import { formatMoment } from '@/domain/time';
 import { deviceLocale, deviceUses24Hours } from '../device/locale';
 
 export type DateFormats = ReturnType<typeof createDateFormats>;
@@ -5,8 +6,10 @@ export type DateFormats = ReturnType<typeof createDateFormats>;
 function createDateFormats(timeZone: string) {
   const writer = (options: Intl.DateTimeFormatOptions) => {
     let format: Intl.DateTimeFormat | undefined;
-    return (date: Date) =>
-      (format ??= new Intl.DateTimeFormat(deviceLocale(), { ...options, timeZone })).format(date);
+    return (date: Date) => {
+      format ??= new Intl.DateTimeFormat(deviceLocale(), { ...options, timeZone });
+      return formatMoment(format, date);
+    };
   };
   const clock: Intl.DateTimeFormatOptions = deviceUses24Hours()
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
