@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { afterModalCloses } from '@/services/device/afterModalCloses';
 
 export interface Question {
   title: string;
@@ -20,7 +21,7 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useQuestionStore.setState({ question: null });
-      resolve(confirmed);
+      afterModalCloses(() => resolve(confirmed));
     };
     useQuestionStore.setState({ question: { ...question, answer } });
   });

@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import * as z from 'zod';
@@ -56,8 +57,11 @@ test('the time picker deals in wall-clock time, whatever the phone’s zone', ()
   const onChange = jest.fn();
   renderInApp(() => <DateTimeField mode="time" label="Start" value="18:00" onChange={onChange} />);
   if (Platform.OS === 'android') press(/^Start/);
-  const picker = screen.UNSAFE_getByType('DateTimePicker');
-  expect(picker.props).toMatchObject({ timeZoneName: 'UTC', value: new Date('2000-01-01T18:00Z') });
-  fireEvent(picker, 'valueChange', {}, new Date('2000-01-01T02:30Z'));
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  expect(picker).toMatchObject({ timeZoneName: 'UTC', value: new Date('2000-01-01T18:00Z') });
+  picker.onValueChange({}, new Date('2000-01-01T02:30Z'));
   expect(onChange).toHaveBeenCalledWith('02:30');
 });

@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, IconButton, ListRow, Stack, type Glyph } from '@/design-system';
+import { afterModalCloses } from '@/services/device/afterModalCloses';
 import { Dialog } from './Dialog';
 
 export interface MenuItem {
@@ -34,7 +35,7 @@ export function Menu({ title, items, onClose }: MenuProps & { onClose: () => voi
                 trailing={null}
                 onPress={() => {
                   onClose();
-                  item.onPress();
+                  afterModalCloses(item.onPress);
                 }}
               />
             ),

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+import { afterModalCloses } from '@/services/device/afterModalCloses';
 
 export interface ScreenModalProps {
   title: string;
@@ -7,10 +8,36 @@ export interface ScreenModalProps {
   children: ReactNode;
 }
 
+/** On iOS the app, and each modal, presents one modal at a time, and never shows a second. */
+function createQueue() {
+  const waiting: (() => void)[] = [];
+  return function join(show: () => void) {
+    waiting.push(show);
+    waiting[0]?.();
+    return () =>
+      afterModalCloses(() => {
+        waiting.splice(waiting.indexOf(show), 1);
+        waiting[0]?.();
+      });
+  };
+}
+
+const QueueContext = createContext(createQueue());
+
+function useHasTurn(): boolean {
+  const join = use(QueueContext);
+  const mustQueue = Platform.OS === 'ios';
+  const [hasTurn, setHasTurn] = useState(!mustQueue);
+  useLayoutEffect(() => (mustQueue ? join(() => setHasTurn(true)) : undefined), [mustQueue, join]);
+  return hasTurn;
+}
+
 /** A clear layer over the whole screen, which holds the focus and answers Escape and Back. */
 export function ScreenModal({ title, onClose, children }: ScreenModalProps) {
+  const [innerQueue] = useState(createQueue);
   return (
     <Modal
+      visible={useHasTurn()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -18,7 +45,7 @@ export function ScreenModal({ title, onClose, children }: ScreenModalProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      {children}
+      <QueueContext value={innerQueue}>{children}</QueueContext>
     </Modal>
   );
 }

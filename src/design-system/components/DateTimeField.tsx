@@ -1,59 +1,60 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { DateTimeFieldProps } from './DateTimeField.types';
 import { Field } from './Field';
 import { PickerField } from './PickerField';
 
 // The picker works in UTC, where every wall-clock time exists exactly once.
+const timeZone = 'UTC';
+
 const MODES = {
   date: {
     icon: Calendar,
     read: (value: string) => new Date(value ? `${value}T12:00Z` : Date.now()),
     write: (date: Date) => date.toISOString().slice(0, 10),
-    display: { dateStyle: 'medium', timeZone: 'UTC' },
+    show: (date: Date) =>
+      new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeZone }).format(date),
   },
   time: {
     icon: Clock,
     read: (value: string) => new Date(`2000-01-01T${value || '09:00'}Z`),
     write: (date: Date) => date.toISOString().slice(11, 16),
-    display: { timeStyle: 'short', timeZone: 'UTC' },
+    // Android writes the hour after midnight as 24.
+    show: (date: Date) =>
+      new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone })
+        .format(date)
+        .replace(/^24/, '00'),
   },
-} as const;
+};
 
 export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps) {
-  const [open, setOpen] = useState(false);
-  const { icon, read, write, display } = MODES[mode];
+  const { icon, read, write, show } = MODES[mode];
   const isIos = Platform.OS === 'ios';
-  const picker = (
-    <DateTimePicker
-      accessibilityLabel={field.label}
-      mode={mode}
-      value={read(value)}
-      timeZoneName="UTC"
-      onValueChange={(_event, date) => {
-        setOpen(false);
-        onChange(write(date));
-      }}
-      onDismiss={() => setOpen(false)}
-      style={styles.picker}
-    />
-  );
+  const picking = {
+    mode,
+    value: read(value),
+    timeZoneName: timeZone,
+    onValueChange: (_event: unknown, date: Date) => onChange(write(date)),
+  };
 
-  // iOS draws a button with its own pop-over, which cannot be empty; Android opens a dialog.
-  if (isIos && value) return <Field {...field}>{picker}</Field>;
+  // iOS draws a button with its own pop-over, which cannot be empty.
+  if (isIos && value) {
+    return (
+      <Field {...field}>
+        <DateTimePicker {...picking} accessibilityLabel={field.label} style={styles.picker} />
+      </Field>
+    );
+  }
   return (
-    <>
-      <PickerField
-        {...field}
-        icon={icon}
-        text={value && new Intl.DateTimeFormat(undefined, display).format(read(value))}
-        onPress={() => (isIos ? onChange(write(read(value))) : setOpen(true))}
-      />
-      {open && picker}
-    </>
+    <PickerField
+      {...field}
+      icon={icon}
+      text={value && show(picking.value)}
+      // As a component, Android's dialog goes back to `value` whenever the form is drawn again.
+      onPress={() => (isIos ? onChange(write(picking.value)) : DateTimePickerAndroid.open(picking))}
+    />
   );
 }
 

@@ -18,7 +18,7 @@ import { ImportBanners } from '../components/ImportBanners';
 import { ImportQuestion } from '../components/ImportQuestion';
 import { PageNavigator } from '../components/PageNavigator';
 import { UploadBanners } from '../components/UploadBanners';
-import { afterMenuCloses, hasCamera } from '../device';
+import { hasCamera } from '../device';
 import { createImporter } from '../importer';
 import { insertFile } from '../insertFile';
 import { useIncomingFiles } from './useIncomingFiles';
@@ -44,7 +44,7 @@ export function useDocumentParts({ board, editor }: ExtensionProps): BoardParts 
 
   const from = (picker: () => Promise<PickedFile[]>) => () => {
     warmUpEngine();
-    importer.pick(() => afterMenuCloses(picker));
+    importer.pick(picker);
   };
 
   const Picture = useCallback(
