@@ -10,6 +10,7 @@ import { EmptyCallBanner } from './components/EmptyCallBanner';
 import { Movable } from './components/Movable';
 import { NoRouteBanner } from './components/NoRouteBanner';
 import { Preview } from './components/Preview';
+import { useBackGuard } from './hooks/useBackGuard';
 import { useCall } from './hooks/useCall';
 import { useCallers } from './hooks/useCallers';
 import { useLessonCall } from './hooks/useLessonCall';
@@ -24,6 +25,7 @@ export function useCallParts({ board }: ExtensionProps): BoardParts {
   const [collapsed, setCollapsed] = useState(false);
   const othersInCall = callers !== null;
   const joined = stage === 'joined';
+  useBackGuard(joined);
 
   const invite = useEffectEvent(() => {
     const action = { label: t('answer'), onPress: () => send({ type: 'open' }) };

@@ -1,7 +1,7 @@
 import { backgroundService, emit, inCall, webRtc } from './webRtcModule';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { createStore } from 'zustand';
 import { callExtension } from '@/features/call';
 import { openMeshSession } from '@/services/call/mesh/session';
@@ -169,6 +169,19 @@ test('a phone previews, joins, flips its camera, routes its sound, recovers and 
   expect(database.update.mock.lastCall[1]).toMatchObject({ left: true });
   expect(database.remove).toHaveBeenCalledWith('boards/board/callers/a-maya');
 });
+
+if (Platform.OS === 'android') {
+  test('Back asks before it leaves a call', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    allowDevices(true);
+    await openPreview();
+    await joinLeo();
+    const [, goBack] = listen.mock.lastCall;
+    await act(async () => expect(goBack()).toBe(true));
+    await press('Stay');
+    expect(screen.getByText('Connected')).toBeOnTheScreen();
+  });
+}
 
 test('in Expo Go, the stand-in shows the camera and a clip without touching WebRTC', async () => {
   allowDevices(true);

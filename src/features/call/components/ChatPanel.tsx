@@ -1,7 +1,7 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Dialog } from '@/components';
 import { Card, Heading, IconButton, Row, space, TextField } from '@/design-system';
 import { LONGEST_MESSAGE } from '@/domain/call/chat';
@@ -37,8 +37,9 @@ export function ChatPanel({ board, chat }: { board: OpenBoard; chat: Chat }) {
     />
   );
 
-  return compact ? (
-    <Dialog title={t('chat.title')} onClose={chat.toggle} footer={composer}>
+  // A browser scrolls a field clear of a tablet's keyboard; in the app only a dialog makes way.
+  return compact || Platform.OS !== 'web' ? (
+    <Dialog scrollsItself title={t('chat.title')} onClose={chat.toggle} footer={composer}>
       {messages}
     </Dialog>
   ) : (

@@ -9,6 +9,12 @@ export const call = {
   answer: 'Join them',
   notNow: 'Not now',
   leave: 'Leave call',
+  goingBack: {
+    title: 'Leave the board?',
+    message: 'You will leave the call too.',
+    confirm: 'Leave',
+    stay: 'Stay',
+  },
   collapse: 'Collapse call',
   expand: 'Expand call',
   preview: {
