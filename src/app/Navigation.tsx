@@ -21,7 +21,7 @@ export function Navigation() {
   const { t } = useTranslation();
   const { appUrl } = useServices().settings;
   const links = useMemo(
-    () => linksFor([createURL(''), appUrl], TAB_ROUTES, STACK_ROUTES),
+    () => linksFor([createURL('/'), appUrl], TAB_ROUTES, STACK_ROUTES),
     [appUrl],
   );
   return (

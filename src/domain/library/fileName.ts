@@ -1,5 +1,6 @@
 const MAX_STEM = 60;
-const UNSAFE = /[\p{Cc}\\/:*?"<>|#%]+/gu;
+/** Android reads a file's address as a strict URI, in which Expo leaves `[`, `]` and `^` unescaped. */
+const UNSAFE = /[\p{Cc}\\/:*?"<>|#%[\]^]+/gu;
 
 /** A name that every file system takes, made from text that someone typed. */
 export function fileNameFor(title: string, extension: string): string {

@@ -3,6 +3,7 @@ import { searchKeyFor, searchKeysOf } from '@/domain/library/searchKeys';
 
 test.each([
   ['Fractions 1/2: "halves"', 'Fractions 1 2 halves.png'],
+  ['Solving x^2 [Year 9]', 'Solving x 2 Year 9.png'],
   ['../../secret', 'secret.png'],
   ['分数 π', '分数 π.png'],
   [' ?. ', 'Chalkhour.png'],
