@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
+import { hapticTick } from '@/services/device/hapticTick';
 
 export interface Offset {
   dx: number;
@@ -61,5 +62,10 @@ export function useDrag(onDrop: (offset: Offset) => void, onLifted: (lifted: boo
     onPointerUp: putDown,
   };
 
-  return { offset, handlers, lift: () => setOffset({ dx: 0, dy: 0 }) };
+  function lift() {
+    hapticTick();
+    setOffset({ dx: 0, dy: 0 });
+  }
+
+  return { offset, handlers, lift };
 }

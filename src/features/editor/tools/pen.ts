@@ -1,4 +1,5 @@
 import { distance, LIMITS, type Draft, type Point } from '@/domain/board';
+import { hapticTick } from '@/services/device/hapticTick';
 import type { Drag, Sample } from '../extension';
 import { usePreferences } from '../model/preferences';
 import type { EditorSession } from '../model/session';
@@ -74,6 +75,7 @@ class Inking implements Drag {
     const isLongEnough = chord * this.editor.view.zoom >= HOLD.leastPixels;
     if (!isLongEnough || length > chord * HOLD.mostDetour) return;
     this.straightTo = last;
+    hapticTick();
     this.show();
   }
 
