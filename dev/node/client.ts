@@ -12,11 +12,11 @@ import { PASSWORD } from '../seed/logins';
 import { adminAuth, adminDb } from './admin';
 
 /** The app's own connection, from Node: rules and callables treat it as they would a device. */
-export interface Client extends Backend {
+interface Client extends Backend {
   call: Server['call'];
 }
 
-export interface Person extends Client {
+interface Person extends Client {
   uid: string;
   email: string;
   password: string;

@@ -5,7 +5,7 @@ import { insert } from './board';
 import { exportBoard, inDialog, newProject } from './library';
 import { button, expect } from './test';
 
-export const FILE_TYPES = {
+const FILE_TYPES = {
   '.pdf': 'application/pdf',
   '.jpg': 'image/jpeg',
   '.jpeg': 'image/jpeg',

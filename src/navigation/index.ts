@@ -1,5 +1,5 @@
 export { linksFor } from './links';
-export { TAB_NAMES, type RootParams, type TabName, type TabParams } from './params';
+export { TAB_NAMES, type RootParams, type TabParams } from './params';
 export {
   ACCOUNTS,
   EVERYONE,

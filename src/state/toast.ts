@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { describeError } from '@/services/i18n';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'positive' | 'danger';
   action?: { label: string; onPress: () => void };

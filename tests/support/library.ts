@@ -9,7 +9,7 @@ export const RED = [220, 30, 30];
 export const BLUE = [30, 60, 220];
 export const WHITE = [255, 255, 255];
 
-export const assetOf = (bytes, mimeType, pageCount = null) => ({
+const assetOf = (bytes, mimeType, pageCount = null) => ({
   id: createHash('sha256').update(bytes).digest('hex'),
   bytes: new Uint8Array(bytes),
   mimeType,

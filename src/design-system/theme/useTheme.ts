@@ -1,7 +1,7 @@
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from '../tokens/colors';
 
-export interface Theme {
+interface Theme {
   dark: boolean;
   colors: Colors;
 }

@@ -22,7 +22,5 @@ export const teamInvitationSchema = z.object({
   expiresAt: instant,
 });
 
-export type TeamInvitation = z.infer<typeof teamInvitationSchema>;
-
 export const teamInvitationsPath = (practiceId: string) =>
   `${practicePath(practiceId)}/invitations`;

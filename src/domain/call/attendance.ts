@@ -22,9 +22,9 @@ export const heartbeatRunSchema = z.object({
   left: z.boolean(),
 });
 
-export type HeartbeatRun = z.infer<typeof heartbeatRunSchema>;
+type HeartbeatRun = z.infer<typeof heartbeatRunSchema>;
 
-export interface Attendance {
+interface Attendance {
   /** The uid of everyone who was in the call, the teacher and guests included. */
   attendeeIds: string[];
   /** From when the teacher and someone else were first in the call together until they last were. */

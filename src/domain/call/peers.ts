@@ -1,6 +1,6 @@
 import type { PeerNote } from './signalling';
 
-export const MOST_TILES = 8;
+const MOST_TILES = 8;
 /** Nobody shows, or sends video to, more other people than this. */
 const MOST_VIDEO_PEERS = MOST_TILES - 1;
 

@@ -2,7 +2,7 @@ import { boxBetween, heightOf, widthOf, type Box } from '../board/geometry';
 import type { Size } from './pages';
 
 /** A PDF transformation matrix. */
-export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
+type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
 
 /**
  * From a page as it lies on the board (down from its top left, upright) to the PDF's own

@@ -32,7 +32,7 @@ export interface Section {
   sheets: Sheet[];
 }
 
-export const A4: Size = { width: 794, height: 1123 };
+const A4: Size = { width: 794, height: 1123 };
 /** Work this near a page is in its margin. What lies well above it was there before it. */
 const MARGIN_REACH = { across: 2 * A4.width, above: 2 * PAGE_GAP, below: A4.height / 2 };
 const PADDING = 24;

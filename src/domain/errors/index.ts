@@ -34,7 +34,7 @@ export type ErrorCode =
   | OrganisationErrorCode
   | SharingErrorCode;
 
-export type ErrorValues = Record<string, string | number>;
+type ErrorValues = Record<string, string | number>;
 
 /** A failure that we have words for. It crosses from the server to the app unchanged. */
 export class AppError extends Error {

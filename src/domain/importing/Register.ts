@@ -9,7 +9,7 @@ export interface Family extends Person {
   openings: Set<string>;
 }
 
-export type Admission =
+type Admission =
   | { status: 'new'; family: Family | null }
   | { status: 'known' | 'repeatedStudent' | 'repeatedBalance' };
 

@@ -66,7 +66,7 @@ function joined(parts: Uint8Array[]): Uint8Array {
   return whole;
 }
 
-export type CaptureStrip = (top: number, height: number) => Promise<Uint8Array>;
+type CaptureStrip = (top: number, height: number) => Promise<Uint8Array>;
 
 /** One PNG from strips captured in turn. Only one strip's pixels are in memory at a time. */
 export async function pngFromStrips(

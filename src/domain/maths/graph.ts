@@ -10,7 +10,7 @@ import type { GraphSource } from './source';
 import { trace } from './trace';
 
 /** Draws LaTeX with letters of `size` board units. */
-export type Typesetter = (latex: string, size: number) => Figure;
+type Typesetter = (latex: string, size: number) => Figure;
 
 interface Axes {
   x: Axis;

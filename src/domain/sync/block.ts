@@ -22,7 +22,7 @@ type Row = [
 ];
 
 /** An element written out, ready to go into a block. */
-export interface Entry {
+interface Entry {
   row: string;
   points: Float32Array | null;
   /** It adds no more than this to a block. */

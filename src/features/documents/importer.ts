@@ -3,7 +3,7 @@ import { prepareFile, type Insertable, type PdfToChooseFrom } from '@/services/d
 import type { ImportQuestions } from '@/services/documents';
 import type { PickedFile } from '@/services/files';
 
-export type ImportStep =
+type ImportStep =
   | { step: 'reading' | 'storing' }
   | { step: 'password'; tryPassword(password: string): Promise<void> }
   | { step: 'pages'; pdf: PdfToChooseFrom; choose(pages: number[]): void };

@@ -1,7 +1,7 @@
 import { SLOT } from '@/domain/maths/latex';
 import type { maths } from '@/services/i18n/en/maths';
 
-export interface PaletteKey {
+interface PaletteKey {
   name: keyof typeof maths.keys;
   face: string;
   snippet: string;

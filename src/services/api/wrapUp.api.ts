@@ -7,7 +7,7 @@ import {
 import type { Filter, ListSource } from '../firebase/database';
 
 /** Wrap-ups carry the fields that a lesson's scope asks about. */
-export const wrapUpsIn = (where: readonly Filter[]): ListSource<WrapUp> => ({
+const wrapUpsIn = (where: readonly Filter[]): ListSource<WrapUp> => ({
   collection: 'wrapUps',
   schema: wrapUpSchema,
   where,

@@ -10,7 +10,7 @@ import { createFrameReader, framesOf } from './textFrames';
 
 const SENDING_SLICE_MS = 8;
 
-export interface MountedPage {
+interface MountedPage {
   key: string;
   html: string;
   view: RefObject<WebView | null>;

@@ -1,2 +1,1 @@
-export type { ByteStore } from './byteStore';
 export { deviceStore } from './deviceStore';

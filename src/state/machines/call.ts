@@ -4,7 +4,7 @@ import type { CallNotice, CallSession, Company } from '@/services/call/transport
 import { i18n } from '@/services/i18n';
 import { showError, showToast } from '../toast';
 
-export interface CallInput {
+interface CallInput {
   open(notify: (notice: CallNotice) => void): Promise<CallSession>;
   /** Records that we are in the call, until the function that it returns is called. */
   attend(session: CallSession): () => void;

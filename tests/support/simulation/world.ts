@@ -13,7 +13,7 @@ function seededRandom(seed) {
 }
 
 /** Time and chance, both decided by a seed, so that a run can be repeated exactly. */
-export class World {
+class World {
   now = START;
   /** Latest first. */
   timers = [];

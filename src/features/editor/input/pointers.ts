@@ -41,7 +41,7 @@ interface Contact extends Point {
   travel: number;
 }
 
-export interface Pointers {
+interface Pointers {
   drawing: Contact | null;
   /** The one or two contacts that hold the board. */
   grips: Contact[];

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import type { BoardParts, Entries } from '../extension';
 
 /** What each extension offers now, by its place in the list. */
-export type PartsByPlace = Record<number, BoardParts>;
+type PartsByPlace = Record<number, BoardParts>;
 
 export const createPartsStore = () => createStore<PartsByPlace>(() => ({}));
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { allOf, Loaded } from '@/components';
 import { useContacts } from '@/components/useContacts';
 import { Avatar, ListCard, ListRow } from '@/design-system';
+import { runsCentre } from '@/domain/organisation/staff';
 import { RecentBoards } from '@/features/boards';
 import { Homework } from '@/features/wrapUp';
 import { useOpenTab } from '@/navigation';
@@ -33,8 +34,8 @@ function TemplatesShortcut() {
 }
 
 export function TeacherHome() {
-  const { practice, member } = useStaff();
-  const scope = taughtBy(practice.id, member.id);
+  const staff = useStaff();
+  const scope = taughtBy(staff.practice.id, staff.member.id);
   const day = allOf({
     agenda: useAgenda(),
     taught: useLiveList(lastTaught(scope)),
@@ -54,7 +55,7 @@ export function TeacherHome() {
       <Loaded query={day}>
         {({ agenda, taught }) => {
           // A centre's admin may never teach, so has no first lesson to be led to.
-          const isNew = taught.length === 0 && !(practice.isCentre && member.role === 'admin');
+          const isNew = taught.length === 0 && !runsCentre(staff);
           return (
             <>
               {agenda.next && <NextLesson lesson={agenda.next} />}

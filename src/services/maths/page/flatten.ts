@@ -8,7 +8,7 @@ import { clamp } from '@/domain/numbers';
 /** What MathJax's style sheet gives the rules and frames of tables. */
 const TABLE_RULE = 70;
 
-export interface Piece extends Omit<FigurePath, 'color'> {
+interface Piece extends Omit<FigurePath, 'color'> {
   /** Letters and rules wind opposite ways, so one path of both would be hollow where they meet. */
   tag: string;
 }
