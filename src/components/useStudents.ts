@@ -1,10 +1,7 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { MOST_NAMED, nameCoveredStudents } from '@/domain/lessons/contracts';
 import type { Contact } from '@/domain/people/contact';
-import { useServices } from '@/services/context';
-import { useOptionalStaff } from '@/state/session';
 import { useContacts } from './useContacts';
+import { useCoveredStudents } from './useCoveredStudents';
 
 export type NamedStudent = Pick<Contact, 'id' | 'name' | 'timezone'>;
 
@@ -13,24 +10,11 @@ export type NamedStudent = Pick<Contact, 'id' | 'name' | 'timezone'>;
  * A family never finds a classmate here.
  */
 export function useStudents(studentIds: readonly string[]): ReadonlyMap<string, NamedStudent> {
-  const { server } = useServices();
-  const practiceId = useOptionalStaff()?.practice.id;
   const { data: contacts } = useContacts();
   const known = useMemo(() => new Set(contacts?.map(({ id }) => id)), [contacts]);
   const strangers = [...new Set(studentIds)].filter((id) => !known.has(id)).sort();
 
-  const { data: covered } = useQuery({
-    queryKey: ['coveredStudents', practiceId, strangers],
-    queryFn:
-      practiceId && contacts && strangers.length > 0
-        ? () =>
-            server.call(nameCoveredStudents, {
-              practiceId,
-              studentIds: strangers.slice(0, MOST_NAMED),
-            })
-        : skipToken,
-    staleTime: Infinity,
-  });
+  const covered = useCoveredStudents(contacts ? strangers : []);
 
   return useMemo(
     () => new Map([...(covered ?? []), ...(contacts ?? [])].map((one) => [one.id, one])),
