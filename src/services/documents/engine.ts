@@ -45,7 +45,7 @@ function closeIdleFiles() {
     size += file.size;
     if (size <= IDLE_BYTES || file.users > 0) continue;
     files.delete(assetId);
-    askEngine('close', { assetId }).catch(() => {});
+    askEngine('close', { assetId }).catch(() => undefined);
   }
 }
 

@@ -80,4 +80,4 @@ export async function prepareFile(picked: PickedFile, ask: ImportQuestions): Pro
 }
 
 /** Starts the engine while the person is still choosing a file. */
-export const warmUpEngine = () => void askEngine('close', { assetId: '' }).catch(() => {});
+export const warmUpEngine = () => void askEngine('close', { assetId: '' }).catch(() => undefined);

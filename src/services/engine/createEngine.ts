@@ -35,7 +35,7 @@ function startSession(asset: number, { patienceMs, stoppedCode, onStop }: Engine
     clearTimeout(timer);
     onStop?.();
     waiting.forEach(({ reject }) => reject(error));
-    opening.then((page) => page.close()).catch(() => {});
+    opening.then((page) => page.close()).catch(() => undefined);
   }
 
   function stopAfter(delayMs: number) {

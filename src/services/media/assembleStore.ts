@@ -28,7 +28,7 @@ export function assembleStore(parts: StoreParts): MediaStore {
     else {
       await cloud.upload({ boardId: place.id, assetId, file, asThumbnail }, transfer);
       // The server has it, so a full device costs only a download.
-      await shelf.keep(assetId, file).catch(() => {});
+      await shelf.keep(assetId, file).catch(() => undefined);
     }
     return assetId;
   }

@@ -103,7 +103,7 @@ export function openOutbox({ cloud, device, shelf, uploads }: OutboxParts) {
       await forget(id);
       if ((await waitingAssets()).has(assetId)) return;
       // Offline, the server's sweep clears the chunks instead.
-      inOrder(assetId, () => cloud.remove(assetId, null)).catch(() => {});
+      inOrder(assetId, () => cloud.remove(assetId, null)).catch(() => undefined);
       await shelf.remove(assetId);
     },
     close() {

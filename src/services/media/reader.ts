@@ -16,7 +16,7 @@ export function createReader(cloud: MediaCloud, shelfOf: (place: MediaPlace) => 
     const key = `${shelf.folder}/${place.id}/${assetId}`;
     const download = async () => {
       const file = await cloud.download(assetId, place.id);
-      await shelf.keep(assetId, file).catch(() => {});
+      await shelf.keep(assetId, file).catch(() => undefined);
       return file;
     };
     const downloading = downloads.get(key) ?? download().finally(() => downloads.delete(key));

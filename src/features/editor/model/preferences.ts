@@ -43,7 +43,7 @@ const storage = createJSONStorage(() => ({
   getItem: (key: string) => AsyncStorage.getItem(key),
   removeItem: (key: string) => AsyncStorage.removeItem(key),
   // On a full device a choice still holds until the app closes, and the board gives the warning.
-  setItem: (key: string, value: string) => AsyncStorage.setItem(key, value).catch(() => {}),
+  setItem: (key: string, value: string) => AsyncStorage.setItem(key, value).catch(() => undefined),
 }));
 
 export const usePreferences = create(

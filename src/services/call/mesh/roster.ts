@@ -82,7 +82,7 @@ export function openRoster(
     close() {
       stopWatching();
       // If this cannot get through, the sweep strikes us off.
-      if (store.getState().session) database.remove(path).catch(() => {});
+      if (store.getState().session) database.remove(path).catch(() => undefined);
     },
   };
 }

@@ -38,7 +38,7 @@ async function supply(
 export function openSenders(connection: RTCPeerConnection, onPauseChange: () => void) {
   const queue = inTurn();
   // A step fails only if its track or the connection has just closed, and then a later one follows.
-  const enqueue = (step: () => Promise<void>) => void queue(step).catch(() => {});
+  const enqueue = (step: () => Promise<void>) => void queue(step).catch(() => undefined);
   let sent: Partial<Outgoing> = {};
   let samples: LinkSample[] = [];
   let pausedAt: number | null = null;

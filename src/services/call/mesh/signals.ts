@@ -34,7 +34,7 @@ export function openSignals(
       const fields = { from: uid, to, body: JSON.stringify(waiting.get(to)), sentAt: SERVER_TIME };
       waiting.delete(to);
       // It is refused only when one of us has just been removed, which ends the link anyway.
-      await database.set(`${collection}/${uid}~${to}`, fields).catch(() => {});
+      await database.set(`${collection}/${uid}~${to}`, fields).catch(() => undefined);
     }
     inFlight.delete(to);
   }

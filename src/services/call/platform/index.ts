@@ -22,7 +22,7 @@ async function listCameras() {
 
 async function holdCall(untilEnded: Promise<void>) {
   // If this fails the call still works, for as long as the app is in front.
-  await prepareSystem(untilEnded).catch(() => {});
+  await prepareSystem(untilEnded).catch(() => undefined);
   // As a video call, its sound goes to the loudspeaker unless there is a headset.
   InCallManager.start({ media: 'video' });
   await untilEnded;

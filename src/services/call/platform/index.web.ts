@@ -12,7 +12,7 @@ function meter(track: MediaStreamTrack) {
   return {
     async read() {
       // A page that has not been touched yet may start with its sound suspended.
-      if (context.state === 'suspended') context.resume().catch(() => {});
+      if (context.state === 'suspended') context.resume().catch(() => undefined);
       analyser.getFloatTimeDomainData(wave);
       return wave.reduce((peak, sample) => Math.max(peak, sample), 0);
     },
@@ -27,7 +27,7 @@ function play(sound: MediaStreamTrack) {
   audio.srcObject = new MediaStream([sound]);
   document.body.append(audio);
   // Safari holds sound back from a page that captures nothing, until the next tap.
-  const resume = () => audio.paused && audio.play().catch(() => {});
+  const resume = () => audio.paused && audio.play().catch(() => undefined);
   document.addEventListener('pointerup', resume);
   return () => {
     document.removeEventListener('pointerup', resume);

@@ -16,9 +16,9 @@ export function meter(track: MediaStreamTrack) {
   const sender = sending.addTrack(track);
   receiving.ontrack = (event) => (event.track.enabled = false);
   receiving.onicecandidate = ({ candidate }) =>
-    candidate && sending.addIceCandidate(candidate).catch(() => {});
+    candidate && sending.addIceCandidate(candidate).catch(() => undefined);
   // This fails only if the meter is closed first.
-  linkUp(sending, receiving).catch(() => {});
+  linkUp(sending, receiving).catch(() => undefined);
 
   return {
     async read(): Promise<number> {
