@@ -1,7 +1,7 @@
 export { ShowMore, usePagedLists } from '@/components';
 export { AdjustmentButton } from './components/AccountActions';
 export { BalanceBadge, BalanceSummary, Standing } from './components/BalanceFigures';
-export { CurrencyTabs, useCurrencyChoice } from './components/CurrencyTabs';
+export { CurrencyTabs } from './components/CurrencyTabs';
 export { DefaultPackageSelect } from './components/DefaultPackageSelect';
 export { EndLessonDialog } from './components/EndLessonDialog';
 export { EntryRow, ReverseButton } from './components/EntryRow';
@@ -15,6 +15,7 @@ export { RecordRow } from './components/RecordRow';
 export { useMayPostFor, useSeesBalances } from './hooks/useBalances';
 export { useContactName } from './hooks/useContactName';
 export { useCsvExport } from './hooks/useCsvExport';
+export { useCurrencyChoice } from './hooks/useCurrencyChoice';
 export { usePackages, useUsualCurrency } from './hooks/usePackages';
 export { usePeriod } from './hooks/usePeriod';
 export { useRecordScopes } from './hooks/useRecordScopes';

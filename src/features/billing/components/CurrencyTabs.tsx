@@ -1,15 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select } from '@/components';
 import { Segmented } from '@/design-system';
+import type { useCurrencyChoice } from '../hooks/useCurrencyChoice';
 
 const MOST_TABS = 4;
-
-/** One of the currencies in use, which is the first until another is picked. */
-export function useCurrencyChoice(currencies: readonly string[]) {
-  const [picked, onChange] = useState('');
-  return { currencies, currency: currencies.includes(picked) ? picked : currencies[0], onChange };
-}
 
 /** Draws nothing unless there is a choice to make. */
 export function CurrencyTabs(props: ReturnType<typeof useCurrencyChoice>) {

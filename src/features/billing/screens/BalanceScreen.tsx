@@ -13,11 +13,12 @@ import { contactById } from '@/services/api/people.api';
 import { useOptionalStaff } from '@/state/session';
 import { AdjustmentButton, PaymentButton } from '../components/AccountActions';
 import { BalanceCard } from '../components/BalanceCard';
-import { CurrencyTabs, useCurrencyChoice } from '../components/CurrencyTabs';
+import { CurrencyTabs } from '../components/CurrencyTabs';
 import { ExportButton } from '../components/ExportButton';
 import { Ledger } from '../components/Ledger';
 import { useMayPostFor } from '../hooks/useBalances';
 import { useCsvExport } from '../hooks/useCsvExport';
+import { useCurrencyChoice } from '../hooks/useCurrencyChoice';
 
 function Account({ payer, balances }: { payer: Contact; balances: Balance[] }) {
   const { t } = useTranslation('billing');

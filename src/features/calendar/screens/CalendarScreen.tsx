@@ -9,11 +9,9 @@ import { HeaderButton, LoadFailure, MenuButton, Screen } from '@/components';
 import { useToday } from '@/components/useNow';
 import { useWideWindow } from '@/design-system';
 import { stepPeriod, weeksOf, type Period } from '@/domain/lessons/period';
-import { seesTeam } from '@/domain/organisation/staff';
 import { placeOf } from '@/domain/time';
-import { timeElsewhere, useOwnScope } from '@/features/lessons';
+import { timeElsewhere } from '@/features/lessons';
 import { useOpenTab } from '@/navigation';
-import { teacherOrTeam } from '@/services/api/lessons.api';
 import { deviceTimeZone } from '@/services/device/locale';
 import { deviceFirstWeekday } from '@/services/device/week';
 import { useAccount } from '@/state/session';
@@ -21,23 +19,10 @@ import { CalendarToolbar } from '../components/CalendarToolbar';
 import { HolidayDialog } from '../components/HolidayDialog';
 import { HoursView } from '../components/HoursView';
 import { MonthView } from '../components/MonthView';
-import { TeacherFilter } from '../components/TeacherFilter';
 import { useCalendarDays } from '../hooks/useCalendarDays';
 import { useSwipe } from '../hooks/useSwipe';
+import { useWhoseCalendar } from '../hooks/useWhoseCalendar';
 import { titleOf } from '../labels';
-
-/** An admin sees the whole team, or one teacher. Everyone else sees their own lessons. */
-function useWhoseCalendar() {
-  const { uid, staff } = useAccount();
-  const own = useOwnScope();
-  const [chosen, choose] = useState<string | null>(null);
-  if (!staff || !seesTeam(staff)) return { scope: own, filter: null };
-  return {
-    scope: teacherOrTeam(staff, chosen),
-    teacherId: chosen ?? uid,
-    filter: <TeacherFilter hideLabel teacherId={chosen} onChange={choose} />,
-  };
-}
 
 export default function CalendarScreen() {
   const { t } = useTranslation('calendar');
