@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { create } from 'zustand';
 import { boundsOfAll, fitsAsText, overlaps, type BoardElement } from '@/domain/board';
 import { AppError } from '@/domain/errors';
-import { assetIdsOf } from '@/domain/library/assetIds';
+import { carryFiles } from '@/services/documents/carryFiles';
 import { i18n } from '@/services/i18n';
 import type { MediaStore } from '@/services/media/mediaStore';
 import type { BoardPlace } from '@/services/sync';
@@ -48,17 +48,21 @@ export async function paste(editor: EditorSession, media: MediaStore): Promise<v
     useClipboard.setState({ copied: { ...copied, elements: addBeside(editor, elements) } });
     return;
   }
-  const assetIds = assetIdsOf(elements);
   try {
-    if (from.id !== place.id && assetIds.length > 0) await media.copy(assetIds, from, place);
-    editor.place(elements.map((element) => ({ ...element, locked: false })));
+    const carried =
+      from.id === place.id ? elements : await carryFiles(elements, { media, from, to: place });
+    editor.place(carried.map((element) => ({ ...element, locked: false })));
   } catch (error) {
     showError(error);
   }
 }
 
-/** Text on a board breaks only where it is told to, so a paragraph is broken at about 70 letters. */
-const wrapped = (text: string) => text.replace(/(?=.{71})(.{40,70}) /g, '$1\n');
+/**
+ * Text on a board breaks only where it is told to, so a paragraph is broken at about 70 letters.
+ * Chinese and Japanese have no spaces, and their letters are twice as wide.
+ */
+const wrapped = (text: string) =>
+  text.replace(/(?=.{71})(.{40,70}) |([\u3000-\u9fff\uff00-\uffef]{35})(?=\p{L})/gu, '$1$2\n');
 
 /** Pastes text from another app as text, and otherwise what was last copied from a board. */
 export function pasteFromDevice(editor: EditorSession, media: MediaStore, pasted: string): void {
