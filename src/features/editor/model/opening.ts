@@ -3,6 +3,7 @@ import {
   boundsOfAll,
   encloses,
   grow,
+  heightOf,
   intersection,
   widthOf,
   type Box,
@@ -16,13 +17,13 @@ import type { Viewport } from './viewport';
 const NEARBY = 500;
 
 /** As much of a tall page as can be read at once. */
-export const topOf = (box: Box): Box => ({
-  ...box,
-  maxY: Math.min(box.maxY, box.minY + Math.max(NEARBY, widthOf(box) * 0.7)),
-});
+export function topOf(box: Box, { clearArea }: Viewport): Box {
+  const tallness = Math.max(0.7, heightOf(clearArea) / widthOf(clearArea));
+  return { ...box, maxY: Math.min(box.maxY, box.minY + Math.max(NEARBY, widthOf(box) * tallness)) };
+}
 
 /** The work around the latest mark or, with no marks, the top of the first picture. */
-export function latestWork(scene: Scene): Box | null {
+export function latestWork(scene: Scene, view: Viewport): Box | null {
   const mark = scene.latestMark();
   if (mark) {
     const near = grow(boundsOf(mark), NEARBY);
@@ -30,7 +31,7 @@ export function latestWork(scene: Scene): Box | null {
   }
   const whole = scene.bounds();
   const [picture] = whole ? scene.picturesIn(whole) : [];
-  return picture ? topOf(boundsOf(picture)) : null;
+  return picture ? topOf(boundsOf(picture), view) : null;
 }
 
 /** A board opens where this device left it, or else where its work can be seen. */
@@ -40,6 +41,6 @@ export function aimAtWork(view: Viewport, { place, scene }: OpenBoard): void {
   const whole = scene.bounds();
   const visible = view.visibleBox();
   const isInView = !whole || (remembered ? scene.hasAnythingIn(visible) : encloses(visible, whole));
-  if (!isInView) view.fit(latestWork(scene) ?? whole);
+  if (!isInView) view.fit(latestWork(scene, view) ?? whole);
   view.rest();
 }

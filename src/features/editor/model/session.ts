@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import {
   boundsOfAll,
   byStacking,
-  centreOf,
+  encloses,
   moveBy,
   transformElement,
   type BoardElement,
@@ -15,7 +15,8 @@ import { History } from '@/domain/board/history';
 import type { OpenBoard } from '@/services/sync';
 import { showError } from '@/state/toast';
 import type { Editor, PointerTool } from '../extension';
-import type { ToolName } from '../tools';
+import type { ToolName } from '../tools/names';
+import { landingPlace } from './landing';
 import { aimAtWork, topOf } from './opening';
 import { createPartsStore } from './parts';
 import { rememberPlace, usePreferences } from './preferences';
@@ -116,9 +117,11 @@ export class EditorSession implements Editor {
   readonly place: Editor['place'] = (drafts) => {
     const box = boundsOfAll(drafts);
     if (!box) return [];
-    const [from, to] = [centreOf(box), centreOf(this.view.clearBox())];
-    const added = this.addMoved(drafts, to.x - from.x, to.y - from.y);
+    const clear = this.view.clearBox();
+    const landing = landingPlace(box, clear, this.board.scene);
+    const added = this.addMoved(drafts, landing.minX - box.minX, landing.minY - box.minY);
     this.select(added.map(({ id }) => id));
+    if (added.length > 0 && !encloses(clear, landing)) this.view.steerToFit(landing);
     return added;
   };
 
@@ -130,7 +133,7 @@ export class EditorSession implements Editor {
       ? this.addMoved(drafts, used.minX - box.minX, used.maxY + SECTION_GAP - box.minY)
       : this.addMoved(drafts, 0, 0);
     const landed = boundsOfAll(added);
-    if (landed) this.view.steerToFit(topOf(landed));
+    if (landed) this.view.steerToFit(topOf(landed, this.view));
     return added;
   };
 

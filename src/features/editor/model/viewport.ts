@@ -29,6 +29,12 @@ const FIT_MARGIN = 24;
 /** Stands for the toolbars until they have been laid out. */
 const TOOLBAR_GUESS = 68;
 
+/** A browser's own bars keep the sides from swapping exactly. */
+function isTurned(before: Size, { width, height }: Size): boolean {
+  const change = Math.hypot(width - before.width, height - before.height);
+  return Math.hypot(width - before.height, height - before.width) < change / 3;
+}
+
 /** The window onto a board: its camera, its size, and the ways to move it. */
 export class Viewport implements EditorView {
   readonly camera = createStore<Camera>(() => HOME);
@@ -64,8 +70,12 @@ export class Viewport implements EditorView {
   resize({ width, height }: Size): void {
     // A screen that another covers is laid out with no size in a browser.
     if (width === 0 || (width === this.size.width && height === this.size.height)) return;
+    const camera = this.camera.getState();
+    // A turned device shows the same width of board, so that a page still fits across it.
+    const zoom =
+      camera.zoom * (isTurned(this.size, { width, height }) ? width / this.size.width : 1);
     this.size = { width, height };
-    this.show({ ...this.camera.getState() });
+    this.show(cameraShowing(camera, CORNER, zoom));
   }
 
   visibleFrom(camera: Camera): Box {

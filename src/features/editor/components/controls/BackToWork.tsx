@@ -18,7 +18,7 @@ export function BackToWork() {
     () => scene.bounds() !== null && !scene.hasAnythingIn(visible),
   );
   const goBack = () => {
-    const work = latestWork(scene);
+    const work = latestWork(scene, view);
     if (work) view.steerToFit(work);
   };
   return (

@@ -1,0 +1,18 @@
+import { widthOf } from '@/domain/board';
+
+jest.mock('react-native', () => ({}));
+const { Viewport } = jest.requireActual('@/features/editor/model/viewport');
+
+function resized(from, to) {
+  const view = new Viewport(from);
+  view.resize(to);
+  view.rest();
+  return view;
+}
+
+test('a turned tablet shows the same width of board, and a resized window keeps its zoom', () => {
+  const onItsSide = { width: 1180, height: 746 };
+  expect(widthOf(resized(onItsSide, { width: 820, height: 1106 }).visibleBox())).toBeCloseTo(1180);
+  expect(resized(onItsSide, { width: 590, height: 746 }).zoom).toBe(1);
+  expect(resized(onItsSide, { width: 1180, height: 380 }).zoom).toBe(1);
+});
