@@ -34,7 +34,7 @@ export const billing = {
   packages: {
     title: 'Packages',
     intro:
-      'A lesson is charged by its own package, else the student’s, else the teacher’s default. Give a student theirs under Students.',
+      'Each student is charged by their own package, which is set under Students, or else by the default. Any lesson can be given a different one.',
     add: 'New package',
     edit: 'Edit package',
     name: 'Package name',
