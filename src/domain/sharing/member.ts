@@ -31,5 +31,7 @@ export const GUEST_PREFIX = 'guest-';
 export const membersPath = (boardId: string) => `${boardPath(boardId)}/members`;
 export const memberPath = (boardId: string, uid: string) => `${membersPath(boardId)}/${uid}`;
 
+export const isTeacher = ({ role }: { role: BoardRole }) => role === 'teacher';
+
 /** Those whose scope the teacher sets, and whom the teacher can remove. */
 export const isPupil = ({ role }: { role: BoardRole }) => role === 'student' || role === 'guest';

@@ -3,6 +3,7 @@ import Rewind from 'lucide-react-native/icons/rewind';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { isTeacher } from '@/domain/sharing/member';
 import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import type { ScreenProps } from '@/navigation';
 import type { BoardStatus } from '@/services/sync';
@@ -18,11 +19,11 @@ function useParts(props: ExtensionProps): BoardParts {
   const { params } = useRoute<ScreenProps<'Board'>['route']>();
   const [open, setOpen] = useState(false);
   const mayReplay = useStore(props.board.status, seesHistory);
-  const isTeacher = useStore(props.board.status, ({ role }) => role === 'teacher');
+  const teaching = useStore(props.board.status, isTeacher);
   const asOf = Date.parse(params.asOf ?? '') || undefined;
 
   if (!open && !asOf) {
-    const label = t(isTeacher ? 'menu' : 'title');
+    const label = t(teaching ? 'menu' : 'title');
     return { menu: [mayReplay && { label, icon: Rewind, onPress: () => setOpen(true) }] };
   }
   const close = () => (asOf ? navigation.setParams({ asOf: undefined }) : setOpen(false));
@@ -32,7 +33,7 @@ function useParts(props: ExtensionProps): BoardParts {
         {...props}
         asOf={asOf}
         mayReplay={mayReplay}
-        mayRewind={isTeacher && !asOf}
+        mayRewind={teaching && !asOf}
         onClose={close}
       />
     ),

@@ -2,6 +2,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
+import { isTeacher } from '@/domain/sharing/member';
 import { showError } from '@/state/toast';
 import { useNames } from '../hooks/useMembers';
 import type { CallProps } from './callProps';
@@ -10,7 +11,7 @@ import { Tile } from './Tile';
 export function PeerTile({ board, session, uid }: CallProps & { uid: string }) {
   const { t } = useTranslation('call');
   const name = useNames(board)(uid);
-  const teaching = useStore(board.status, ({ role }) => role === 'teacher');
+  const teaching = useStore(board.status, isTeacher);
   const peer = useStore(
     session.company,
     useShallow(({ peers }) => peers.find((other) => other.uid === uid)),

@@ -1,6 +1,7 @@
 import { useActor } from '@xstate/react';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { isTeacher } from '@/domain/sharing/member';
 import { sendHeartbeats } from '@/services/call/heartbeats';
 import type { CallSession } from '@/services/call/transport';
 import { useServices } from '@/services/context';
@@ -13,7 +14,7 @@ function admitMembers({ members }: OpenBoard, session: CallSession) {
   const admit = () => {
     const known = members.getState();
     if (known)
-      session.admit(known.map(({ uid, role }) => ({ uid, isTeacher: role === 'teacher' })));
+      session.admit(known.map((member) => ({ uid: member.uid, isTeacher: isTeacher(member) })));
   };
   admit();
   return members.subscribe(admit);

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
-import { isPupil } from '@/domain/sharing/member';
+import { isPupil, isTeacher } from '@/domain/sharing/member';
 import { liveLessonsOn } from '@/services/api/call.api';
 import { useLiveList } from '@/services/api/hooks';
 import type { OpenBoard } from '@/services/sync';
@@ -10,7 +10,7 @@ import { useSeated } from './useMembers';
 /** Offers the call when a lesson starts and ends it with the lesson. Returns that lesson's id. */
 export function useLessonCall(board: OpenBoard, send: Call['send']): string | undefined {
   const { data: live } = useLiveList(useSeated(board) ? liveLessonsOn(board.place.id) : null);
-  const takesPart = useStore(board.status, (me) => me.role === 'teacher' || isPupil(me));
+  const takesPart = useStore(board.status, (me) => isTeacher(me) || isPupil(me));
   const lessonId = live?.find(({ withCall }) => withCall)?.id;
   const wasLive = useRef(false);
 

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { isTeacher } from '@/domain/sharing/member';
 import { MINUTE_MS } from '@/domain/time';
 import { useServices } from '@/services/context';
 import { saveThumbnail } from '@/services/exports/saveThumbnail';
@@ -26,7 +27,7 @@ export function useThumbnail(board: OpenBoard) {
 
     async function redraw() {
       clearTimeout(timer);
-      if (!stale || board.status.getState().role !== 'teacher') return;
+      if (!stale || !isTeacher(board.status.getState())) return;
       stale = false;
       drawnAt = Date.now();
       if (!(await saveThumbnail(media, board.place, board.scene))) stale = true;

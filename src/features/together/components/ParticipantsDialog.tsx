@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { Dialog, Loading } from '@/components';
 import { Banner, Button, Heading, Stack } from '@/design-system';
-import type { Member } from '@/domain/sharing/member';
+import { isTeacher, type Member } from '@/domain/sharing/member';
 import type { OpenBoard } from '@/services/sync';
 import type { Following } from '../hooks/useFollowing';
 import { ClassScope } from './ClassScope';
@@ -18,7 +18,7 @@ interface ParticipantsDialogProps extends Following {
 }
 
 const teacherThenName = (a: Member, b: Member) =>
-  Number(b.role === 'teacher') - Number(a.role === 'teacher') || a.name.localeCompare(b.name);
+  Number(isTeacher(b)) - Number(isTeacher(a)) || a.name.localeCompare(b.name);
 
 export function ParticipantsDialog(props: ParticipantsDialogProps) {
   const { board, leaderId, onSummon, onClose } = props;

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Box } from '@/domain/board';
 import { AppError } from '@/domain/errors';
+import { isTeacher } from '@/domain/sharing/member';
 import type { ExtensionProps } from '@/features/editor';
 import type { Participant } from '@/services/sync';
 import { showError, showToast } from '@/state/toast';
@@ -20,7 +21,7 @@ export function useSummons({ board, editor }: ExtensionProps, { leaderId, follow
   useEffect(() => {
     let answered = board.now();
     return board.presence.others.subscribe((others) => {
-      for (const teacher of others.filter(({ role }) => role === 'teacher')) {
+      for (const teacher of others.filter(isTeacher)) {
         if (!teacher.view || !teacher.summonedAt || teacher.summonedAt <= answered) continue;
         answered = teacher.summonedAt;
         obey(teacher, teacher.view);
