@@ -106,7 +106,7 @@ export function collectionTable(id) {
     [`${media}/grants/${teacher}`, { boardId: board, assetId: 'one' }, written],
 
     [onBoard(`removals/${teacher}`), {}, {}],
-    ...['lessonRates', 'emailLinks', 'reclaimedLogins', 'throttles'].map((name) => [
+    ...['lessonRates', 'emailLinks', 'followUps', 'reclaimedLogins', 'throttles'].map((name) => [
       anywhere(name),
       taught,
       {},

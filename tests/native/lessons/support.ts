@@ -3,6 +3,7 @@ const holds = (row, [field, operator, wanted]) =>
     '==': () => row[field] === wanted,
     '>=': () => row[field] >= wanted,
     '<': () => row[field] < wanted,
+    '<=': () => row[field] <= wanted,
     in: () => wanted.includes(row[field]),
     'array-contains': () => row[field].includes(wanted),
   })[operator]();
