@@ -17,6 +17,16 @@ export interface Preferences {
 
 const UNUSED: Source = { status: 'off', track: null, choices: [], chosen: null };
 
+const exactly = (deviceId: string) => ({ [platform.deviceKey]: { exact: deviceId } });
+
+function otherCamera({ track, choices, chosen }: Source): MediaTrackConstraints | undefined {
+  // A phone's browser lists every lens, so the next in the list may face the same way.
+  const facing = choices.length > 2 && track?.getSettings().facingMode;
+  if (facing) return { facingMode: facing === 'user' ? 'environment' : 'user' };
+  const next = choices[choices.findIndex(({ value }) => value === chosen) + 1] ?? choices[0];
+  return next && exactly(next.value);
+}
+
 /** This device's camera and microphone, from the preview until the call is left. */
 export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unknown) => void) {
   const store = createStore<LocalState>(() => ({
@@ -80,14 +90,11 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
     start([kind]);
   }
 
-  const choose = (kind: DeviceKind, deviceId: string) =>
-    restart(kind, { [platform.deviceKey]: { exact: deviceId } });
-
   start(DEVICE_KINDS.filter((kind) => on[kind]));
 
   return {
     store,
-    choose,
+    choose: (kind: DeviceKind, deviceId: string) => restart(kind, exactly(deviceId)),
     turn(kind: DeviceKind, wanted: boolean) {
       on[kind] = wanted;
       const { track } = store.getState()[kind];
@@ -96,12 +103,8 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
       else change(kind, { status: 'off' });
     },
     flipCamera() {
-      const { track, choices, chosen } = store.getState().camera;
-      // A phone's browser lists every lens, so the next in the list may face the same way.
-      const facing = choices.length > 2 && track?.getSettings().facingMode;
-      const next = choices[choices.findIndex(({ value }) => value === chosen) + 1] ?? choices[0];
-      if (facing) restart('camera', { facingMode: facing === 'user' ? 'environment' : 'user' });
-      else if (next) choose('camera', next.value);
+      const wish = otherCamera(store.getState().camera);
+      if (wish) restart('camera', wish);
     },
     setLoudspeaker(loudspeaker: boolean) {
       platform.setLoudspeaker?.(loudspeaker);
