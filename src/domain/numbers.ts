@@ -1,3 +1,5 @@
+export const MEGABYTE = 1024 * 1024;
+
 export const clamp = (value: number, least: number, most: number) =>
   Math.min(most, Math.max(least, value));
 

@@ -4,11 +4,10 @@ import {
   chunkIndexes,
   chunksPath,
   mediaPath,
-  MEGABYTE,
 } from '@/domain/documents/asset';
 import * as contracts from '@/domain/documents/contracts';
 import { AppError } from '@/domain/errors';
-import { sum } from '@/domain/numbers';
+import { MEGABYTE, sum } from '@/domain/numbers';
 import { requireBoardAccess } from '../boards/access';
 import { db } from '../lib/admin';
 import { listRows, type Stored } from '../lib/documents';

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { AppError } from '../errors';
 import { documentId } from '../fields';
+import { MEGABYTE } from '../numbers';
 
 // firestore.rules repeats these limits.
-export const MEGABYTE = 1024 * 1024;
 export const MAX_MEGABYTES = { pdf: 50, image: 20 };
 export const MAX_PDF_PAGES = 300;
 export const CHUNK_BYTES = 900_000;

@@ -1,5 +1,6 @@
 import type { Reading } from '../csv';
 import { AppError } from '../errors';
+import { MEGABYTE } from '../numbers';
 import { columnHeaded, columnsOf, scoreAsHeader, type Columns } from './columns';
 import { MOST_MEGABYTES, MOST_ROWS, type ImportRow } from './contracts';
 import { readRow, RowProblem, type Assumptions, type Cells } from './readRow';
@@ -22,7 +23,7 @@ type SheetRow = { number: number } & ({ row: ImportRow } | { problem: RowProblem
 const tooLarge = () => new AppError('csvTooLarge', { rows: MOST_ROWS, megabytes: MOST_MEGABYTES });
 
 export function assertImportableSize(bytes: number): void {
-  if (bytes > MOST_MEGABYTES * 2 ** 20) throw tooLarge();
+  if (bytes > MOST_MEGABYTES * MEGABYTE) throw tooLarge();
 }
 
 const tidy = (text: string) =>

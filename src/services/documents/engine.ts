@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@/domain/numbers';
 import page from '../../../assets/generated/documents.html';
 import { createEngine } from '../engine/createEngine';
 import type { MediaPlace, MediaStore } from '../media';
@@ -18,7 +19,7 @@ interface OpenFile {
 }
 
 /** Files that nothing is using stay open in the engine up to this size in all. */
-const IDLE_BYTES = 64 * 1024 * 1024;
+const IDLE_BYTES = 64 * MEGABYTE;
 
 /** Least recently used first. */
 const files = new Map<string, OpenFile>();

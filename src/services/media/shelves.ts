@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '@/domain/errors';
+import { MEGABYTE } from '@/domain/numbers';
 import type { ByteStore } from '../storage/byteStore';
 import type { MediaCloud } from './mediaCloud';
 import type { MediaPlace, Upload } from './mediaStore';
@@ -7,7 +8,7 @@ import { openOutbox } from './outbox';
 import { shelfAt } from './shelf';
 
 /** How much of an account's cloud media the device keeps. */
-const CACHE_BYTES = 600 * 1024 * 1024;
+const CACHE_BYTES = 600 * MEGABYTE;
 
 export interface ShelfParts {
   cloud: MediaCloud;

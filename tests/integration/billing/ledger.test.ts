@@ -12,6 +12,7 @@ import { addPackage, pay, storedBalance, teachLesson, today } from '../../suppor
 import { bookLesson } from '../../support/lessons';
 import { waitForMail } from '../../support/mail';
 import { addParent, addStudent, editContact, newAddress } from '../../support/people';
+import { refused } from '../../support/refused';
 
 let teacher, packageId;
 
@@ -20,7 +21,6 @@ beforeAll(async () => {
   packageId = await addPackage(teacher);
 });
 
-const refusedAs = (call, code) => expect(call).rejects.toMatchObject({ code });
 const reverse = (entryId) => teacher.call(postEntry, { type: 'reversal', entryId, note: 'Wrong' });
 
 test('a retried payment posts once, and one edited in between is not swallowed', async () => {
@@ -29,11 +29,11 @@ test('a retried payment posts once, and one edited in between is not swallowed',
   await pay(teacher, student.id, 20_000, { id });
   await pay(teacher, student.id, 20_000, { id });
 
-  await refusedAs(pay(teacher, student.id, 25_000, { id }), 'postedDifferently');
-  await refusedAs(pay(teacher, student.id, 100, { date: shiftDate(today(), 1) }), 'dateInFuture');
-  await refusedAs(pay(teacher, student.id, -100), 'amountNegative');
-  await refusedAs(pay(teacher, student.id, 1.5), 'amountInvalid');
-  await refusedAs(pay(teacher, student.id, 100, { currency: 'XYZ' }), 'currencyUnknown');
+  await refused(pay(teacher, student.id, 25_000, { id }), 'postedDifferently');
+  await refused(pay(teacher, student.id, 100, { date: shiftDate(today(), 1) }), 'dateInFuture');
+  await refused(pay(teacher, student.id, -100), 'amountNegative');
+  await refused(pay(teacher, student.id, 1.5), 'amountInvalid');
+  await refused(pay(teacher, student.id, 100, { currency: 'XYZ' }), 'currencyUnknown');
   const [balance] = await teacher.database.list(balancesOf(student));
   expect(balance.amountMinor).toBe(20_000);
   expect(prepaidLessons(balance)).toEqual({ left: 5, low: false });
@@ -53,9 +53,9 @@ test('a charge is corrected beside its record, and reversed at most once', async
 
   const { entryId } = await reverse(charge.id);
   await reverse(charge.id);
-  await refusedAs(reverse(entryId), 'cannotReverse');
-  await refusedAs(adjust({ currency: 'GBP' }), 'amountOtherCurrency');
-  await refusedAs(adjust({ note: ' ' }), 'required');
+  await refused(reverse(entryId), 'cannotReverse');
+  await refused(adjust({ currency: 'GBP' }), 'amountOtherCurrency');
+  await refused(adjust({ note: ' ' }), 'required');
   await adjust({});
 
   expect(await storedBalance(student.id)).toBe(-500);
@@ -69,7 +69,7 @@ test('a late-cancellation fee needs a cancelled lesson, and is charged once', as
   const fee = { lessonId, studentId, amountMinor: 2000, currency: 'EUR', note: '' };
   const charge = () => teacher.call(postEntry, { type: 'lateCancellation', ...fee });
 
-  await refusedAs(charge(), 'feeNeedsCancellation');
+  await refused(charge(), 'feeNeedsCancellation');
   await adminDb.doc(lessonPath(lessonId)).update({ state: 'cancelled' });
   await charge();
   await charge();

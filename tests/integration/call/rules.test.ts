@@ -9,6 +9,7 @@ import { SECRETS } from '../../../dev/addresses';
 import { adminDb } from '../../../dev/node/admin';
 import { createClient, createPerson } from '../../../dev/node/client';
 import { createBoardFor, createGuest, enter } from '../../support/boards';
+import { refused } from '../../support/refused';
 
 let teacher, leo, ana, stranger, boardId;
 
@@ -24,7 +25,6 @@ const set = (person, path, fields) => person.database.set(under(path), fields);
 const update = (person, path, fields) => person.database.update(under(path), fields);
 const list = (person, name, where = []) =>
   person.database.list({ collection: under(name), schema: z.unknown(), where });
-const refused = (attempt) => expect(attempt).rejects.toMatchObject({ code: 'notAllowed' });
 
 const caller = { session: 'one', joinedAt: SERVER_TIME, mutes: {} };
 const signal = (from, to) => ({ from: from.uid, to: to.uid, body: '{}', sentAt: SERVER_TIME });

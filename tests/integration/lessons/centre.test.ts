@@ -10,8 +10,7 @@ import { finishFollowUps } from '../../support/followUps';
 import { bookLesson, storedLesson } from '../../support/lessons';
 import { createCentre, hireTeacher, setPlan } from '../../support/organisation';
 import { addStudent, editContact } from '../../support/people';
-
-const refused = (call, code = 'notAllowed') => expect(call).rejects.toMatchObject({ code });
+import { refused } from '../../support/refused';
 
 let admin, priya, cover, student, practiceId;
 

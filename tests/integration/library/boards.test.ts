@@ -16,8 +16,8 @@ import {
 } from '../../support/boards';
 import { bookLesson } from '../../support/lessons';
 import { createCentre, hireTeacher, setPlan } from '../../support/organisation';
+import { refused } from '../../support/refused';
 
-const refused = (attempt, code = 'notAllowed') => expect(attempt).rejects.toMatchObject({ code });
 const staffOf = ({ uid, practiceId }) => ({ practice: { id: practiceId }, member: { id: uid } });
 const titles = async (person, source) =>
   (await person.database.list(source)).map(({ title }) => title);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { CHUNK_BYTES, MEGABYTE } from '@/domain/documents/asset';
+import { CHUNK_BYTES } from '@/domain/documents/asset';
+import { MEGABYTE } from '@/domain/numbers';
 import { createPerson } from '../../../dev/node/client';
 import { createFakeMediaStore, createMemoryCloud } from '../../../dev/standIns/mediaStore';
 import { createBoardFor } from '../../support/boards';

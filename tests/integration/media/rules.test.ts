@@ -1,5 +1,6 @@
-import { CHUNK_BYTES, MEGABYTE } from '@/domain/documents/asset';
+import { CHUNK_BYTES } from '@/domain/documents/asset';
 import { attachAssets, removeAsset, reserveMedia } from '@/domain/documents/contracts';
+import { MEGABYTE } from '@/domain/numbers';
 import { adminDb } from '../../../dev/node/admin';
 import { createPerson } from '../../../dev/node/client';
 import { runSweep } from '../../../dev/stack/sweep';
@@ -7,8 +8,8 @@ import { createBoardFor, createGuest } from '../../support/boards';
 import { eventually } from '../../support/eventually';
 import { hashOf, mediaStoreOf, onBoard, someImage } from '../../support/media';
 import * as z from 'zod';
+import { refused } from '../../support/refused';
 
-const refused = (attempt) => expect(attempt).rejects.toThrow('notAllowed');
 const read = (person, document) => person.database.get({ document, schema: z.any() });
 const stored = async (path) => (await adminDb.doc(path).get()).data();
 const storagePathOf = async (id, assetId) =>

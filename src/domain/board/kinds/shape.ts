@@ -1,6 +1,14 @@
 import * as z from 'zod';
 import { rounded } from '../drawing';
-import { boxAround, boxBetween, centreOf, grow, transformPoint, type Point } from '../geometry';
+import {
+  boxAround,
+  boxBetween,
+  centreOf,
+  distance,
+  grow,
+  transformPoint,
+  type Point,
+} from '../geometry';
 import { coordinate } from '../limits';
 import { scaledWidth, THINNEST_INK } from './inkWidth';
 import type { Kind, Look } from './kind';
@@ -20,7 +28,7 @@ const KAPPA = 0.5523;
 
 function arrowHead({ data: { from, to }, width }: Look<ShapeData>): Point[] {
   const heading = Math.atan2(from.y - to.y, from.x - to.x);
-  const length = Math.min(10 + width * 2.5, Math.hypot(from.x - to.x, from.y - to.y) / 2);
+  const length = Math.min(10 + width * 2.5, distance(from, to) / 2);
   const barb = (turn: number) => ({
     x: to.x + length * Math.cos(heading + turn),
     y: to.y + length * Math.sin(heading + turn),

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { assetId, fileFacts, kindOf, MEGABYTE, type MediaType } from '@/domain/documents/asset';
+import { assetId, fileFacts, kindOf, type MediaType } from '@/domain/documents/asset';
 import { AppError } from '@/domain/errors';
 import { title } from '@/domain/fields';
+import { MEGABYTE } from '../../numbers';
 
 export const MANIFEST_ENTRY = 'manifest.json';
 export const ELEMENTS_ENTRY = 'elements.json';

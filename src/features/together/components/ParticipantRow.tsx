@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Avatar, Button, ListRow } from '@/design-system';
 import { isPupil, type Member } from '@/domain/sharing/member';
+import { dotted } from '@/services/i18n/dotted';
 import type { OpenBoard } from '@/services/sync';
 import type { Following } from '../hooks/useFollowing';
 import { PupilMenu } from './PupilMenu';
@@ -31,7 +32,7 @@ export function ParticipantRow(props: ParticipantRowProps) {
   return (
     <ListRow
       title={isMe ? t('you', { name }) : name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       leading={<Avatar name={name} tone={here ? 'positive' : 'neutral'} />}
       action={
         <>

@@ -1,6 +1,6 @@
-import { MEGABYTE } from '@/domain/documents/asset';
 import { isJpeg } from '@/domain/documents/fileType';
 import { AppError } from '@/domain/errors';
+import { MEGABYTE } from '@/domain/numbers';
 import { bytesOf, paint, withinCanvasLimit, type ImageType } from './canvas';
 
 /** A PNG larger than this is a photograph, which JPEG keeps in a fraction of the room. */
