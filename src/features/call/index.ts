@@ -1,4 +1,1 @@
-import type { BoardExtension } from '@/features/editor';
-import { useCallParts } from './useCallParts';
-
-export const callExtension: BoardExtension = { useParts: useCallParts };
+export { callExtension } from './callExtension';

@@ -1,4 +1,1 @@
-import type { BoardExtension } from '@/features/editor';
-import { useDocumentParts } from './hooks/useDocumentParts';
-
-export const documentsExtension: BoardExtension = { useParts: useDocumentParts };
+export { documentsExtension } from './documentsExtension';

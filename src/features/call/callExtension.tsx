@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { BoardParts, ExtensionProps } from '@/features/editor';
+import { isTeacher } from '@/domain/sharing/member';
+import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import { showToast } from '@/state/toast';
 import { CallButton } from './components/CallButton';
 import { CallPanel } from './components/CallPanel';
@@ -15,13 +16,13 @@ import { useCall } from './hooks/useCall';
 import { useCallers } from './hooks/useCallers';
 import { useLessonCall } from './hooks/useLessonCall';
 
-export function useCallParts({ board }: ExtensionProps): BoardParts {
+function useParts({ board }: ExtensionProps): BoardParts {
   const { t } = useTranslation('call');
   const call = useCall(board);
   const { stage, session, send } = call;
   const lessonId = useLessonCall(board, send);
   const callers = useCallers(board);
-  const teaching = useStore(board.status, ({ role }) => role === 'teacher');
+  const teaching = useStore(board.status, isTeacher);
   const [collapsed, setCollapsed] = useState(false);
   const othersInCall = callers !== null;
   const joined = stage === 'joined';
@@ -57,3 +58,5 @@ export function useCallParts({ board }: ExtensionProps): BoardParts {
     ),
   };
 }
+
+export const callExtension: BoardExtension = { useParts };

@@ -6,29 +6,29 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { MAX_MEGABYTES, MAX_PDF_PAGES } from '@/domain/documents/asset';
-import type { BoardParts, ExtensionProps, PictureProps } from '@/features/editor';
+import type { BoardExtension, BoardParts, ExtensionProps, PictureProps } from '@/features/editor';
 import { useServices } from '@/services/context';
 import { warmUpEngine } from '@/services/documents';
 import { choosePhotos, takePhoto } from '@/services/documents/photos';
 import { pickFile, type PickedFile } from '@/services/files';
-import { BoardImage } from '../components/BoardImage';
-import { BoardPage } from '../components/BoardPage';
-import { DropHint } from '../components/DropHint';
-import { ImportBanners } from '../components/ImportBanners';
-import { ImportQuestion } from '../components/ImportQuestion';
-import { PageNavigator } from '../components/PageNavigator';
-import { UploadBanners } from '../components/UploadBanners';
-import { hasCamera } from '../device';
-import { createImporter } from '../importer';
-import { insertFile } from '../insertFile';
-import { useIncomingFiles } from './useIncomingFiles';
+import { BoardImage } from './components/BoardImage';
+import { BoardPage } from './components/BoardPage';
+import { DropHint } from './components/DropHint';
+import { ImportBanners } from './components/ImportBanners';
+import { ImportQuestion } from './components/ImportQuestion';
+import { PageNavigator } from './components/PageNavigator';
+import { UploadBanners } from './components/UploadBanners';
+import { hasCamera } from './device';
+import { createImporter } from './importer';
+import { insertFile } from './insertFile';
+import { useIncomingFiles } from './hooks/useIncomingFiles';
 
 async function chooseFile(): Promise<PickedFile[]> {
   const file = await pickFile(['application/pdf', 'image/*']);
   return file ? [file] : [];
 }
 
-export function useDocumentParts({ board, editor }: ExtensionProps): BoardParts {
+function useParts({ board, editor }: ExtensionProps): BoardParts {
   const { t } = useTranslation('documents', { keyPrefix: 'insert' });
   const { media } = useServices();
   const { place } = board;
@@ -84,3 +84,5 @@ export function useDocumentParts({ board, editor }: ExtensionProps): BoardParts 
     ),
   };
 }
+
+export const documentsExtension: BoardExtension = { useParts };
