@@ -6,6 +6,7 @@ import { useTheme } from '@/design-system';
 import { LessonReminders } from '@/features/reminders';
 import { linksFor } from '@/navigation';
 import { useServices } from '@/services/context';
+import { dotted } from '@/services/i18n/dotted';
 import { RootNavigator } from './RootNavigator';
 import { STACK_ROUTES, TAB_ROUTES } from './routeList';
 
@@ -29,7 +30,7 @@ export function Navigation() {
       theme={useNavigationTheme()}
       linking={links}
       documentTitle={{
-        formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
+        formatter: (options) => dotted(options?.title, t('appName')),
       }}
     >
       <RootNavigator />

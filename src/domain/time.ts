@@ -89,10 +89,5 @@ export const daysRange = (first: string, last: string, timeZone: string): TimeRa
   to: dayStart(shiftDate(last, 1), timeZone),
 });
 
-export const monthRange = (month: string, timeZone: string): TimeRange => ({
-  from: dayStart(`${month}-01`, timeZone),
-  to: dayStart(`${shiftMonth(month, 1)}-01`, timeZone),
-});
-
 /** `America/New_York` is "New York". */
 export const placeOf = (timeZone: string) => timeZone.replace(/.*\//, '').replaceAll('_', ' ');

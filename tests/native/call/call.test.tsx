@@ -1,5 +1,6 @@
+import { press } from '../press';
 import { backgroundService, emit, inCall, webRtc } from './webRtcModule';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { createStore } from 'zustand';
@@ -49,11 +50,6 @@ function databaseWithLeo() {
     update: jest.fn(async () => {}),
     remove: jest.fn(async () => {}),
   };
-}
-
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 const views = (type) => screen.UNSAFE_queryAllByType(type).map(({ props }) => props);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { differences, withChanges } from '@/domain/lessons/changes';
 import { bookingSchema } from '@/domain/lessons/contracts';
 import { startsOf } from '@/domain/lessons/series';
-import { daysRange, instantAt, monthRange, wallClockOf } from '@/domain/time';
+import { daysRange, instantAt, wallClockOf } from '@/domain/time';
 import { sampleLesson } from '../../support/sampleLesson';
 
 const MADRID = 'Europe/Madrid';
@@ -97,7 +97,10 @@ describe('wall clocks', () => {
       '03-27T23:00',
       '03-28T22:00',
     ]);
-    expect(cut(monthRange('2027-12', 'Asia/Kathmandu'))).toEqual(['11-30T18:15', '12-31T18:15']);
+    expect(cut(daysRange('2027-12-01', '2027-12-31', 'Asia/Kathmandu'))).toEqual([
+      '11-30T18:15',
+      '12-31T18:15',
+    ]);
   });
 });
 
