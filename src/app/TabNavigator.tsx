@@ -13,7 +13,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 function ShownWhileFocused({ children }: { children: ReactNode }) {
   const focused = useIsFocused();
-  // A link to any screen puts Home beneath it, which should read nothing until it is seen.
+  // A link to any screen puts a tab beneath it, which should read nothing until it is seen.
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
   if (!seen) return null;

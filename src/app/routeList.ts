@@ -41,13 +41,18 @@ export const TAB_ROUTES = TAB_NAMES.flatMap((name) =>
 
 export const STACK_ROUTES = ROUTES.filter((route): route is StackRoute => !('tabIcon' in route));
 
+const rankedFor = <Route extends TabRoute | StackRoute>(
+  viewer: Viewer,
+  routes: Route[],
+  rank: (route: Route) => number,
+) =>
+  routes
+    .filter((route) => route.viewers.includes(viewer))
+    .sort((one, other) => rank(one) - rank(other));
+
 export const tabRoutesFor = (viewer: Viewer) =>
-  TAB_ROUTES.filter((route) => route.viewers.includes(viewer));
+  rankedFor(viewer, TAB_ROUTES, ({ lastFor }) => (lastFor?.includes(viewer) ? 1 : 0));
 
 /** A navigator starts on its first screen, so the viewer's own first screen leads. */
-export function stackRoutesFor(viewer: Viewer): StackRoute[] {
-  const rank = (route: StackRoute) => (route.firstFor?.includes(viewer) ? 0 : 1);
-  return STACK_ROUTES.filter((route) => route.viewers.includes(viewer)).sort(
-    (one, other) => rank(one) - rank(other),
-  );
-}
+export const stackRoutesFor = (viewer: Viewer) =>
+  rankedFor(viewer, STACK_ROUTES, ({ firstFor }) => (firstFor?.includes(viewer) ? 0 : 1));

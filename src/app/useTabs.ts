@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { runsCentre } from '@/domain/organisation/staff';
+import { isAdmin, runsCentre } from '@/domain/organisation/staff';
 import { useOpenTab, viewerOf } from '@/navigation';
 import { useOptionalStaff, useSession } from '@/state/session';
 import { tabRoutesFor } from './routeList';
@@ -11,7 +11,9 @@ export function useTabs(current: string | undefined) {
   const staff = useOptionalStaff();
   // For a teacher who runs no centre, that tab is where they found one or see the one they are in.
   const adminLabel = staff && runsCentre(staff) ? 'Admin' : 'Centre';
-  return tabRoutesFor(viewerOf(useSession())).map(({ name, tabIcon }) => ({
+  const locked = staff && !isAdmin(staff) && 'Balances';
+  const tabs = tabRoutesFor(viewerOf(useSession())).filter(({ name }) => name !== locked);
+  return tabs.map(({ name, tabIcon }) => ({
     label: t(`tabs.${name === 'Admin' ? adminLabel : name}`),
     icon: tabIcon,
     selected: name === current,

@@ -1,9 +1,19 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { useSessionStore } from '@/state/session';
 import type { RootParams } from './params';
-import type { StackRoute, TabRoute } from './routes';
+import { ACCOUNTS, viewerOf, type StackRoute, type TabRoute } from './routes';
 
 const pathsOf = (routes: readonly (TabRoute | StackRoute)[]) =>
   Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+/** What lies beneath a screen that a link opens. */
+function beneath({ viewers, under }: StackRoute) {
+  const { session } = useSessionStore.getState();
+  const viewer = session ? viewerOf(session) : 'visitor';
+  // The browser's Back and Forward are ignored if they name tabs that the viewer does not have.
+  if (viewers.includes(viewer) && !ACCOUNTS.includes(viewer)) return [];
+  return [{ name: 'Tabs', state: under && { routes: [{ name: under }] } }];
+}
 
 export function linksFor(
   prefixes: string[],
@@ -15,6 +25,12 @@ export function linksFor(
     config: {
       initialRouteName: 'Tabs',
       screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stack) },
+    },
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const top = state?.routes.at(-1);
+      const route = stack.find(({ name }) => name === top?.name);
+      return top && route ? { routes: [...beneath(route), top] } : state;
     },
   };
 }

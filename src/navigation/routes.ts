@@ -26,12 +26,18 @@ interface Route<Name, Props> {
   load: () => Promise<{ default: ComponentType<Props> }>;
 }
 
-export type TabRoute = Route<TabName, object> & { tabIcon: Glyph };
+export type TabRoute = Route<TabName, object> & {
+  tabIcon: Glyph;
+  /** The viewers who seldom need it, and get it after their other tabs. */
+  lastFor?: readonly Viewer[];
+};
 
 export type StackRoute = {
   [Name in keyof StackParams]: Route<Name, ScreenProps<Name>> & {
     /** The viewers without tabs who start here. */
     firstFor?: readonly Viewer[];
+    /** The tab that a link opens it over, which Back then leads to. Otherwise, the first. */
+    under?: TabName;
     /** Hides the side rail, and leaves swipes at the edge to the screen. */
     fullWindow?: boolean;
   };

@@ -20,12 +20,14 @@ export const billingRoutes: FeatureRoutes = [
   {
     name: 'Balance',
     path: 'balance/:accountId',
+    under: 'Balances',
     viewers: ['teacher', 'parent'],
     load: () => import('./screens/BalanceScreen'),
   },
   {
     name: 'Statement',
     path: 'statement/:accountId',
+    under: 'Balances',
     viewers: ['teacher', 'parent'],
     load: () => import('./screens/StatementScreen'),
   },

@@ -1,11 +1,12 @@
 import Presentation from 'lucide-react-native/icons/presentation';
-import type { FeatureRoutes } from '@/navigation';
+import { ACCOUNTS, type FeatureRoutes } from '@/navigation';
 
 export const boardsRoutes: FeatureRoutes = [
   {
     name: 'Boards',
     path: 'boards',
-    viewers: ['teacher', 'student'],
+    viewers: ACCOUNTS,
+    lastFor: ['parent'],
     tabIcon: Presentation,
     load: () => import('./screens/BoardsScreen'),
   },

@@ -4,6 +4,7 @@ export const importingRoutes: FeatureRoutes = [
   {
     name: 'ImportStudents',
     path: 'import',
+    under: 'People',
     viewers: ['teacher'],
     load: () => import('./screens/ImportScreen'),
   },

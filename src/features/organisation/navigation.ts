@@ -11,6 +11,18 @@ export const organisationRoutes: FeatureRoutes = [
     tabIcon: Building,
     load: () => import('./screens/AdminScreen'),
   },
-  { name: 'Team', path: 'admin/team', viewers, load: () => import('./screens/TeamScreen') },
-  { name: 'Plan', path: 'admin/plan', viewers, load: () => import('./screens/PlanScreen') },
+  {
+    name: 'Team',
+    path: 'admin/team',
+    under: 'Admin',
+    viewers,
+    load: () => import('./screens/TeamScreen'),
+  },
+  {
+    name: 'Plan',
+    path: 'admin/plan',
+    under: 'Admin',
+    viewers,
+    load: () => import('./screens/PlanScreen'),
+  },
 ];

@@ -12,6 +12,7 @@ export const peopleRoutes: FeatureRoutes = [
   {
     name: 'Contact',
     path: 'contacts/:contactId',
+    under: 'People',
     viewers: ['teacher'],
     load: () => import('./screens/ContactScreen'),
   },

@@ -4,6 +4,7 @@ export const projectsRoutes: FeatureRoutes = [
   {
     name: 'LocalProjects',
     path: 'projects',
+    under: 'Boards',
     viewers: EVERYONE,
     load: () => import('./screens/LocalProjectsScreen'),
   },

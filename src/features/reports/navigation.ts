@@ -12,24 +12,28 @@ export const reportsRoutes: FeatureRoutes = [
   {
     name: 'StudentReports',
     path: 'reports/:studentId',
+    under: 'Reports',
     viewers: ['teacher', 'parent'],
     load: () => import('./screens/ReportsScreen'),
   },
   {
     name: 'Record',
     path: 'record/:recordId',
+    under: 'Reports',
     viewers: ['teacher', 'parent'],
     load: () => import('./screens/RecordScreen'),
   },
   {
     name: 'History',
     path: 'admin/history',
+    under: 'Admin',
     viewers: ['teacher'],
     load: () => import('./screens/HistoryScreen'),
   },
   {
     name: 'Transactions',
     path: 'admin/transactions',
+    under: 'Admin',
     viewers: ['teacher'],
     load: () => import('./screens/TransactionsScreen'),
   },

@@ -6,6 +6,7 @@ export const settingsRoutes: FeatureRoutes = [
     name: 'Settings',
     path: 'settings',
     viewers: ACCOUNTS,
+    lastFor: ACCOUNTS,
     tabIcon: Settings,
     load: () => import('./screens/SettingsScreen'),
   },

@@ -22,6 +22,21 @@ test('a mailed link opens the link screen for anyone', () => {
     expect(namesFor(viewer)).toContain('EmailLink');
 });
 
+test('a link opens a screen over the tab that it belongs to', () => {
+  expect(follow('contacts/leo').routes).toMatchObject([
+    { name: 'Tabs', state: { routes: [{ name: 'People' }] } },
+    { name: 'Contact', params: { contactId: 'leo' } },
+  ]);
+});
+
+test('a visitor’s link names no tabs, which they do not have', () => {
+  expect(follow('sign-in').routes).toMatchObject([{ name: 'SignIn' }]);
+});
+
+test.each(['teacher', 'student', 'parent'])('a %s has Boards, where an upload goes', (viewer) => {
+  expect(namesFor(viewer)).toContain('Boards');
+});
+
 const TEACHING = [
   'People',
   'Contact',
