@@ -80,6 +80,7 @@ test('notebook: a lesson, its wrap-up, homework done offline, and the next lesso
 
   await test.step('the next lesson opens a fresh section, and the contents lead back', async () => {
     await button(tutor, 'Start').click();
+    await button(tutor, 'Start now').click();
     await board.boardAction(tutor, 'Contents');
     await expect(tutor.getByRole('radio', { name: /· Decimals$/ })).toBeChecked();
     await button(tutor, 'Close').click();

@@ -79,10 +79,25 @@ test('Lesson Detail asks before it cancels', async () => {
   await expectSent({ practiceId: 'practice', lessonIds: ['maths'] });
 });
 
+test('Start asks first when the lesson is days away', async () => {
+  const expectSent = show(LessonScreen, { startAt: new Date('2100-01-01') });
+  fireEvent.press(await find('Start'));
+  await screen.findByText('Start Maths now?');
+  fireEvent.press(await find('Start now'));
+  await expectSent({ lessonId: 'maths' });
+});
+
 test('Home lists a past lesson that was never started', async () => {
   show(HomeScreen, { startAt: new Date('2020-01-01') });
   expect(await screen.findByText('Never started')).toBeTruthy();
   expect(await find('Log as taught')).toBeTruthy();
+});
+
+test('Home keeps a lesson that was missed earlier today under Today', async () => {
+  show(HomeScreen, { startAt: todayAt('00:00'), plannedMinutes: 0 });
+  expect(await screen.findByText('Maths · Not started')).toBeTruthy();
+  expect(await find('Log as taught')).toBeTruthy();
+  expect(screen.queryByText('Never started')).toBeNull();
 });
 
 test('Home shows a lesson that the sweep flagged, until it is checked', async () => {

@@ -1,9 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Section } from '@/design-system';
-import { LessonList, NoLessons } from '@/features/lessons';
+import { useNow } from '@/components/useNow';
+import { Button, ListCard, Section } from '@/design-system';
+import { isMissed, type Lesson } from '@/domain/lessons/lesson';
+import { LessonList, LessonRow, NoLessons } from '@/features/lessons';
 import { useOpenTab } from '@/navigation';
+import { dotted } from '@/services/i18n/dotted';
 import { useOptionalStaff } from '@/state/session';
 import type { Agenda } from '../hooks/useAgenda';
+import { useLogging } from '../hooks/useLogging';
+
+function TodaysLessons({ lessons }: { lessons: Lesson[] }) {
+  const { t } = useTranslation('lessons');
+  const staff = useOptionalStaff();
+  const now = useNow();
+  const logging = useLogging();
+  const offerToLog = (lesson: Lesson) =>
+    staff &&
+    isMissed(lesson, now) && {
+      note: dotted(lesson.title, t('standing.missed')),
+      action: logging.buttonFor(lesson),
+    };
+  return (
+    <>
+      <ListCard>
+        {lessons.map((lesson) => (
+          <LessonRow key={lesson.id} hideDay lesson={lesson} {...offerToLog(lesson)} />
+        ))}
+      </ListCard>
+      {logging.dialog}
+    </>
+  );
+}
 
 export function AgendaSections({ agenda: { next, today, later } }: { agenda: Agenda }) {
   const { t } = useTranslation('lessons', { keyPrefix: 'home' });
@@ -22,7 +49,7 @@ export function AgendaSections({ agenda: { next, today, later } }: { agenda: Age
       )}
       {others.length > 0 && (
         <Section title={t(others.length < today.length ? 'alsoToday' : 'today')}>
-          <LessonList hideDay lessons={others} />
+          <TodaysLessons lessons={others} />
         </Section>
       )}
       {later.length > 0 && (

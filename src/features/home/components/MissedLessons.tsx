@@ -1,44 +1,33 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ShowMore, usePagedLists } from '@/components';
 import { useNow, useToday } from '@/components/useNow';
-import { Button, ListCard, Section, Text } from '@/design-system';
-import { isMissed, type Lesson } from '@/domain/lessons/lesson';
-import { EndLessonDialog, ShowMore, usePagedLists } from '@/features/billing';
+import { ListCard, Section, Text } from '@/design-system';
+import { isMissed } from '@/domain/lessons/lesson';
 import { LessonRow } from '@/features/lessons';
 import { inState, lessonsBefore, type LessonScope } from '@/services/api/lessons.api';
+import { useLogging } from '../hooks/useLogging';
 
-/** Past lessons that were never started, each of which may be money that was never billed. */
+/** Earlier days' lessons that were never started, each of which may be money that was never billed. */
 export function MissedLessons({ scope }: { scope: LessonScope }) {
-  const { t } = useTranslation('lessons');
+  const { t } = useTranslation('lessons', { keyPrefix: 'home' });
   const [now, today] = [useNow(), useToday()];
-  const { data: page } = usePagedLists([lessonsBefore(inState(scope, 'scheduled'), today.to)]);
-  const [logging, setLogging] = useState<Lesson | null>(null);
+  const { data: page } = usePagedLists([lessonsBefore(inState(scope, 'scheduled'), today.from)]);
+  const logging = useLogging();
   const missed = page?.rows.filter((lesson) => isMissed(lesson, now)) ?? [];
   return (
     <>
       {page && missed.length > 0 && (
-        <Section title={t('home.missed')}>
-          <Text color="muted">{t('home.missedHint')}</Text>
+        <Section title={t('missed')}>
+          <Text color="muted">{t('missedHint')}</Text>
           <ListCard>
             {missed.map((lesson) => (
-              <LessonRow
-                key={lesson.id}
-                lesson={lesson}
-                action={
-                  <Button
-                    variant="secondary"
-                    label={t('home.log')}
-                    aria-label={t('detail.log')}
-                    onPress={() => setLogging(lesson)}
-                  />
-                }
-              />
+              <LessonRow key={lesson.id} lesson={lesson} action={logging.buttonFor(lesson)} />
             ))}
           </ListCard>
           <ShowMore page={page} />
         </Section>
       )}
-      {logging && <EndLessonDialog lesson={logging} onClose={() => setLogging(null)} />}
+      {logging.dialog}
     </>
   );
 }

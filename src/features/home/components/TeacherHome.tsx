@@ -61,7 +61,9 @@ export function TeacherHome() {
               {agenda.next && <NextLesson lesson={agenda.next} />}
               {isNew && <FirstLessonGuide scheduled={agenda.next !== undefined} />}
               <FlaggedLessons scope={scope} />
-              {(!isNew || agenda.next) && <AgendaSections agenda={agenda} />}
+              {(!isNew || agenda.next || agenda.today.length > 0) && (
+                <AgendaSections agenda={agenda} />
+              )}
               <MissedLessons scope={scope} />
             </>
           );

@@ -1,22 +1,20 @@
 import { useNow, useToday } from '@/components/useNow';
-import { isAhead, isMissed, type Lesson } from '@/domain/lessons/lesson';
+import { isAhead, type Lesson } from '@/domain/lessons/lesson';
 import { useOwnScope } from '@/features/lessons';
 import { inState, lessonsBetween, lessonsFrom, liveLessons } from '@/services/api/lessons.api';
 import { useLessons } from '@/services/api/useLessons';
-import { useOptionalStaff } from '@/state/session';
 
 const LATER = 4;
 
 export interface Agenda {
   /** The lesson that is live, or else the next one. */
   next: Lesson | undefined;
-  /** With any live lesson of another day, but without a teacher's missed ones, listed apart. */
+  /** With any live lesson of another day. */
   today: Lesson[];
   later: Lesson[];
 }
 
 export function useAgenda() {
-  const staff = useOptionalStaff();
   const scope = useOwnScope();
   const [now, day] = [useNow(), useToday()];
   const {
@@ -34,7 +32,7 @@ export function useAgenda() {
   const next = lessons?.filter(isLive).at(-1) ?? lessons?.find((lesson) => isAhead(lesson, now));
   const data: Agenda | undefined = lessons && {
     next,
-    today: lessons.filter((lesson) => isToday(lesson) && !(staff && isMissed(lesson, now))),
+    today: lessons.filter(isToday),
     later: lessons.filter((lesson) => !isToday(lesson) && lesson !== next),
   };
   return { data, error, refetch };

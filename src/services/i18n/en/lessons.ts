@@ -64,6 +64,14 @@ export const lessons = {
     saved: 'Changes saved',
   },
 
+  early: {
+    title: 'Start {{title}} now?',
+    message:
+      'It is booked for {{day}} at {{time}}. Starting it now takes the place of that booking.',
+    confirm: 'Start now',
+    wait: 'Not yet',
+  },
+
   reach: { label: 'Applies to', one: 'This one', following: 'All following' },
 
   move: { title: 'Move {{name}}?', message: 'From {{from}} to {{to}}.', confirm: 'Move' },
@@ -120,7 +128,7 @@ export const lessons = {
     details: 'Details',
     today: 'Today',
     alsoToday: 'Also today',
-    freeToday: 'Nothing more is scheduled for today.',
+    freeToday: 'Nothing is scheduled for today.',
     comingUp: 'Coming up',
     calendar: 'Open calendar',
     templates: 'Templates',
@@ -137,7 +145,7 @@ export const lessons = {
     checked: 'Mark as checked',
     noLessons: 'No lessons coming up',
     noLessonsHint:
-      'Lessons appear here when a tutor whose invitation you have accepted books them. Have a code? Use it to join now.',
+      'Accept your tutor’s invitation, and the lessons that they book appear here. With a code you can join one now.',
     useCode: 'Use a code',
     joinWithCode: 'Join with code',
   },
