@@ -3,7 +3,7 @@ import { Button } from '@/design-system';
 import { ErrorBanner } from '../ErrorBanner';
 import { Dialog } from '../overlays/Dialog';
 import type { SheetProps } from '../overlays/Sheet';
-import { confirmDiscard } from './discardGuard';
+import { confirmDiscard, useDiscardGuard } from './discardGuard';
 import type { FormStatus } from './useSchemaForm';
 
 interface FormDialogProps extends Omit<SheetProps, 'footer'> {
@@ -15,6 +15,7 @@ interface FormDialogProps extends Omit<SheetProps, 'footer'> {
 export function FormDialog(props: FormDialogProps) {
   const { form, submitLabel, destructive, onClose, ...dialog } = props;
   const { t } = useTranslation();
+  useDiscardGuard(form.dirty && !form.busy);
   return (
     <Dialog
       {...dialog}

@@ -11,7 +11,7 @@ export const confirmDiscard = () =>
     destructive: true,
   });
 
-/** Asks before Back throws away a form that fills its screen. */
+/** Asks before Back closes the screen, and throws away a form that is on it or over it. */
 export function useDiscardGuard(unsaved: boolean) {
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
