@@ -25,7 +25,7 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;
-  width?: 'formColumn' | 'column' | 'wideColumn';
+  width?: 'column' | 'wideColumn';
   /** False when the content fills the screen and scrolls itself. */
   scroll?: boolean;
   children: ReactNode;
@@ -53,10 +53,19 @@ export function Screen(props: ScreenProps) {
               <IconButton icon={ArrowLeft} label={t('back')} onPress={goBack} style={styles.back} />
             )}
             <Stack gap="none" grow justify="center" style={styles.titles}>
-              <Heading level={1} variant={wide && isTab ? 'display' : 'title'} numberOfLines={2}>
+              <Heading
+                level={1}
+                variant={wide && isTab ? 'display' : 'title'}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+              >
                 {title}
               </Heading>
-              {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text color="muted" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
             </Stack>
             {actions}
           </Row>

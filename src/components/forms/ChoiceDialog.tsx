@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Icon, ListRow, Stack, Text, type Choice } from '@/design-system';
@@ -10,6 +12,11 @@ import { SearchField } from './SearchField';
 
 const SEARCHABLE_FROM = 8;
 const PAGE = 50;
+
+function Tick({ on, boxed }: { on: boolean; boxed?: boolean }) {
+  if (on) return <Icon glyph={boxed ? SquareCheck : Check} color="primary" />;
+  return boxed && <Icon glyph={Square} color="outline" />;
+}
 
 interface ChoiceDialogProps<Value extends string> {
   title: string;
@@ -48,7 +55,7 @@ export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Valu
               title={label}
               titleColor={chosen.includes(value) ? 'primary' : 'text'}
               subtitle={description}
-              trailing={chosen.includes(value) ? <Icon glyph={Check} color="primary" /> : null}
+              trailing={<Tick on={chosen.includes(value)} boxed={multiple} />}
               onPress={() => onPick(value)}
             />
           ))}

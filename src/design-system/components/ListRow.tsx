@@ -24,17 +24,19 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {leading}
-      <Stack gap="none" grow>
-        <Text variant="strong" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
+      <Row wrap grow justify="flex-end" style={styles.body}>
+        <Stack gap="none" style={styles.words}>
+          <Text variant="strong" color={titleColor} numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </Stack>
-      {trailing}
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {trailing}
+      </Row>
     </>
   );
   return (
@@ -63,4 +65,7 @@ const styles = StyleSheet.create({
     minHeight: size.target + space.md,
     paddingVertical: space.md,
   },
+  body: { columnGap: space.md, rowGap: space.xs },
+  // With less room than this, as in large text, what trails the words goes below them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
 });

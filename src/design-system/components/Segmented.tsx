@@ -31,9 +31,18 @@ export function Segmented<Value extends string>(props: SegmentedProps<Value>) {
             role="radio"
             aria-checked={chosen}
             onPress={() => props.onChange(value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[
+              styles.segment,
+              label.includes(' ') && styles.wrapping,
+              chosen && styles.chosen,
+            ]}
           >
-            <Text variant="label" color={chosen ? 'onPrimary' : 'muted'} align="center">
+            <Text
+              variant="label"
+              color={chosen ? 'onPrimary' : 'muted'}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               {label}
             </Text>
           </Touchable>
@@ -47,12 +56,12 @@ const useStyles = themedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.sunken },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: size.target,
     justifyContent: 'center',
     minWidth: 72,
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },
+  wrapping: { flexShrink: 1 },
   chosen: { backgroundColor: colors.primary },
 }));

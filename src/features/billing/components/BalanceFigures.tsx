@@ -43,12 +43,18 @@ export function LessonsLeft({ balance }: { balance: Balance }) {
 const unsettled = (balances: Balance[] = []) => balances.filter((one) => one.amountMinor !== 0);
 
 /** For the end of a row. Draws nothing for a settled account, or one the viewer may not read. */
-export function BalanceBadge({ payer }: { payer: Payer }) {
+export function BalanceBadge({ payer, caption }: { payer: Payer; caption?: string }) {
+  const balances = unsettled(useBalancesOf(payer, { amongMany: true })?.data);
   return (
     <Stack gap="none" align="flex-end">
-      {unsettled(useBalancesOf(payer, { amongMany: true })?.data).map((balance) => (
+      {balances.map((balance) => (
         <Standing key={balance.id} {...balance} variant="label" />
       ))}
+      {caption !== undefined && balances.length > 0 && (
+        <Text variant="tiny" color="muted">
+          {caption}
+        </Text>
+      )}
     </Stack>
   );
 }

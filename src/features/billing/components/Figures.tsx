@@ -1,14 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Row, space, Text, type ColorName } from '@/design-system';
 
 const CHARACTER_WIDTH = 14;
 const USUAL_LENGTH = 8;
 
 /** Cards are equally wide, unless a long amount needs more. */
-const roomFor = (values: string[]) => ({
-  flexBasis:
-    Math.max(USUAL_LENGTH, ...values.map(({ length }) => length)) * CHARACTER_WIDTH + space.xxl,
-});
+function roomFor(values: string[], fontScale: number) {
+  const characters = Math.max(USUAL_LENGTH, ...values.map(({ length }) => length));
+  return { flexBasis: characters * CHARACTER_WIDTH * fontScale + space.xxl };
+}
 
 export interface Figure {
   label: string;
@@ -19,6 +19,7 @@ export interface Figure {
 
 /** Headline numbers, side by side as far as they fit. */
 export function Figures({ figures }: { figures: readonly Figure[] }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row wrap gap="md" align="stretch">
       {figures.map(({ label, values, color }) => (
@@ -27,7 +28,7 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
           gap="none"
           role="group"
           aria-label={label}
-          style={[styles.figure, roomFor(values)]}
+          style={[styles.figure, roomFor(values, fontScale)]}
         >
           <Text variant="label" color="muted">
             {label}

@@ -81,6 +81,7 @@ export default function BalancesScreen() {
   return (
     <Screen
       title={t('balances.title')}
+      width="wideColumn"
       actions={mayExport && <ExportButton run={() => setExporting(true)} />}
     >
       {allowed ? (

@@ -41,6 +41,7 @@ export default function PackagesScreen() {
   return (
     <Screen
       title={t('packages.title')}
+      width="wideColumn"
       actions={mayAdd && Boolean(query.data?.length) && <HeaderButton {...add} />}
     >
       <Loaded query={query}>

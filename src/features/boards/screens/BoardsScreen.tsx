@@ -19,7 +19,7 @@ export default function BoardsScreen() {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const { uid, staff } = useAccount();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useState<string>();
   const list = useMyBoards(PAGE, search);
   const actions = useBoardActions();
   const create = { icon: Plus, label: t('boards.new'), onPress: () => actions.create('board') };
@@ -51,7 +51,9 @@ export default function BoardsScreen() {
         </>
       }
     >
-      <SearchField label={t('boards.search')} value={search} onChangeText={setSearch} />
+      {(search !== undefined || list.data?.length !== 0) && (
+        <SearchField label={t('boards.search')} value={search ?? ''} onChangeText={setSearch} />
+      )}
       <BoardResults
         list={list}
         empty={

@@ -5,8 +5,7 @@ import { useNow } from '@/components/useNow';
 import { Avatar, Button, Card, Heading, Row, Stack, Text } from '@/design-system';
 import { isAhead, type Lesson } from '@/domain/lessons/lesson';
 import type { Contact } from '@/domain/people/contact';
-import { LessonRow, timesOf } from '@/features/lessons';
-import { useDateFormats } from '@/state/session';
+import { LessonRow } from '@/features/lessons';
 
 const LESSONS_SHOWN = 2;
 
@@ -14,7 +13,6 @@ export function ChildCard({ child, lessons }: { child: Contact; lessons: Lesson[
   const { id: studentId, name } = child;
   const { t } = useTranslation('people', { keyPrefix: 'family' });
   const navigation = useNavigation();
-  const formats = useDateFormats();
   const now = useNow();
   const next = lessons.filter((one) => one.studentIds.includes(studentId) && isAhead(one, now));
   return (
@@ -28,11 +26,7 @@ export function ChildCard({ child, lessons }: { child: Contact; lessons: Lesson[
       <Stack gap="none" style={styles.lessons}>
         {next.length === 0 && <Text color="muted">{t('noLessons')}</Text>}
         {next.slice(0, LESSONS_SHOWN).map((lesson) => (
-          <LessonRow
-            key={lesson.id}
-            lesson={lesson}
-            note={`${formats.weekday(lesson.startAt)} ${timesOf(lesson, formats)}`}
-          />
+          <LessonRow key={lesson.id} lesson={lesson} byTitle />
         ))}
       </Stack>
       <Row wrap>

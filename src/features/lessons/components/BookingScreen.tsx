@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner, Screen, useDiscardGuard } from '@/components';
-import { Card, Row, useWideWindow } from '@/design-system';
+import { Card, Row, Stack, useWideWindow } from '@/design-system';
 import { AppError } from '@/domain/errors';
 import type { BookingForm } from '../bookingForm';
 import type { Plan } from '../hooks/useClashes';
@@ -29,9 +29,7 @@ export function BookingScreen({ title, form, plan, buttons, children }: BookingS
         <>
           <ClashWarning plan={plan} />
           <ErrorBanner error={form.failure ?? incomplete} />
-          <Row justify="flex-end" style={wide && styles.wideButtons}>
-            {buttons}
-          </Row>
+          <Stack style={wide && styles.wideButtons}>{buttons}</Stack>
         </>
       }
     >

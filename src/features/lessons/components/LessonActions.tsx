@@ -7,8 +7,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonGroup } from '@/components';
 import { useNow } from '@/components/useNow';
-import { Button, Stack, type ButtonProps } from '@/design-system';
+import { Button, type ButtonProps } from '@/design-system';
 import { isMissed, type Lesson } from '@/domain/lessons/lesson';
 import { managesTeam } from '@/domain/organisation/staff';
 import { EndLessonDialog } from '@/features/billing';
@@ -56,11 +57,11 @@ export function LessonActions({ lesson }: { lesson: Lesson }) {
   return (
     <>
       {(scheduled || live) && (
-        <Stack gap="sm">
+        <ButtonGroup>
           {actions.map(
             (action) => action && <Button key={action.label} variant="secondary" {...action} />,
           )}
-        </Stack>
+        </ButtonGroup>
       )}
       {opened === 'invite' && (
         <InviteDialog boardId={lesson.boardId} lessonId={lesson.id} onClose={onClose} />

@@ -6,7 +6,7 @@ import { ListCard, ListRow, radius, space, Stack, Text, themedStyles } from '@/d
 import { standingOf, type Lesson } from '@/domain/lessons/lesson';
 import { dateOf, dayOfMonth } from '@/domain/time';
 import { dotted } from '@/services/i18n/dotted';
-import { useDateFormats } from '@/state/session';
+import { useAccount, useDateFormats } from '@/state/session';
 import { useLessonLabels } from '../hooks/useLessonLabels';
 import { timesOf } from '../wording';
 import { StandingBadge } from './StandingBadge';
@@ -40,17 +40,22 @@ interface LessonRowProps {
   lesson: Lesson;
   /** For a list whose heading already names the day. */
   hideDay?: boolean;
+  /** For a list of one student's lessons, which need not repeat the name. */
+  byTitle?: boolean;
   /** Takes the place of the line under the name. */
   note?: string;
   /** Takes the place of the badge. */
   action?: ReactNode;
 }
 
-export function LessonRow({ lesson, hideDay, note, action }: LessonRowProps) {
+export function LessonRow({ lesson, hideDay, byTitle, note, action }: LessonRowProps) {
   const navigation = useNavigation();
   const formats = useDateFormats();
   const standing = standingOf(lesson, useNow());
-  const { name, detail } = useLessonLabels([lesson])(lesson);
+  const { uid, staff } = useAccount();
+  const label = useLessonLabels([lesson])(lesson);
+  const colleague = staff !== null && lesson.teacherId !== uid && lesson.teacherName;
+  const { name, detail } = byTitle ? { name: lesson.title, detail: colleague } : label;
   const when = !hideDay && `${formats.weekday(lesson.startAt)} ${timesOf(lesson, formats)}`;
   const badge = standing === 'scheduled' ? undefined : <StandingBadge standing={standing} />;
   return (
@@ -65,11 +70,13 @@ export function LessonRow({ lesson, hideDay, note, action }: LessonRowProps) {
   );
 }
 
-export function LessonList(props: { lessons: readonly Lesson[]; hideDay?: boolean }) {
+type LessonListProps = Pick<LessonRowProps, 'hideDay' | 'byTitle'> & { lessons: readonly Lesson[] };
+
+export function LessonList({ lessons, ...row }: LessonListProps) {
   return (
     <ListCard>
-      {props.lessons.map((lesson) => (
-        <LessonRow key={lesson.id} lesson={lesson} hideDay={props.hideDay} />
+      {lessons.map((lesson) => (
+        <LessonRow key={lesson.id} lesson={lesson} {...row} />
       ))}
     </ListCard>
   );

@@ -23,7 +23,7 @@ function ShortList({ lessons, page }: { lessons: Lesson[]; page: Growing }) {
   const few = usePagedRows(lessons, AT_FIRST, Infinity);
   return (
     <>
-      {lessons.length > 0 && <LessonList lessons={few.rows} />}
+      {lessons.length > 0 && <LessonList byTitle lessons={few.rows} />}
       <ShowMore page={few.showMore ? few : page} />
     </>
   );

@@ -50,7 +50,7 @@ export function WhenFields({ form }: { form: BookingForm }) {
           />
         </Stack>
         <Row gap="md" align="flex-start" style={styles.hours}>
-          <Stack grow>
+          <Stack grow style={styles.time}>
             <FormDateTime form={form} name="time" mode="time" label={t('time')} />
           </Stack>
           <Stack grow>
@@ -87,5 +87,6 @@ export function WhenFields({ form }: { form: BookingForm }) {
 
 const styles = StyleSheet.create({
   date: { flexGrow: 1, flexBasis: 160 },
+  time: { flex: 1.5 },
   hours: { flexGrow: 1, flexBasis: 250 },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, LoadFailure, Screen, useGoBack, useSchemaForm } from '@/components';
-import { Button, Stack } from '@/design-system';
+import { Button } from '@/design-system';
 import { AppError } from '@/domain/errors';
 import { differences } from '@/domain/lessons/changes';
 import { bookingSchema, type Booking } from '@/domain/lessons/contracts';
@@ -64,11 +64,7 @@ function EditForm({ lesson }: { lesson: Lesson }) {
     plannedMinutes: Number(typed.plannedMinutes),
     startAt: draftStarts(typed)[0] ?? lesson.startAt,
   });
-  const save = (
-    <Stack grow>
-      <Button label={t('common:save')} busy={form.busy} onPress={form.submit} />
-    </Stack>
-  );
+  const save = <Button label={t('common:save')} busy={form.busy} onPress={form.submit} />;
 
   return (
     <BookingScreen title={t('form.editTitle')} form={form} plan={plan} buttons={save}>

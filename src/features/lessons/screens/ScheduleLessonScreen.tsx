@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { useSchemaForm } from '@/components';
-import { Button, Stack } from '@/design-system';
+import { ButtonGroup, useSchemaForm } from '@/components';
+import { Button } from '@/design-system';
 import { bookingSchema, scheduleLesson, type Booking } from '@/domain/lessons/contracts';
 import type { Repeat } from '@/domain/lessons/series';
 import { managesTeam, type Staff } from '@/domain/organisation/staff';
@@ -99,17 +99,15 @@ function ScheduleForm({ draft, onBooked }: ScheduleFormProps) {
         isOwn: ({ id }) => id.startsWith(draft.id),
       }}
       buttons={
-        <>
+        <ButtonGroup>
           <Button
             variant="quiet"
             label={t('submitAndNext')}
             disabled={form.busy}
             onPress={submitAndCarryOn}
           />
-          <Stack grow>
-            <Button label={t('submit')} busy={form.busy} onPress={form.submit} />
-          </Stack>
-        </>
+          <Button label={t('submit')} busy={form.busy} onPress={form.submit} />
+        </ButtonGroup>
       }
     >
       <FieldCard>

@@ -6,7 +6,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, MenuButton, type MenuItem } from '@/components';
-import { Avatar, Badge, Button, ListRow } from '@/design-system';
+import { Avatar, Badge, Button, ListRow, useWideWindow } from '@/design-system';
 import type { TeamMember } from '@/domain/organisation/practice';
 import { managesTeam } from '@/domain/organisation/staff';
 import { DefaultPackageSelect, usePackages } from '@/features/billing';
@@ -17,6 +17,7 @@ import { useTeamActions } from '../hooks/useTeamActions';
 export function MemberRow({ member }: { member: TeamMember }) {
   const { t } = useTranslation(['organisation', 'common']);
   const staff = useStaff();
+  const wide = useWideWindow();
   const { setRole, remove, leave } = useTeamActions();
   const isMe = member.id === staff.member.id;
   const isAdmin = member.role === 'admin';
@@ -37,9 +38,9 @@ export function MemberRow({ member }: { member: TeamMember }) {
     <>
       <ListRow
         title={isMe ? t('team.you', { name }) : name}
-        subtitle={dotted(member.email, rate?.name)}
+        subtitle={dotted(isAdmin && !wide && t('team.admin'), member.email, rate?.name)}
         leading={<Avatar name={name} />}
-        trailing={isAdmin && <Badge tone="positive" label={t('team.admin')} />}
+        trailing={isAdmin && wide && <Badge tone="positive" label={t('team.admin')} />}
         action={
           managesTeam(staff) && (
             <MenuButton

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Select } from '@/components';
+import { Stack } from '@/design-system';
 import { switchPractice } from '@/domain/organisation/contracts';
 import { useServerCall } from '@/services/api/hooks';
 import { useAccount } from '@/state/session';
@@ -14,15 +16,19 @@ export function PracticeSwitcher() {
   const switching = useServerCall(switchPractice);
   if (profile.practiceIds.length < 2) return null;
   return (
-    <Select
-      label={t('switcher.label')}
-      choices={practices.map(({ id, name, isCentre }) => ({
-        value: id,
-        label: isCentre ? name : t('switcher.private'),
-      }))}
-      value={switching.isPending ? switching.variables.practiceId : profile.practiceId}
-      disabled={switching.isPending}
-      onChange={(practiceId) => switching.mutate({ practiceId }, { onError: showError })}
-    />
+    <Stack style={styles.field}>
+      <Select
+        label={t('switcher.label')}
+        choices={practices.map(({ id, name, isCentre }) => ({
+          value: id,
+          label: isCentre ? name : t('switcher.private'),
+        }))}
+        value={switching.isPending ? switching.variables.practiceId : profile.practiceId}
+        disabled={switching.isPending}
+        onChange={(practiceId) => switching.mutate({ practiceId }, { onError: showError })}
+      />
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({ field: { maxWidth: 400 } });

@@ -25,6 +25,7 @@ export default function AdminScreen() {
     <Screen
       title={t(runsCentre(staff) ? 'common:tabs.Admin' : 'common:tabs.Centre')}
       subtitle={isCentre ? name : undefined}
+      width="wideColumn"
       actions={
         mayEdit && (
           <HeaderButton variant="secondary" icon={Pencil} label={t('centre.edit')} onPress={edit} />

@@ -20,7 +20,12 @@ function ContactRow(props: DirectoryEntry & Assignment) {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
   const inColumns = useWindowDimensions().width >= COLUMNS_FROM;
-  const balance = <BalanceBadge payer={{ id: payerOf(contact), practiceId: contact.practiceId }} />;
+  const balance = (
+    <BalanceBadge
+      payer={{ id: payerOf(contact), practiceId: contact.practiceId }}
+      caption={contact.parentId ? t('familyBalance') : undefined}
+    />
+  );
   const family =
     relatives.length > 0 && t(`relatives.${contact.kind}`, { names: namesOf(relatives) });
   const assignment = dotted(teacherNames, packageName);

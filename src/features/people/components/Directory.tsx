@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState, SearchField } from '@/components';
 import { Row, Segmented, Stack, useWideWindow } from '@/design-system';
 import type { ContactKind } from '@/domain/people/contact';
@@ -30,12 +31,14 @@ export function Directory({ directory, onAdd }: DirectoryProps) {
             <SearchField label={t('search')} value={search} onChangeText={setSearch} />
           </Stack>
           {place !== 'search' && (
-            <Segmented
-              label={t('shelf')}
-              choices={SHELVES.map((value) => ({ value, label: t(`shelves.${value}`) }))}
-              value={shelf}
-              onChange={setShelf}
-            />
+            <Stack style={wide && styles.shelves}>
+              <Segmented
+                label={t('shelf')}
+                choices={SHELVES.map((value) => ({ value, label: t(`shelves.${value}`) }))}
+                value={shelf}
+                onChange={setShelf}
+              />
+            </Stack>
           )}
         </Filters>
       )}
@@ -60,3 +63,5 @@ export function Directory({ directory, onAdd }: DirectoryProps) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ shelves: { minWidth: 290 } });

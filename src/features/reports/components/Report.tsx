@@ -5,6 +5,7 @@ import { ListCard, Section } from '@/design-system';
 import type { LessonRecord } from '@/domain/billing/record';
 import { summariseTeaching } from '@/domain/billing/summaries';
 import { ExportButton, PeriodFields, RecordRow, useCsvExport } from '@/features/billing';
+import { useOpenTab } from '@/navigation';
 import { useReport } from '../hooks/useReport';
 import { useTeam } from '../hooks/useTeam';
 import { StudentFilter, TeacherFilter } from './Filters';
@@ -22,6 +23,7 @@ interface ReportProps {
 /** Filters, totals, a chart by month and the records themselves. */
 export function Report({ studentId, acrossTeachers }: ReportProps) {
   const { t } = useTranslation('reports');
+  const openTab = useOpenTab();
   const { query, scopes, periodChoice, student, teacher } = useReport(studentId);
   const { period } = periodChoice;
   const { exportRecords } = useCsvExport();
@@ -37,7 +39,16 @@ export function Report({ studentId, acrossTeachers }: ReportProps) {
       <Loaded query={query}>
         {({ totals, page }) =>
           page.rows.length === 0 ? (
-            <EmptyState icon={ChartColumn} title={t('empty.title')} message={t('empty.message')} />
+            <EmptyState
+              icon={ChartColumn}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{
+                label: t('empty.calendar'),
+                variant: 'secondary',
+                onPress: () => openTab('Calendar'),
+              }}
+            />
           ) : (
             <>
               <TeachingTotals summary={summariseTeaching(totals, period)} />

@@ -36,7 +36,9 @@ export default function TemplatesScreen() {
 
   return (
     <Screen title={t('templates.title')} width="wideColumn" actions={<HeaderButton {...create} />}>
-      <SearchField label={t('templates.search')} value={search} onChangeText={setSearch} />
+      {(search !== '' || list.data?.length !== 0) && (
+        <SearchField label={t('templates.search')} value={search} onChangeText={setSearch} />
+      )}
       <BoardResults
         list={list}
         empty={

@@ -6,6 +6,7 @@ export const people = {
   shelves: { student: 'Students', parent: 'Parents', archived: 'Archived' },
   kinds: { student: 'Student', parent: 'Parent' },
   relatives: { student: 'Child of {{names}}', parent: 'Parent of {{names}}' },
+  familyBalance: 'Family balance',
   add: { student: 'Add student', parent: 'Add parent' },
   edit: { student: 'Edit student', parent: 'Edit parent' },
   added: '{{name}} is added.',

@@ -22,6 +22,7 @@ export const reports = {
   empty: {
     title: 'No records here',
     message: 'A record is written when a lesson ends. To see earlier ones, choose other dates.',
+    calendar: 'Open calendar',
   },
   formerTeacher: 'Former teacher',
   history: { title: 'History', subtitle: 'Every teacher’s lessons' },
