@@ -2,7 +2,7 @@ import { Path, Text } from 'react-native-svg';
 import { TEXT_FONT, type Drawn, type DrawnPath, type DrawnText } from '@/domain/board/drawing';
 
 /** Round corners are slow to draw, and cannot be seen on a line of fewer pixels than this. */
-const THINNEST_ROUNDED = 2;
+const THINNEST_ROUNDED = 3;
 
 function path({ d, color, opacity, strokeWidth }: DrawnPath, key: number, scale: number) {
   // Plain `opacity` would cost a phone a second bitmap.

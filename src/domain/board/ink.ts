@@ -159,3 +159,9 @@ export function outline(line: Polyline, width: number, from: Viewpoint): string 
   }
   return moveToStart(line, from) + known.steps;
 }
+
+/** An outline is remembered from its stroke's start, so a stroke that only moves can keep it. */
+export function shareOutline(line: Polyline, moved: Polyline): void {
+  const known = recent.get(line) ?? older.get(line);
+  if (known) recent.set(moved, known);
+}

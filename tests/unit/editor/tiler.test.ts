@@ -53,6 +53,16 @@ test('however the camera moves, every frame shows each point of the window exact
   );
 });
 
+test.each([1, 1.3, 0.6, 4])('zooming out from a rest at %d has nothing left to paint', (start) => {
+  const paint = jest.fn(paperPainter('lined', '#000000'));
+  const { frame, rest } = windowOn(paint);
+  const centred = (zoom) => ({ x: 900 - 400 / zoom, y: 500 - 300 / zoom, zoom });
+  rest(centred(start));
+  paint.mockClear();
+  for (let zoom = start * 0.95; zoom >= 0.1; zoom *= 0.95) frame(centred(zoom));
+  expect(paint).not.toHaveBeenCalled();
+});
+
 test('a change repaints only the tiles that it touches, in the next frame', () => {
   const scene = new Scene(handwriting(250));
   const { tiler, frame, rest } = windowOn(marksPainter(scene, 1));
@@ -113,12 +123,13 @@ describe('strokes of one style share a path', () => {
     ).toEqual(['a', 'b', 'c']);
   });
 
-  test('unless they are highlights', () => {
+  test('unless they are highlights that cross', () => {
     expect(
       batched([
         ['a', 'yellow', 0, 0.3],
         ['b', 'yellow', 5, 0.3],
+        ['c', 'yellow', 12, 0.3],
       ]),
-    ).toEqual(['a', 'b']);
+    ).toEqual(['ac', 'b']);
   });
 });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { grow } from '../geometry';
-import { centreLine, outline, THINNING } from '../ink';
+import { centreLine, outline, shareOutline, THINNING } from '../ink';
 import { LIMITS } from '../limits';
 import { pointCount, polylineBounds, section, STRIDE, type Polyline } from '../polyline';
 import { scaledWidth, THINNEST_INK } from './inkWidth';
@@ -60,6 +60,7 @@ export const stroke: Kind<StrokeData> = {
       points[i] = (points[i] ?? 0) * by.scaleX + by.dx;
       points[i + 1] = (points[i + 1] ?? 0) * by.scaleY + by.dy;
     }
+    if (by.scaleX === 1 && by.scaleY === 1) shareOutline(data.points, points);
     return { data: { ...data, points }, width: scaledWidth(width, by) };
   },
   draw({ data, color, width: nominal }, from) {

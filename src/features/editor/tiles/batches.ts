@@ -10,16 +10,24 @@ interface Batch {
   closed?: boolean;
 }
 
-/** Highlights stay apart: in one path they would not darken where they cross. */
-const canShare = (first: Drawn, next: DrawnPath) =>
+const isSameStyle = (first: Drawn, next: DrawnPath) =>
   first.type === 'path' &&
-  first.opacity === 1 &&
+  first.opacity === next.opacity &&
   first.color === next.color &&
   first.strokeWidth === next.strokeWidth;
 
-/** Solid ink of one colour looks the same in either order. */
+/** Ink of one colour looks the same in either order. */
 const orderMatters = (under: Drawn, over: DrawnPath) =>
-  under.type !== 'path' || under.opacity < 1 || under.color !== over.color;
+  under.type !== 'path' || under.color !== over.color;
+
+const touches = ({ boxes }: Batch, box: Box) => boxes.some((other) => overlaps(other, box));
+
+/** Highlights that may cross stay apart: in one path they would not darken there. */
+const canJoin = (batch: Batch, path: DrawnPath, box: Box) =>
+  !batch.closed &&
+  batch.boxes.length < MOST_IN_A_PATH &&
+  isSameStyle(batch.shape, path) &&
+  (path.opacity === 1 || !touches(batch, box));
 
 /** Gathers paths of one style into one, wherever that leaves the picture as it was. */
 export class Batches {
@@ -27,7 +35,7 @@ export class Batches {
 
   /** Shapes come bottom first. */
   add(shape: Drawn, box: Box): void {
-    const batch = shape.type === 'path' && shape.opacity === 1 && this.batchFor(shape, box);
+    const batch = shape.type === 'path' && this.batchFor(shape, box);
     if (!batch) return void this.batches.push({ shape, parts: [], boxes: [box] });
     batch.parts.push(shape.d);
     batch.boxes.push(box);
@@ -49,9 +57,8 @@ export class Batches {
     for (let index = this.batches.length - 1; index >= oldest; index--) {
       const batch = this.batches[index];
       if (!batch) break;
-      const { shape, boxes, closed } = batch;
-      if (!closed && boxes.length < MOST_IN_A_PATH && canShare(shape, path)) return batch;
-      if (orderMatters(shape, path) && boxes.some((other) => overlaps(other, box))) break;
+      if (canJoin(batch, path, box)) return batch;
+      if (orderMatters(batch.shape, path) && touches(batch, box)) break;
     }
     return null;
   }

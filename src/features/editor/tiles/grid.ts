@@ -1,7 +1,7 @@
 import type { Box, Drawn } from '@/domain/board';
 import type { Steps } from '@/domain/sync/steps';
 
-/** A tile's side on screen at a power-of-two zoom. In between, it runs from 181 to 362. */
+/** A tile's side on screen at a power-of-two zoom. At rest in between, it runs from 181 to 362. */
 export const TILE_PIXELS = 256;
 
 /** A square of the board. Sides are powers of two, so any two cells either nest or do not meet. */

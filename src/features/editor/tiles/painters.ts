@@ -21,6 +21,9 @@ const DENSEST = 2;
  */
 const MOST_BYTES_AN_AUTHOR = 2_000_000;
 
+/** Each text is a node of its own, so in a tile of more than this they turn to rules sooner. */
+const CROWD = { texts: 100, detail: 0.7 };
+
 const isLineOutside = (shape: Drawn, { span }: Cell) =>
   shape.type === 'text' && (shape.y + shape.size < 0 || shape.y - 2 * shape.size > span);
 
@@ -40,7 +43,10 @@ export function marksPainter(
     const batches = new Batches();
     const bytesBy = new Map<string, number>();
     // Smoothed edges reach a pixel past their bounds.
-    for (const placed of scene.placedMarksIn(grow(cell, 1 / from.scale))) {
+    const marks = scene.placedMarksIn(grow(cell, 1 / from.scale));
+    const texts = marks.filter(({ element }) => element.kind === 'text');
+    if (texts.length > CROWD.texts) from.scale *= CROWD.detail;
+    for (const placed of marks) {
       yield;
       const element = versionOf(placed.element);
       let bytes = bytesBy.get(element.authorId) ?? 0;

@@ -15,6 +15,7 @@ import type { Budget } from './budgets';
 import { cellsOver, spanAt, TILE_PIXELS, type Cell, type Painter } from './grid';
 import { Mosaic, type Anchor, type Sheet } from './mosaic';
 import { Paintings } from './paintings';
+import { reachOf, stepOutFrom, zoomToLay } from './zoomSteps';
 
 /** Showing a tile costs time after it is painted, in React and in the renderer. */
 const SHOWING_MS = { aTile: 0.25, aByte: 0.00003 };
@@ -45,17 +46,22 @@ interface Device {
   budget: Budget;
 }
 
-/** What zooming out would show just before tiles of this size give way to larger ones. */
-function widestView({ camera, visible }: Outlook, span: number): Box {
-  const zoom = Math.max(MIN_ZOOM, (TILE_PIXELS / span) * Math.SQRT1_2);
-  return transformBox(visible, scaleAbout(centreOf(visible), camera.zoom / zoom));
+/** What zooming out would show just before tiles laid for this zoom give way. */
+const widestView = ({ camera, visible }: Outlook, laid: number): Box =>
+  transformBox(visible, scaleAbout(centreOf(visible), Math.max(1, camera.zoom / reachOf(laid))));
+
+/** Every cell that zooming right out would show, last first. */
+function cellsOnTheWayOut(outlook: Outlook, laid: number): Cell[] {
+  const further = reachOf(laid) > MIN_ZOOM ? cellsOnTheWayOut(outlook, stepOutFrom(laid)) : [];
+  return [...further, ...cellsOver(widestView(outlook, laid), spanAt(laid))];
 }
 
 /** Decides, a frame at a time, which tiles show a board. */
 export class Tiler {
   private readonly mosaic = new Mosaic();
   private readonly paintings: Paintings;
-  private anchor: Anchor = { key: 0, x: 0, y: 0, zoom: 1 };
+  private anchor: Anchor = { key: 0, x: 0, y: 0, zoom: 0 };
+  private lastZoom = Infinity;
   private deadline = 0;
   private preparedFor: Camera | null = null;
   private unprepared: Cell[] = [];
@@ -83,39 +89,43 @@ export class Tiler {
   advance(outlook: Outlook): Progress {
     const { visible, camera, isResting } = outlook;
     const { budget } = this.device;
-    const span = spanAt(camera.zoom);
-    const inView = cellsOver(visible, span);
-    this.moveAnchor(outlook);
-    this.evict(outlook, span);
+    if (this.moveAnchor(outlook) || isResting) this.evict(outlook);
+    const inView = cellsOver(visible, this.span);
+    const isZoomingIn = camera.zoom > this.lastZoom && !isResting;
+    this.lastZoom = camera.zoom;
 
     this.deadline = performance.now() + budget.urgent;
     const isWhole = inView.every(
-      (cell) => this.mosaic.covers(cell, visible) || this.show(cell, inView),
+      (cell) => this.mosaic.covers(cell, visible) || this.show(cell, outlook),
     );
 
     this.deadline += (isResting ? budget.resting : budget.moving) - budget.urgent;
-    const refresh = (cell: Cell) => this.mosaic.has(cell, this.anchor) || this.show(cell, inView);
+    const refresh = (cell: Cell) => this.mosaic.has(cell, this.anchor) || this.show(cell, outlook);
     const isFinished =
       isWhole &&
       inView.every(refresh) &&
-      this.neighbourhood(outlook, span).every(refresh) &&
-      (!isResting || this.prepareWiderViews(outlook, span));
+      (isZoomingIn || this.neighbourhood(outlook).every(refresh)) &&
+      (!isResting || this.prepareWiderViews(outlook));
     return { sheets: this.mosaic.takeSheets(), isWhole, isFinished };
   }
 
-  /** Tiles are laid afresh at each doubling of the zoom, and exactly once it rests. */
-  private moveAnchor({ camera, isResting }: Outlook): void {
-    const { anchor } = this;
-    const suits = isResting
-      ? anchor.zoom === camera.zoom
-      : spanAt(anchor.zoom) === spanAt(camera.zoom);
-    if (suits && distance(anchor, camera) * camera.zoom < FURTHEST_PIXELS) return;
-    const pixels = camera.zoom * this.device.density;
-    const snap = (value: number) => Math.round(value * pixels) / pixels;
-    this.anchor = { key: anchor.key + 1, x: snap(camera.x), y: snap(camera.y), zoom: camera.zoom };
+  private get span(): number {
+    return spanAt(this.anchor.zoom);
   }
 
-  private evict({ visible, isResting }: Outlook, span: number): void {
+  /** Tiles are laid afresh at steps of a zoom, and exactly once it rests. Says if that is now. */
+  private moveAnchor({ camera, isResting }: Outlook): boolean {
+    const { anchor } = this;
+    const zoom = isResting ? camera.zoom : zoomToLay(anchor.zoom, camera.zoom);
+    if (zoom === anchor.zoom && distance(anchor, camera) * zoom < FURTHEST_PIXELS) return false;
+    const pixels = zoom * this.device.density;
+    const snap = (value: number) => Math.round(value * pixels) / pixels;
+    this.anchor = { key: anchor.key + 1, x: snap(camera.x), y: snap(camera.y), zoom };
+    return true;
+  }
+
+  private evict({ visible, isResting }: Outlook): void {
+    const { span } = this;
     const near = grow(visible, span);
     this.mosaic.remove(({ cell, anchor }, isOutdated) => {
       const isSpent = isOutdated || cell.span > span || (isResting && anchor !== this.anchor);
@@ -124,16 +134,19 @@ export class Tiler {
   }
 
   /** False if time ran out. A larger tile gives way only to all its parts in view at once. */
-  private show(cell: Cell, inView: Cell[]): boolean {
+  private show(cell: Cell, outlook: Outlook): boolean {
     if (performance.now() >= this.deadline) return false;
     const larger = this.mosaic.around(cell);
-    const siblings = larger ? inView.filter((part) => overlaps(part, larger)) : [];
+    const uncovered = larger && intersection(larger, outlook.visible);
+    const siblings = uncovered ? cellsOver(uncovered, cell.span) : [];
     const paintings = [];
-    for (const part of new Set([cell, ...siblings])) {
+    for (const part of [cell, ...siblings.filter(({ key }) => key !== cell.key)]) {
       const painting = this.paintings.get(part, this.deadline);
       if (!painting) return false;
       paintings.push(painting);
     }
+    // Tiles leave only as others arrive, since any change to them costs the frame a layout.
+    this.evict(outlook);
     for (const painting of paintings) {
       this.mosaic.lay({ ...painting, anchor: this.anchor });
       if (painting.shapes.length === 0) continue;
@@ -142,25 +155,21 @@ export class Tiler {
     return true;
   }
 
-  private neighbourhood(outlook: Outlook, span: number): Cell[] {
-    const { camera, visible } = outlook;
-    if (camera.zoom > this.anchor.zoom) return [];
-    const ring = grow(visible, span / 2);
+  private neighbourhood(outlook: Outlook): Cell[] {
+    const { anchor, span } = this;
+    const ring = grow(outlook.visible, span / 2);
     // While zooming out, tiles beyond the reach of this size would be replaced unseen.
-    const reach = camera.zoom < this.anchor.zoom ? widestView(outlook, span) : ring;
+    const reach = outlook.camera.zoom === anchor.zoom ? ring : widestView(outlook, anchor.zoom);
     const cells = cellsOver(intersection(ring, reach) ?? ring, span);
-    const bytesEach = 4 * (span * this.anchor.zoom * this.device.density) ** 2;
+    const bytesEach = 4 * (span * anchor.zoom * this.device.density) ** 2;
     return cells.length * bytesEach > MOST_BITMAP_BYTES ? [] : cells;
   }
 
   /** Paints what zooming out from here would uncover, and forgets all else. */
-  private prepareWiderViews(outlook: Outlook, span: number): boolean {
+  private prepareWiderViews(outlook: Outlook): boolean {
     if (this.preparedFor !== outlook.camera) {
       this.preparedFor = outlook.camera;
-      this.unprepared = [];
-      for (let wider = spanAt(MIN_ZOOM); wider >= span; wider /= 2) {
-        this.unprepared.push(...cellsOver(widestView(outlook, wider), wider));
-      }
+      this.unprepared = cellsOnTheWayOut(outlook, this.anchor.zoom);
       const wanted = new Set(this.unprepared.map(({ key }) => key));
       this.paintings.forget(({ key }) => !wanted.has(key));
     }

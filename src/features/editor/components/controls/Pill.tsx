@@ -1,10 +1,11 @@
 import type { ViewProps } from 'react-native';
 import { View } from 'react-native';
 import { radius, shadow, space, themedStyles } from '@/design-system';
+import { layers } from '../canvas/layers';
 
-/** A floating row of controls. */
+/** A floating row of controls. Kept apart, it spares blending a window-sized layer over the ink. */
 export function Pill({ style, ...rest }: ViewProps) {
-  return <View style={[useStyles().pill, style]} {...rest} />;
+  return <View style={[useStyles().pill, layers.apart, style]} {...rest} />;
 }
 
 export function PillDivider() {
