@@ -24,6 +24,9 @@ import { button, expect, shown, test } from './support/test';
 const BOTH = { video: 1, sound: 1 };
 const SLOWLY = { timeout: 60_000 };
 
+// One at a time: encoding video for two calls at once starves a small machine.
+test.describe.configure({ mode: 'default' });
+
 async function startedLesson() {
   const teacher = await createPerson('teacher', { name: 'Maya Torres' });
   const { id, boardId } = await bookLesson(teacher, { withCall: true });

@@ -28,6 +28,8 @@ test('accounts: a teacher signs up, stays signed in, and confirms on another dev
   await signIn(laptop, email, 'a long password');
   const { path } = await mailedLink(email, /Confirm/);
 
+  await expect(button(laptop, 'Add your first student')).toBeVisible();
+  await expect(laptop).toHaveURL('/home');
   await laptop.reload();
   const reminder = laptop.getByText('Confirm your address with the link');
   await expect(reminder).toBeVisible();
@@ -59,7 +61,8 @@ test('accounts: a magic link signs a parent up, once, and they can delete the ac
   await page.goto(path);
   await expect(page.getByRole('alert')).toContainText('already been used');
   await button(page, 'Go to Chalkhour').click();
-  await tab(page, 'Settings').click();
+  await tab(page, 'More').click();
+  await button(page, 'Settings').click();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download my data' }).click();
   expect(await json(await (await download).createReadStream())).toMatchObject({

@@ -25,13 +25,11 @@ export async function hireTeacher(admin, { name = 'Priya Nair', role = 'teacher'
   const teacher = await createPerson('teacher', { name });
   const member = { role, displayName: name, email: teacher.email, defaultPackageId: null };
   await adminDb.doc(`organisations/${practiceId}/team/${teacher.uid}`).set(member);
-  await adminDb
-    .doc(`profiles/${teacher.uid}`)
-    .update({
-      role,
-      practiceId,
-      orgId: practiceId,
-      practiceIds: FieldValue.arrayUnion(practiceId),
-    });
+  await adminDb.doc(`profiles/${teacher.uid}`).update({
+    role,
+    practiceId,
+    orgId: practiceId,
+    practiceIds: FieldValue.arrayUnion(practiceId),
+  });
   return { ...teacher, practiceId, privatePracticeId: teacher.practiceId };
 }

@@ -13,8 +13,12 @@ const THINGS = ['centre', 'otherCentre', 'board', 'payer', 'document', 'guest', 
 const id = Object.fromEntries([...ACCOUNTS, ...THINGS].map((name) => [name, randomUUID()]));
 const table = collectionTable(id);
 
+// A project of its own keeps these bare documents from the sweep, and their queries from the
+// index check.
+const projectId = `${PROJECT_ID}-rules`;
+
 function connect(mockUserToken) {
-  const db = firestore.getFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()));
+  const db = firestore.getFirestore(initializeApp({ projectId }, randomUUID()));
   firestore.connectFirestoreEmulator(db, LOOPBACK, PORTS.firestore, { mockUserToken });
   return db;
 }
@@ -59,7 +63,6 @@ const surroundings = {
 
 const store = (path, data = surroundings[path]) => setDoc(doc(server, path), data);
 beforeEach(() => Promise.all(Object.keys(surroundings).map((path) => store(path))));
-afterAll(() => Promise.all(Object.keys(surroundings).map((path) => adminDb.doc(path).delete())));
 
 /** Rules judge a query by its filters, so this asks as narrowly as the document lets its sender. */
 function narrowestQuery(db, uid, { path, data }) {
