@@ -1,4 +1,3 @@
-export { ShowMore, usePagedLists } from '@/components';
 export { AdjustmentButton } from './components/AccountActions';
 export { BalanceBadge, BalanceSummary, Standing } from './components/BalanceFigures';
 export { CurrencyTabs } from './components/CurrencyTabs';

@@ -15,8 +15,6 @@ import { startSelecting } from './select';
 import { startShape } from './shape';
 import { startText } from './text';
 
-export type { ToolName };
-
 interface Tool {
   icon: Glyph;
   key: string;
