@@ -8,6 +8,7 @@ import {
   grow,
   toBoard,
   transformBox,
+  widthOf,
   type Box,
   type Camera,
   type Point,
@@ -70,12 +71,14 @@ export class Viewport implements EditorView {
   resize({ width, height }: Size): void {
     // A screen that another covers is laid out with no size in a browser.
     if (width === 0 || (width === this.size.width && height === this.size.height)) return;
-    const camera = this.camera.getState();
-    // A turned device shows the same width of board, so that a page still fits across it.
-    const zoom =
-      camera.zoom * (isTurned(this.size, { width, height }) ? width / this.size.width : 1);
+    const shown = this.visibleBox();
+    const turned = isTurned(this.size, { width, height });
     this.size = { width, height };
-    this.show(cameraShowing(camera, CORNER, zoom));
+    if (!turned) return this.show({ ...this.camera.getState() });
+    // The same width of board stays in view, so that a page still fits across the device.
+    this.moveTo(
+      cameraShowing(centreOf(shown), { x: width / 2, y: height / 2 }, width / widthOf(shown)),
+    );
   }
 
   visibleFrom(camera: Camera): Box {
