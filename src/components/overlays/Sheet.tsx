@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import {
   Stack,
   themedStyles,
   useEntrance,
+  useShortWindow,
   useWideWindow,
 } from '@/design-system';
 import { ScreenModal } from './ScreenModal';
@@ -26,20 +27,52 @@ export interface SheetProps {
   /** Stays in view below it. */
   footer?: ReactNode;
   width?: 'formColumn' | 'column';
+  /** For content that is a scrolling list already, and so shrinks to the room that there is. */
+  scrollsItself?: boolean;
   children: ReactNode;
+}
+
+/** A rule above the footer shows that there is more to scroll to. */
+function ScrollingBody({ footer, children }: SheetProps) {
+  const styles = useStyles();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.body, Boolean(footer) && needed > room && styles.cutOff]}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      onContentSizeChange={(_, height) => setNeeded(height)}
+    >
+      <Stack gap="lg" style={styles.band}>
+        {children}
+      </Stack>
+    </ScrollView>
+  );
 }
 
 /** A modal panel: at the foot of a phone's screen, in the middle of a wide one. */
 export function Sheet(props: SheetProps & { above?: ReactNode }) {
-  const { title, onClose, header, footer, width = 'formColumn', above, children } = props;
+  const { title, onClose, header, footer, width = 'formColumn', above } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWideWindow();
+  const short = useShortWindow();
   const entrance = useEntrance();
+  const margin = short ? space.sm : space.xl;
+  const padding = short ? space.xs : space.md;
   const shape = wide
-    ? [styles.centred, { maxWidth: size[width] }]
-    : { marginTop: insets.top + space.xl, paddingBottom: insets.bottom + space.md };
+    ? [
+        styles.centred,
+        {
+          maxWidth: size[width],
+          marginTop: margin,
+          marginBottom: Math.max(margin, insets.bottom),
+          paddingBottom: padding + space.xs,
+        },
+      ]
+    : { marginTop: insets.top + margin, paddingBottom: insets.bottom + padding };
 
   return (
     <ScreenModal title={title} onClose={onClose}>
@@ -50,18 +83,18 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, wide && styles.wideFrame]}>
         <Animated.View style={[styles.panel, shape, entrance]}>
-          <Row style={styles.titleRow}>
+          <Row style={[styles.titleRow, { paddingTop: padding }]}>
             <Stack grow>
               <Heading numberOfLines={3}>{title}</Heading>
             </Stack>
             <IconButton icon={X} label={t('close')} onPress={() => onClose()} />
           </Row>
           {header && <Stack style={styles.band}>{header}</Stack>}
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <Stack gap="lg" style={styles.band}>
-              {children}
-            </Stack>
-          </ScrollView>
+          {props.scrollsItself ? (
+            <Stack style={[styles.band, styles.shrinking]}>{props.children}</Stack>
+          ) : (
+            <ScrollingBody {...props} />
+          )}
           {footer && <Stack style={styles.band}>{footer}</Stack>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -82,7 +115,10 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.card,
     boxShadow: shadow.floating,
   },
-  centred: { borderRadius: radius.card, marginVertical: space.xl, paddingBottom: space.lg },
-  titleRow: { paddingTop: space.md, paddingLeft: space.xl, paddingRight: space.md },
+  centred: { borderRadius: radius.card },
+  titleRow: { paddingLeft: space.xl, paddingRight: space.md },
   band: { paddingHorizontal: space.xl, paddingVertical: space.sm },
+  shrinking: { flexShrink: 1 },
+  body: { borderBottomWidth: 1, borderColor: colors.surface },
+  cutOff: { borderColor: colors.divider },
 }));

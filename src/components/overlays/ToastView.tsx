@@ -2,15 +2,27 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Button, radius, shadow, size, space } from '@/design-system';
+import {
+  Banner,
+  Button,
+  radius,
+  shadow,
+  size,
+  space,
+  useShortWindow,
+  useWideWindow,
+} from '@/design-system';
 import { hideToast, useToastStore } from '@/state/toast';
 
 const SHOWN_MS = { brief: 4000, needsReading: 8000 };
-const ABOVE_BARS = 88;
+/** On an upright phone a board has two rows of controls, and Undo is in the upper one. */
+const ABOVE_BARS = { oneRow: 88, twoRows: 128 };
 
 export function ToastView({ atTop }: { atTop: boolean }) {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const short = useShortWindow();
+  const aboveBars = ABOVE_BARS[useWideWindow() || short ? 'oneRow' : 'twoRows'];
 
   useEffect(() => {
     if (!toast) return;
@@ -23,7 +35,7 @@ export function ToastView({ atTop }: { atTop: boolean }) {
 
   if (!toast) return null;
   const { message, tone, action } = toast;
-  const place = atTop ? { top: insets.top + space.sm } : { bottom: insets.bottom + ABOVE_BARS };
+  const place = atTop ? { top: insets.top + space.sm } : { bottom: insets.bottom + aboveBars };
   return (
     <View style={[styles.frame, place]}>
       <View style={[styles.toast, !action && styles.untouchable]}>

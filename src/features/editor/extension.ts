@@ -40,7 +40,7 @@ export interface Editor {
   view: EditorView;
   /** Adds elements on top, as one step of undo, and returns them. */
   add(drafts: readonly Draft[]): BoardElement[];
-  /** Adds copies in the middle of the view, as one step of undo, and selects them. */
+  /** Adds copies in view, off other marks if there is room, as one step of undo, and selects them. */
   place(drafts: readonly Draft[]): BoardElement[];
   /** Adds copies below all that is on the board, as one step of undo, and goes to them. */
   append(drafts: readonly Draft[]): BoardElement[];
@@ -86,6 +86,8 @@ export interface PictureProps {
 export interface BoardAction extends MenuItem {
   /** On a wide window it leaves the menu for a button of its own in the top bar. */
   prominent?: boolean;
+  /** Shown on the corner of that button. */
+  count?: number;
 }
 
 /** Falsy entries are left out, so that one can be written as `condition && entry`. */

@@ -31,6 +31,7 @@ function useParts(props: ExtensionProps): BoardParts {
         description: t('here', { count: others + 1 }),
         icon: Users,
         prominent: true,
+        count: others > 0 ? others + 1 : 0,
         onPress: () => setListing(true),
       },
       onSummon && { label: t('summon'), icon: Focus, onPress: onSummon },

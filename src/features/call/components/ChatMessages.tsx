@@ -36,6 +36,7 @@ export function ChatMessages({
   const { t } = useTranslation('call');
   const styles = useStyles();
   const list = useRef<ScrollView>(null);
+  const showLatest = () => list.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={list}
@@ -45,7 +46,8 @@ export function ChatMessages({
       aria-label={t('chat.title')}
       style={styles.list}
       contentContainerStyle={styles.content}
-      onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
+      onLayout={showLatest}
+      onContentSizeChange={showLatest}
     >
       <Loaded query={messages}>
         {(latestFirst) =>

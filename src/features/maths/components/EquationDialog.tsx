@@ -2,13 +2,14 @@ import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog, FormText } from '@/components';
+import { useShortWindow } from '@/design-system';
 import { nextSlot, withSnippet, type Caret } from '@/domain/maths/latex';
 import { equationSchema, type EquationSource } from '@/domain/maths/source';
 import { AS_TYPED, useMathsForm, type MathsDialogProps } from '../hooks/useMathsForm';
 import { FigurePreview } from './FigurePreview';
 import { Palette } from './Palette';
 
-const PREVIEW_HEIGHT = 112;
+const PREVIEW_HEIGHT = { tall: 112, short: 72 };
 
 export function EquationDialog({
   initial,
@@ -18,6 +19,7 @@ export function EquationDialog({
 }: MathsDialogProps<EquationSource>) {
   const { t } = useTranslation('maths', { keyPrefix: 'equation' });
   const { form, preview } = useMathsForm(equationSchema, initial, onSave);
+  const previewHeight = PREVIEW_HEIGHT[useShortWindow() ? 'short' : 'tall'];
   const caret = useRef<Caret>({ start: initial.latex.length, end: initial.latex.length });
   // The field owns its caret, except just after a key of the palette has moved it.
   const [movedCaret, setMovedCaret] = useState<Caret>();
@@ -36,7 +38,7 @@ export function EquationDialog({
 
   return (
     <FormDialog title={t('title')} form={form} {...dialog}>
-      <FigurePreview preview={preview} color={color} height={PREVIEW_HEIGHT} />
+      <FigurePreview preview={preview} color={color} height={previewHeight} />
       <FormText
         form={form}
         name="latex"

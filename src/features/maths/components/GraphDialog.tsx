@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { FormDialog, FormText } from '@/components';
-import { Row, Stack, useWideWindow } from '@/design-system';
+import { Row, Stack, useShortWindow, useWideWindow } from '@/design-system';
 import { graphSchema, type GraphSource } from '@/domain/maths/source';
 import { AS_TYPED, useMathsForm, type MathsDialogProps } from '../hooks/useMathsForm';
 import { FigurePreview } from './FigurePreview';
 
-const PREVIEW_HEIGHT = { wide: 380, narrow: 210 };
+const PREVIEW_HEIGHT = { large: 380, small: 200 };
 const AXES = [
   ['xFrom', 'xTo'],
   ['yFrom', 'yTo'],
@@ -14,6 +14,7 @@ const AXES = [
 export function GraphDialog({ initial, color, onSave, ...dialog }: MathsDialogProps<GraphSource>) {
   const { t } = useTranslation('maths', { keyPrefix: 'graph' });
   const wide = useWideWindow();
+  const short = useShortWindow();
   const { form, preview } = useMathsForm(graphSchema, initial, onSave);
   return (
     <FormDialog title={t('title')} width="column" form={form} {...dialog}>
@@ -22,7 +23,7 @@ export function GraphDialog({ initial, color, onSave, ...dialog }: MathsDialogPr
           <FigurePreview
             preview={preview}
             color={color}
-            height={PREVIEW_HEIGHT[wide ? 'wide' : 'narrow']}
+            height={PREVIEW_HEIGHT[wide && !short ? 'large' : 'small']}
           />
         </Stack>
         <Stack grow={wide}>

@@ -39,43 +39,54 @@ export function ReplayControls(props: ReplayControlsProps) {
 
   return (
     <>
-      {player.steps.length > 0 ? (
-        <Transport player={player} />
-      ) : (
-        <Text color="muted">{t('empty')}</Text>
-      )}
       <ErrorBanner error={rewinding.error} />
       <Row wrap>
-        <Stack style={styles.field}>
-          <Select hideLabel label={t('whose')} choices={people} value={whose} onChange={setWhose} />
+        <Stack style={styles.half}>
+          {player.steps.length > 0 ? (
+            <Transport player={player} />
+          ) : (
+            <Text color="muted">{t('empty')}</Text>
+          )}
         </Stack>
-        {hasEarlierSteps && (
+        <Row wrap style={styles.half}>
           <Stack style={styles.field}>
             <Select
               hideLabel
-              label={t('span')}
-              choices={SPANS.map((value) => ({ value, label: t(`spans.${value}`) }))}
-              value={span}
-              onChange={setSpan}
+              label={t('whose')}
+              choices={people}
+              value={whose}
+              onChange={setWhose}
             />
           </Stack>
-        )}
-        {mayRewind && (
-          <Button
-            variant="secondary"
-            label={t(whose ? 'rewind.action' : 'restore.action')}
-            disabled={!rewind || player.playing}
-            busy={rewinding.isPending}
-            onPress={() => rewind && rewinding.mutate({ rewind, name })}
-            style={styles.action}
-          />
-        )}
+          {hasEarlierSteps && (
+            <Stack style={styles.field}>
+              <Select
+                hideLabel
+                label={t('span')}
+                choices={SPANS.map((value) => ({ value, label: t(`spans.${value}`) }))}
+                value={span}
+                onChange={setSpan}
+              />
+            </Stack>
+          )}
+          {mayRewind && (
+            <Button
+              variant="secondary"
+              label={t(whose ? 'rewind.action' : 'restore.action')}
+              disabled={!rewind || player.playing}
+              busy={rewinding.isPending}
+              onPress={() => rewind && rewinding.mutate({ rewind, name })}
+              style={styles.action}
+            />
+          )}
+        </Row>
       </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   field: { flexGrow: 100, flexBasis: 120 },
   action: { flexGrow: 1 },
 });

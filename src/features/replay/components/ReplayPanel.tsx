@@ -3,7 +3,17 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '@/components';
-import { Button, Card, IconButton, Row, size, space, Stack, Text } from '@/design-system';
+import {
+  Button,
+  Card,
+  IconButton,
+  Row,
+  size,
+  space,
+  Stack,
+  Text,
+  useShortWindow,
+} from '@/design-system';
 import { Scene } from '@/domain/board';
 import type { ExtensionProps } from '@/features/editor';
 import { useDateFormats } from '@/state/session';
@@ -26,6 +36,9 @@ export function ReplayPanel({ asOf, mayReplay, ...props }: ReplayPanelProps) {
   const { data: timeline, error, isFetching, refetch } = useTimeline(board, asOf);
   const title = asOf ? t('asItStood', { moment: formats.dayAndTime(new Date(asOf)) }) : t('title');
   const Player = mayReplay ? ReplayControls : PastBoard;
+  // On a phone on its side it is one strip, or it would cover all that it replays.
+  const isStrip = useShortWindow() && !asOf;
+  const close = <IconButton icon={X} label={t(asOf ? 'toPresent' : 'close')} onPress={onClose} />;
 
   useLayoutEffect(() => {
     // Until the history arrives, today's board must not pass for an earlier one.
@@ -34,22 +47,34 @@ export function ReplayPanel({ asOf, mayReplay, ...props }: ReplayPanelProps) {
   }, [editor, board, asOf]);
 
   return (
-    <Card floating gap="sm" role="region" aria-label={t('title')} style={styles.panel}>
-      <Row style={styles.titleRow}>
-        <Stack grow>
-          <Text variant="strong">{title}</Text>
-        </Stack>
-        <IconButton icon={X} label={t(asOf ? 'toPresent' : 'close')} onPress={onClose} />
-      </Row>
-      {isFetching && (
-        <Text role="status" color="muted">
-          {t('loading')}
-        </Text>
+    <Card
+      floating
+      gap="sm"
+      role="region"
+      aria-label={t('title')}
+      style={[styles.panel, isStrip && styles.strip]}
+    >
+      {isStrip ? (
+        close
+      ) : (
+        <Row style={styles.titleRow}>
+          <Stack grow>
+            <Text variant="strong">{title}</Text>
+          </Stack>
+          {close}
+        </Row>
       )}
-      <ErrorBanner error={error}>
-        <Button variant="quietDanger" label={t('common:retry')} onPress={() => refetch()} />
-      </ErrorBanner>
-      {timeline && <Player {...props} timeline={timeline} />}
+      <Stack gap="sm" grow={isStrip}>
+        {isFetching && (
+          <Text role="status" color="muted">
+            {t('loading')}
+          </Text>
+        )}
+        <ErrorBanner error={error}>
+          <Button variant="quietDanger" label={t('common:retry')} onPress={() => refetch()} />
+        </ErrorBanner>
+        {timeline && <Player {...props} timeline={timeline} />}
+      </Stack>
     </Card>
   );
 }
@@ -62,6 +87,13 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: size.formColumn + 2 * space.huge,
     padding: space.lg,
+  },
+  strip: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    maxWidth: '100%',
+    paddingVertical: space.sm,
+    paddingRight: space.xs,
   },
   titleRow: { margin: -space.sm, marginLeft: 0 },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { ErrorBanner, FormText, useGoBack, useGoHome } from '@/components';
 import { Button, Heading, typography } from '@/design-system';
 import { EntranceForm } from '@/features/auth';
@@ -69,4 +69,11 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>) {
   );
 }
 
-const styles = StyleSheet.create({ code: { ...typography.heading, letterSpacing: 2 } });
+const styles = StyleSheet.create({
+  code: {
+    ...typography.heading,
+    letterSpacing: 2,
+    // A computer's keyboard ignores `autoCapitalize`.
+    ...Platform.select({ web: { textTransform: 'uppercase' } }),
+  },
+});

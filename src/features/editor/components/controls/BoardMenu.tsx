@@ -6,8 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Dialog, Menu, type MenuItem } from '@/components';
-import { IconButton, SwitchRow, useWideWindow, type Glyph } from '@/design-system';
+import { IconButton, SwitchRow, type Glyph } from '@/design-system';
 import { useCanEdit, useEditor, useEditorState } from '../../hooks/useEditor';
+import { useRoomyToolbar } from '../../hooks/useRoomyToolbar';
 import { usePreferences } from '../../model/preferences';
 import { PaperDialog } from './PaperDialog';
 import { ShortcutsDialog } from './ShortcutsDialog';
@@ -35,7 +36,7 @@ export function BoardMenu({ actions }: { actions: MenuItem[] }) {
   const { t } = useTranslation('editor');
   const { board } = useEditor();
   const canEdit = useCanEdit();
-  const hasKeyboard = useWideWindow() && Platform.OS === 'web';
+  const hasKeyboard = useRoomyToolbar() && Platform.OS === 'web';
   const [open, setOpen] = useState<DialogName | 'menu' | null>(null);
   const close = () => setOpen(null);
 

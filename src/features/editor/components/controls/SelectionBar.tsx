@@ -38,7 +38,7 @@ function useSelectionActions(): MenuItem[] {
     !free.every(isPicture) && {
       label: t('colour'),
       icon: Palette,
-      onPress: () => editor.showOptions(!editor.state.getState().optionsOpen),
+      onPress: () => editor.showOptions(true),
     },
     {
       label: t('selection.duplicate'),
@@ -118,7 +118,9 @@ export function SelectionBar() {
   const isDragging = useStore(useEditor().stage.store, ({ transform, loop, wet }) =>
     Boolean(transform ?? loop ?? wet[0]),
   );
-  if (!box || isDragging) return null;
+  // The colours can open where the bar is, and a tap meant for one must not land on Delete.
+  const isChoosingColour = useEditorState(({ optionsOpen }) => optionsOpen);
+  if (!box || isDragging || isChoosingColour) return null;
   return (
     <Beside box={box}>
       <Buttons />

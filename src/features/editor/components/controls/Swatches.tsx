@@ -22,7 +22,10 @@ function useColoring() {
     return {
       palette: selected.every(isHighlight) ? HIGHLIGHTS : INKS,
       current: selected.every(({ color }) => color === first.color) ? first.color : null,
-      choose: (color: string) => recolourSelection(editor, color),
+      choose(color: string) {
+        recolourSelection(editor, color);
+        editor.showOptions(false);
+      },
     };
   }
   return {

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '@/components';
-import { Heading, IconButton, space, useWideWindow } from '@/design-system';
+import { Counted, Heading, IconButton, space, useWideWindow } from '@/design-system';
 import { useParts } from '../../hooks/useEditor';
 import { gather } from '../../model/parts';
 import { Slot } from '../Extensions';
@@ -17,8 +17,10 @@ function Actions() {
   const inBar = actions.filter(({ prominent }) => wide && prominent);
   return (
     <Pill role="toolbar" aria-label={t('board')} style={styles.actions}>
-      {inBar.map(({ label, icon, onPress }) => (
-        <IconButton key={label} label={label} icon={icon} onPress={() => onPress()} />
+      {inBar.map(({ label, icon, count, onPress }) => (
+        <Counted key={label} count={count}>
+          <IconButton label={label} icon={icon} onPress={() => onPress()} />
+        </Counted>
       ))}
       <Slot name="topBar" />
       <BoardMenu actions={actions.filter((action) => !inBar.includes(action))} />
