@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { Glyph } from '@/design-system';
+import { chosenRoleOf } from '@/domain/accounts/profile';
 import type { Session } from '@/state/session';
 import type { RootParams, StackParams, TabName } from './params';
 
@@ -12,7 +13,7 @@ export const EVERYONE: readonly Viewer[] = ['visitor', 'guest', 'newcomer', ...A
 
 export function viewerOf(session: Session): Viewer {
   if (session.status !== 'account') return session.status;
-  return session.profile.role === 'admin' ? 'teacher' : session.profile.role;
+  return chosenRoleOf(session.profile);
 }
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<RootParams, Name>;
