@@ -9,6 +9,8 @@ import type { Kind } from './kind';
 const HIGHLIGHT_OPACITY = 0.35;
 /** Below this many pixels, pressure cannot be seen, so a plain line stands in for the outline. */
 const THINNEST_OUTLINE = 2;
+/** A line of fewer pixels than this fades into the paper. */
+const THINNEST_LINE = 0.55;
 
 function arePoints(points: unknown): points is Polyline {
   if (!(points instanceof Float32Array)) return false;
@@ -72,7 +74,8 @@ export const stroke: Kind<StrokeData> = {
       d += isLine ? centreLine(part, from) : outline(part, width, from);
     }
     const opacity = isHighlight ? HIGHLIGHT_OPACITY : 1;
-    return d ? [{ type: 'path', d, color, opacity, strokeWidth: isLine ? width : 0 }] : [];
+    const strokeWidth = isLine ? Math.max(width, THINNEST_LINE / from.scale) : 0;
+    return d ? [{ type: 'path', d, color, opacity, strokeWidth }] : [];
   },
   lines: ({ data }) => visibleParts(data),
 };
