@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isTeacher } from '@/domain/sharing/member';
 import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
-import { showToast } from '@/state/toast';
+import { hideToast, showToast, useToastStore } from '@/state/toast';
 import { CallButton } from './components/CallButton';
 import { CallPanel } from './components/CallPanel';
 import { DeviceBanner } from './components/DeviceBanner';
@@ -33,6 +33,10 @@ function useParts({ board }: ExtensionProps): BoardParts {
     if (callers && stage === 'idle' && !lessonId) showToast(callers, action);
   });
   useEffect(() => invite(), [othersInCall]);
+  useEffect(() => {
+    const isInviting = useToastStore.getState().toast?.action?.label === t('answer');
+    if (isInviting && stage !== 'idle') hideToast();
+  }, [stage, t]);
 
   if (board.place.kind !== 'board') return {};
   const onToggle = () => setCollapsed(!collapsed);

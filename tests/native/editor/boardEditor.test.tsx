@@ -1,16 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg from 'react-native-svg';
+import { Button } from '@/design-system';
 import { BoardEditor } from '@/features/editor';
 import { boardsFor } from '../../support/nodeBoards';
 import { renderInApp } from '../render';
 
-async function openEditor() {
+async function openEditor(...others) {
   const board = await (await boardsFor({ uid: null })).open({ kind: 'project', id: randomUUID() });
   const opened = { board };
-  const extensions = [{ useParts: ({ editor }) => (Object.assign(opened, { editor }), {}) }];
+  const extensions = [
+    { useParts: ({ editor }) => (Object.assign(opened, { editor }), {}) },
+    ...others,
+  ];
   renderInApp(() => <BoardEditor board={board} title="Notes" extensions={extensions} />);
   await screen.findByText('Saved');
   return opened;
@@ -87,4 +92,17 @@ test('text still being typed is saved when the board is left', async () => {
   fireEvent.changeText(await screen.findByLabelText('Text on the board'), 'θ ≤ π\nłő\u0007');
   screen.unmount();
   expect(board.scene.all()).toMatchObject([{ kind: 'text', data: { text: 'θ ≤ π\nłő' } }]);
+});
+
+test('an extension’s effect events see its latest state', async () => {
+  const seen = [];
+  function useParts() {
+    const [presses, setPresses] = useState(0);
+    const report = useEffectEvent(() => void seen.push(presses));
+    useEffect(() => report(), [presses]);
+    return { topBar: <Button label="More" onPress={() => setPresses(presses + 1)} /> };
+  }
+  await openEditor({ useParts });
+  fireEvent.press(screen.getByText('More'));
+  expect(seen).toEqual([0, 1]);
 });

@@ -1,4 +1,4 @@
-import { Fragment, memo, useLayoutEffect } from 'react';
+import { Fragment, useLayoutEffect } from 'react';
 import type { BoardExtension } from '../extension';
 import { useEditor, useParts } from '../hooks/useEditor';
 
@@ -8,17 +8,16 @@ interface HostProps {
   lessonId: string | undefined;
 }
 
-/** Runs one extension's hook, so that its state renders nothing but what it offers. */
-export const ExtensionHost = memo(function ExtensionHost({
-  extension,
-  place,
-  lessonId,
-}: HostProps) {
+/**
+ * Runs one extension's hook, so that its state renders nothing but what it offers. It must not be
+ * a `memo`, inside which React 19.2 leaves `useEffectEvent` with the first render's values.
+ */
+export function ExtensionHost({ extension, place, lessonId }: HostProps) {
   const editor = useEditor();
   const parts = extension.useParts({ board: editor.board, editor, lessonId });
   useLayoutEffect(() => editor.parts.setState({ [place]: parts }), [editor, place, parts]);
   return null;
-});
+}
 
 /** What every extension offers for one place on the screen. */
 export function Slot({ name }: { name: 'topBar' | 'banner' | 'overlay' | 'layer' }) {
