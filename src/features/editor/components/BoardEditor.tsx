@@ -4,7 +4,7 @@ import { useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fixedColors, size, space, useWideWindow } from '@/design-system';
+import { fixedColors, size, space, useShortWindow, useWideWindow } from '@/design-system';
 import type { OpenBoard } from '@/services/sync';
 import type { BoardExtension } from '../extension';
 import { EditorContext } from '../hooks/useEditor';
@@ -42,6 +42,10 @@ export function BoardEditor({ board, title, extensions, lessonId }: BoardEditorP
   const windowSize = useWindowDimensions();
   const [editor] = useState(() => new EditorSession(board, windowSize));
   const margins = useMargins();
+  const bannersAside = useShortWindow() && [
+    styles.aside,
+    { top: margins.paddingTop, left: margins.paddingLeft },
+  ];
   const isFocused = useIsFocused();
   // A layout effect ends before the board is closed, so text still being typed is saved.
   useLayoutEffect(() => editor.attach(), [editor]);
@@ -63,7 +67,7 @@ export function BoardEditor({ board, title, extensions, lessonId }: BoardEditorP
         <Canvas />
         <View style={[styles.controls, margins]}>
           <TopBar title={title} />
-          <View style={styles.banners}>
+          <View style={[styles.banners, bannersAside]}>
             <Slot name="banner" />
           </View>
           <View style={styles.clear} onLayout={noteClearArea}>
@@ -97,5 +101,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
+  // A phone on its side has no height to spare, so banners go beside the call and not above it.
+  aside: { position: 'absolute', width: '39%', marginTop: size.target + space.lg },
   clear: { flex: 1, pointerEvents: 'box-none' },
 });
