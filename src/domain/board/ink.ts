@@ -18,7 +18,7 @@ const NIB_OPTIONS = {
 const LEAST_GAP = NIB / 4;
 
 /** How far, in pixels, a simplified line may stray. */
-const TOLERANCE = 0.45;
+const TOLERANCE = 0.6;
 
 // Writing numbers is most of the cost of a path, and the same few small steps recur.
 const TABLED = 3000;

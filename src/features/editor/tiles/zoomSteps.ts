@@ -4,7 +4,7 @@ import { spanAt, TILE_PIXELS } from './grid';
 /** While the camera moves, tiles are enlarged this much before they are laid afresh. */
 const MOST_STRETCH = 2.5;
 /** Two fingers that mean only to pan zoom a little too, which should lay nothing afresh. */
-const SLACK = 0.9;
+const SLACK = 0.95;
 
 /** Zooming out takes the next size of tile early, while few of them fill the window. */
 export const stepOutFrom = (laid: number) => TILE_PIXELS / (2 * spanAt(laid));
