@@ -1,3 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { metroConfigFor } = require('./scripts/metroConfig');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = metroConfigFor(__dirname);

@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { expo } = require('../app.json');
+const { metroConfigFor } = require('../scripts/metroConfig');
 
 const root = path.join(__dirname, '..');
 
@@ -8,9 +9,6 @@ exports.configFor = (folder) => {
   const toRoot = path.relative(folder, root).replaceAll(path.sep, '/');
   return {
     app: JSON.parse(JSON.stringify(expo).replaceAll('"./', `"${toRoot}/`)),
-    metro: () => ({
-      ...require('expo/metro-config').getDefaultConfig(folder),
-      watchFolders: [root],
-    }),
+    metro: () => ({ ...metroConfigFor(folder), watchFolders: [root] }),
   };
 };

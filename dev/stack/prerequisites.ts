@@ -9,7 +9,7 @@ export function stopWith(sentence: string): never {
 
 const runs = (command: string) => spawnSync(command, { shell: true }).status === 0;
 
-export const isPortFree = (port: number) =>
+const isPortFree = (port: number) =>
   new Promise<boolean>((resolve) => {
     const probe = createServer().once('error', () => resolve(false));
     probe.listen(port, LOOPBACK, () => probe.close(() => resolve(true)));
