@@ -10,6 +10,8 @@ import {
   getDocsFromServer,
   initializeFirestore,
   limit,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   onSnapshot,
   orderBy,
   query,
@@ -76,7 +78,9 @@ function converting<Raw, Snapshot>(observer: Observer<Snapshot>, convert: (raw: 
 }
 
 export function openFirestore(app: FirebaseApp, address?: FirestoreAddress): Database {
-  const db = initializeFirestore(app, { ...address, ignoreUndefinedProperties: true });
+  // React-query is the cache. The SDK forgets what nobody watches, so listening again starts afresh.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+  const db = initializeFirestore(app, { ...address, localCache, ignoreUndefinedProperties: true });
 
   const queryOf = (source: ListSource<unknown>) =>
     query(

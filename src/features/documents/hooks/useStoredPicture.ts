@@ -5,8 +5,8 @@ import { useServices } from '@/services/context';
 import type { MediaPlace } from '@/services/media';
 
 const RETRY_MS = 5000;
-/** The system may kill the engine for no fault of the file's, but not time after time. */
-const ENGINE_RESTARTS = 2;
+/** The system may kill the engine, or a listener miss a file's arrival, but not time after time. */
+const FURTHER_TRIES = 2;
 
 /** Loads a picture of a stored file, and again when that arrives or the network may be back. */
 export function useStoredPicture<Picture>(
@@ -22,11 +22,14 @@ export function useStoredPicture<Picture>(
 
   useEffect(() => {
     if (boardId && hasCode(error, 'mediaMissing')) return media.onArrival(assetId, boardId, retry);
-    const mayRestart = hasCode(error, 'engineStopped') && attempt < ENGINE_RESTARTS;
-    if (!mayRestart && !hasCode(error, 'offline', 'timedOut')) return;
+  }, [error, media, assetId, boardId]);
+
+  useEffect(() => {
+    const mayPass = hasCode(error, 'engineStopped', 'mediaMissing') && attempt < FURTHER_TRIES;
+    if (!mayPass && !hasCode(error, 'offline', 'timedOut')) return;
     const timer = setTimeout(retry, RETRY_MS);
     return () => clearTimeout(timer);
-  }, [error, attempt, media, assetId, boardId]);
+  }, [error, attempt]);
 
   return latest;
 }
