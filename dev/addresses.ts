@@ -14,6 +14,7 @@ export const PORTS = {
 export const LOOPBACK = '127.0.0.1';
 export const APP_URL = `http://${LOOPBACK}:${PORTS.app}`;
 export const INBOX_URL = `http://${LOOPBACK}:${PORTS.inbox}`;
+export const FIRESTORE_CONTROL_URL = `http://${LOOPBACK}:${PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}`;
 
 export const functionsUrlAt = (host: string) =>
   `http://${host}:${PORTS.functions}/${PROJECT_ID}/us-central1`;

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { LOOPBACK, PORTS, PROJECT_ID } from '../addresses';
+import { FIRESTORE_CONTROL_URL, PROJECT_ID } from '../addresses';
 
 interface IndexField {
   fieldPath: string;
@@ -44,9 +44,8 @@ export function undeclared(needed: Index[], { indexes, fieldOverrides }: IndexFi
 
 /** The emulator enforces no index, but reports those that the queries it ran would have needed. */
 export async function missingIndexes(): Promise<string[]> {
-  const project = `projects/${PROJECT_ID}`;
   const response = await fetch(
-    `http://${LOOPBACK}:${PORTS.firestore}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
+    `${FIRESTORE_CONTROL_URL}:indexUsage?database=projects/${PROJECT_ID}/databases/(default)`,
   );
   if (!response.ok) throw new Error(`The emulator's index report answered ${response.status}.`);
   const { reports = [] }: { reports?: { index: Index & { name: string } }[] } =
