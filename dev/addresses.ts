@@ -11,6 +11,9 @@ export const PORTS = {
   inbox: 8025,
 };
 
+/** Where the browser suites export the dev entry. */
+export const WEB_EXPORT = 'build/dev-web';
+
 export const LOOPBACK = '127.0.0.1';
 export const APP_URL = `http://${LOOPBACK}:${PORTS.app}`;
 export const INBOX_URL = `http://${LOOPBACK}:${PORTS.inbox}`;

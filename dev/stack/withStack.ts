@@ -3,14 +3,12 @@
 // exports the dev entry and serves it. It fails if a query ran that has no declared index.
 import { createServer } from 'node:http';
 import sirv from 'sirv';
-import { LOOPBACK, PORTS } from '../addresses';
+import { LOOPBACK, PORTS, WEB_EXPORT } from '../addresses';
 import { startEmulators } from './emulators';
 import { startInbox } from './inbox';
 import { missingIndexes } from './indexes';
 import { checkPrerequisites } from './prerequisites';
 import { run, runOrExit } from './run';
-
-const WEB_EXPORT = 'build/dev-web';
 
 async function main(args: string[]) {
   const withWeb = args[0] === '--web';

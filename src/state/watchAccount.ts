@@ -1,7 +1,12 @@
 import type { Profile } from '@/domain/accounts/profile';
 import type { Staff } from '@/domain/organisation/staff';
 import { practiceById, profileOf, teamMemberOf } from '@/services/api/session.api';
-import type { Database, Observer, Unsubscribe } from '@/services/firebase/database';
+import type {
+  Database,
+  DocumentSnapshot,
+  Observer,
+  Unsubscribe,
+} from '@/services/firebase/database';
 import { reportConnection } from './connection';
 
 export type AccountDocuments = { profile: Profile; staff: Staff | null } | null;
@@ -33,6 +38,33 @@ function watchStaff(
   return () => stops.forEach((stop) => stop());
 }
 
+const SECOND_LOOK_MS = 3000;
+
+/** A listener that starts just as sign-up writes the profile can miss it, so this looks twice. */
+function watchProfile(
+  database: Database,
+  uid: string,
+  observer: Observer<DocumentSnapshot<Profile>>,
+) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let stop = database.watch(profileOf(uid), {
+    error: observer.error,
+    next(snapshot) {
+      clearTimeout(timer);
+      if (!snapshot.data && !snapshot.fromCache) timer = setTimeout(lookAgain, SECOND_LOOK_MS);
+      observer.next(snapshot);
+    },
+  });
+  function lookAgain() {
+    stop();
+    stop = database.watch(profileOf(uid), observer);
+  }
+  return () => {
+    clearTimeout(timer);
+    stop();
+  };
+}
+
 /** Reports a profile together with the practice that it names, or null when there is no profile. */
 export function watchAccount(
   database: Database,
@@ -57,7 +89,7 @@ export function watchAccount(
     });
   };
 
-  const stopProfile = database.watch(profileOf(uid), {
+  const stopProfile = watchProfile(database, uid, {
     next({ data, fromCache }) {
       reportConnection(!fromCache);
       if (fromCache) return;

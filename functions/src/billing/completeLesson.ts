@@ -16,7 +16,7 @@ import { noteLessonPrice } from './ledger';
 import { ratedStudents, releaseRates, type RatedStudent } from './rates';
 import { writeRecords } from './records';
 
-export interface Ending extends Span {
+interface Ending extends Span {
   outcome: Outcome;
   /** By student. Anyone left out was present. */
   attendance?: Record<string, Attendance>;
