@@ -120,8 +120,8 @@ test('acceptance 8: an annotated 3-page PDF exports as 3 pages with the marks on
     await page.keyboard.down('Control');
     await expect(async () => {
       await page.mouse.wheel(0, -500);
-      await expect(button(page, '800%, reset the zoom')).toBeVisible({ timeout: 50 });
-    }).toPass({ intervals: [0] });
+      expect(await button(page, '800%, reset the zoom').isVisible()).toBe(true);
+    }).toPass({ intervals: [50] });
     await expect(async () => {
       const pixels = await pixelsAround(page, letter, 100);
       const blurred = pixels.filter(
