@@ -45,7 +45,9 @@ async function main() {
 
   printWelcome(host);
   const expo = ['expo', 'start', '--port', String(PORTS.app), ...process.argv.slice(2), 'dev'];
-  await stop(await run(expo, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }));
+  // Metro cannot serve a lazy bundle from outside its project, and src/ is outside dev/.
+  const env = { EXPO_NO_METRO_LAZY: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  await stop(await run(expo, env));
 }
 
 void main();
