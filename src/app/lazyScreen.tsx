@@ -1,24 +1,31 @@
-import { lazy, Suspense, useReducer, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { ErrorBoundary, Loading } from '@/components';
 import type { StackRoute, TabRoute } from '@/navigation';
 
 type AnyScreen = ComponentType<object>;
 
+// Not `React.lazy`: Suspense holds its spinner for 300 ms, and a failed download is never retried.
 function createScreen(route: StackRoute | TabRoute): AnyScreen {
   const load = route.load as () => Promise<{ default: AnyScreen }>;
-  let Content = lazy(load);
+  let known: { Content?: AnyScreen; failure?: unknown } = {};
+
+  function Download(props: object) {
+    const [{ Content, failure }, setOutcome] = useState(known);
+    useEffect(() => {
+      if (Content) return;
+      load().then(
+        (module) => setOutcome((known = { Content: module.default })),
+        (error: unknown) => setOutcome({ failure: error }),
+      );
+    }, [Content]);
+    if (failure) throw failure;
+    return Content ? <Content {...props} /> : <Loading />;
+  }
+
   return function LazyScreen(props) {
-    const [, redraw] = useReducer((count: number) => count + 1, 0);
-    const loadAfresh = () => {
-      // `lazy` remembers a failed download for good.
-      Content = lazy(load);
-      redraw();
-    };
     return (
-      <ErrorBoundary onRetry={loadAfresh}>
-        <Suspense fallback={<Loading />}>
-          <Content {...props} />
-        </Suspense>
+      <ErrorBoundary>
+        <Download {...props} />
       </ErrorBoundary>
     );
   };

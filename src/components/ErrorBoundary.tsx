@@ -4,22 +4,14 @@ import { Stack } from '@/design-system';
 import { i18n } from '@/services/i18n';
 import { EmptyState } from './EmptyState';
 
-interface ErrorBoundaryProps {
-  onRetry?: () => void;
-  children: ReactNode;
-}
-
-export class ErrorBoundary extends Component<ErrorBoundaryProps, { crashed: boolean }> {
+export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
   override state = { crashed: false };
 
   static getDerivedStateFromError() {
     return { crashed: true };
   }
 
-  private retry = () => {
-    this.props.onRetry?.();
-    this.setState({ crashed: false });
-  };
+  private retry = () => this.setState({ crashed: false });
 
   override render() {
     if (!this.state.crashed) return this.props.children;
