@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { FirebaseError, type FirebaseApp } from 'firebase/app';
 import { Bytes, doc, getDoc, initializeFirestore, setDoc } from 'firebase/firestore/lite';
 import { AppError } from '@/domain/errors';
@@ -24,8 +25,9 @@ export function openChunkChannel(app: FirebaseApp, address?: FirestoreAddress) {
   return {
     read,
     write,
+    // `Bytes.fromUint8Array` builds its string a letter at a time, and leaves far more garbage.
     writeChunk: (path: string, data: Uint8Array) =>
-      write(path, { data: Bytes.fromUint8Array(data) }),
+      write(path, { data: Bytes.fromBase64String(fromByteArray(data)) }),
     async readChunk(path: string): Promise<Uint8Array> {
       const data: unknown = (await read(path))?.data;
       if (!(data instanceof Bytes)) throw new AppError('mediaMissing');
