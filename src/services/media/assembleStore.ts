@@ -70,7 +70,7 @@ export function assembleStore(parts: StoreParts): MediaStore {
         const { shelf, outbox } = signedIn();
         const assetId = await identify(file);
         await shelf.keep(assetId, file);
-        return outbox.add({ ...about, boardId, assetId, id: `${Date.now()}-${assetId}` });
+        return outbox.add({ ...about, boardId, assetId, id: `${Date.now()}-${assetId}` }, file);
       },
       retry: (upload) => signedIn().outbox.add(upload),
       discard: (upload) => signedIn().outbox.discard(upload),

@@ -5,7 +5,7 @@ import type { ByteStore } from '../storage/byteStore';
 import { recordsIn } from '../storage/records';
 import { wait } from '../wait';
 import type { MediaCloud } from './mediaCloud';
-import type { Upload } from './mediaStore';
+import type { MediaFile, Upload } from './mediaStore';
 import type { Shelf } from './shelf';
 
 interface Entry extends Omit<Upload, 'state' | 'progress' | 'error'> {
@@ -48,8 +48,12 @@ export function openOutbox({ cloud, device, shelf, uploads }: OutboxParts) {
     await entries.remove(id);
   }
 
-  async function sendWhenOnline({ id, boardId, assetId }: Entry, signal: AbortSignal) {
-    const file = await shelf.read(assetId);
+  async function sendWhenOnline(
+    { id, boardId, assetId }: Entry,
+    signal: AbortSignal,
+    inHand?: MediaFile,
+  ) {
+    const file = inHand ?? (await shelf.read(assetId));
     if (!file) throw new AppError('mediaIncomplete');
     const onProgress = (progress: number) => update(id, { state: 'sending', progress });
     const upload = () => cloud.upload({ boardId, assetId, file }, { signal, onProgress });
@@ -64,10 +68,10 @@ export function openOutbox({ cloud, device, shelf, uploads }: OutboxParts) {
     }
   }
 
-  async function send(entry: Entry) {
+  async function send(entry: Entry, inHand?: MediaFile) {
     const attempt = new AbortController();
     attempts.set(entry.id, attempt);
-    const error = await sendWhenOnline(entry, attempt.signal).then(() => null, toAppError);
+    const error = await sendWhenOnline(entry, attempt.signal, inHand).then(() => null, toAppError);
     if (attempt.signal.aborted) return;
     if (!error) return forget(entry.id);
     update(entry.id, { state: 'failed', error });
@@ -77,11 +81,11 @@ export function openOutbox({ cloud, device, shelf, uploads }: OutboxParts) {
     });
   }
 
-  function start({ failure, ...entry }: Entry): Upload {
+  function start({ failure, ...entry }: Entry, inHand?: MediaFile): Upload {
     const error = failure && new AppError(failure.code, failure.values);
     const upload: Upload = { ...entry, state: error ? 'failed' : 'sending', progress: 0, error };
     change((all) => [...all.filter(({ id }) => id !== entry.id), upload]);
-    if (!error && !closed) send(entry).catch(console.error);
+    if (!error && !closed) send(entry, inHand).catch(console.error);
     return upload;
   }
 
@@ -94,10 +98,11 @@ export function openOutbox({ cloud, device, shelf, uploads }: OutboxParts) {
     async resume() {
       for (const [id, entry] of await entries.all()) if (!attempts.has(id)) start(entry);
     },
-    async add({ id, boardId, assetId, name, elementIds }: Entry) {
+    /** `inHand` spares reading a second copy of a large file into memory. */
+    async add({ id, boardId, assetId, name, elementIds }: Entry, inHand?: MediaFile) {
       const entry = { id, boardId, assetId, name, elementIds };
       await entries.write(id, entry);
-      return start(entry);
+      return start(entry, inHand);
     },
     async discard({ id, assetId }: Entry) {
       await forget(id);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fixedColors } from '@/design-system';
 import { heightOf, widthOf, type Box } from '@/domain/board';
 import type { PageElement } from '@/domain/documents/pages';
@@ -10,6 +10,7 @@ import { useServices } from '@/services/context';
 import { screenPicture, type PictureRequest } from '@/services/documents';
 import type { MediaPlace } from '@/services/media';
 import { useStoredPicture } from '../hooks/useStoredPicture';
+import { Bitmap } from './Bitmap';
 import { PicturePlaceholder } from './PicturePlaceholder';
 
 const RANK = { inView: 0, detail: 1, nearby: 2 };
@@ -48,14 +49,12 @@ const frameOf = (part: Box) => ({
 function SteadyImage({ layer }: { layer: Layer }) {
   const [loaded, setLoaded] = useState(layer);
   return (loaded.key === layer.key ? [layer] : [loaded, layer]).map((one) => (
-    <Image
+    <View
       key={one.key}
-      source={{ uri: one.uri }}
-      resizeMode="stretch"
-      fadeDuration={0}
-      onLoad={one.key === loaded.key ? undefined : () => setLoaded(one)}
       style={one.part ? [styles.part, frameOf(one.part)] : StyleSheet.absoluteFill}
-    />
+    >
+      <Bitmap uri={one.uri} onLoad={one.key === loaded.key ? undefined : () => setLoaded(one)} />
+    </View>
   ));
 }
 
