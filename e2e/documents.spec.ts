@@ -118,10 +118,9 @@ test('acceptance 8: an annotated 3-page PDF exports as 3 pages with the marks on
     const letter = at(70, 72);
     await page.mouse.move(letter.x, letter.y);
     await page.keyboard.down('Control');
-    await expect(async () => {
-      await page.mouse.wheel(0, -500);
-      expect(await button(page, '800%, reset the zoom').isVisible()).toBe(true);
-    }).toPass({ intervals: [50] });
+    // The percentage changes only once the wheel has come to rest.
+    for (let notch = 0; notch < 40; notch++) await page.mouse.wheel(0, -500);
+    await expect(button(page, '800%, reset the zoom')).toBeVisible();
     await expect(async () => {
       const pixels = await pixelsAround(page, letter, 100);
       const blurred = pixels.filter(
