@@ -3,11 +3,12 @@ import { AppError } from '@/domain/errors';
 import { planStateOf, teamPath } from '@/domain/organisation/practice';
 import { removeFromAllBoards } from '../boards/staffAccess';
 import { auth, db } from '../lib/admin';
+import { findProfile } from '../lib/rows';
 import { requireStaff } from '../lib/staff';
 import { leaveCentre } from '../organisation/leaveCentre';
 import { anonymised, changeContacts, contactsWith } from '../people/contacts';
 import { closePractice, destroyBoards, FORMER_TEACHER } from './closePractice';
-import { findProfile, lessonsTaughtBy, renameOnLessons } from './profiles';
+import { lessonsTaughtBy, renameOnLessons } from './profiles';
 
 const practicesOf = async (uid: string) => (await findProfile(uid))?.practiceIds ?? [];
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Profile } from '@/domain/accounts/profile';
 import { auth, db } from '../lib/admin';
-import { findProfile } from './profiles';
+import { findProfile } from '../lib/rows';
 
 export interface Login {
   uid: string;

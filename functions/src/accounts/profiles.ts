@@ -1,21 +1,10 @@
-import type { Transaction } from 'firebase-admin/firestore';
-import {
-  profilePath,
-  profileSchema,
-  type Profile,
-  type ProfileChoices,
-} from '@/domain/accounts/profile';
+import { profilePath, type Profile, type ProfileChoices } from '@/domain/accounts/profile';
 import { db } from '../lib/admin';
 import { updateAll } from '../lib/bulk';
-import { findRow, requireRow, type Stored } from '../lib/documents';
+import type { Stored } from '../lib/documents';
 import type { Caller } from '../lib/implement';
+import { findProfile } from '../lib/rows';
 import { openPractice } from '../organisation/openPractice';
-
-export const findProfile = (uid: string, within?: Transaction) =>
-  findRow(profileSchema, profilePath(uid), within);
-
-export const requireProfile = (uid: string, within?: Transaction) =>
-  requireRow(profileSchema, profilePath(uid), within);
 
 /** The role is chosen once: for a login that has a profile, this changes nothing. */
 export function ensureProfile(

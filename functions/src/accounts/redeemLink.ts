@@ -9,11 +9,12 @@ import { AppError } from '@/domain/errors';
 import { auth, db } from '../lib/admin';
 import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
+import { requireProfile } from '../lib/rows';
 import { eraseAccount } from './eraseAccount';
 import { checkLink, openLink } from './grants';
 import { markLinkUsed } from './links';
 import { findLogin, reclaimLogin, type Login } from './logins';
-import { ensureProfile, requireProfile } from './profiles';
+import { ensureProfile } from './profiles';
 import type { Link } from './storedLink';
 
 function assertRoleFits({ invitedBy, suggested }: Link, actual: ChosenRole) {

@@ -4,9 +4,10 @@ import { practicePath, teamMemberPath } from '@/domain/organisation/practice';
 import { contactPath } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
+import { requireProfile } from '../lib/rows';
 import { findStaff } from '../lib/staff';
 import { contactsWith, spreadPracticeName } from '../people/contacts';
-import { renameOnLessons, requireProfile } from './profiles';
+import { renameOnLessons } from './profiles';
 
 /** A name or a zone also goes wherever it is copied for others to read. */
 export const updateProfile = implement(contracts.updateProfile, async (changes, { uid }) => {

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { mayPostFor } from '@/domain/billing/access';
+import { requireContact } from '../lib/rows';
 import { assertManagesTeam, requireStaff } from '../lib/staff';
-import { requireContact } from '../people/contacts';
 
 /** The payer, for a caller who may post to their ledger. */
 export async function requireAccount(uid: string, accountId: string, within?: Transaction) {

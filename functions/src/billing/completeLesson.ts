@@ -3,15 +3,14 @@ import { chargeFor, priceOf } from '@/domain/billing/charge';
 import { recordIdOf } from '@/domain/billing/ids';
 import { isVoid, type Attendance, type LessonRecord, type Outcome } from '@/domain/billing/record';
 import { minutesOf, type Span } from '@/domain/billing/span';
-import { lessonPath, lessonSchema, type Lesson } from '@/domain/lessons/lesson';
-import { practicePath, practiceSchema } from '@/domain/organisation/practice';
+import { lessonPath, type Lesson } from '@/domain/lessons/lesson';
 import { payerOf } from '@/domain/people/contact';
 import { dateOf } from '@/domain/time';
 import { moveLessonCodes } from '../boards/codes';
 import { announceEnded } from '../call/liveLesson';
 import { endCoverAfterWrapUp } from '../lessons/notebookAccess';
 import { db } from '../lib/admin';
-import { requireRow } from '../lib/documents';
+import { requireLesson, requirePractice } from '../lib/rows';
 import { noteLessonPrice } from './ledger';
 import { ratedStudents, releaseRates, type RatedStudent } from './rates';
 import { writeRecords } from './records';
@@ -55,7 +54,7 @@ function recordOf(
 
 async function complete(transaction: Transaction, lesson: Lesson, ending: Ending) {
   const [practice, students] = await Promise.all([
-    requireRow(practiceSchema, practicePath(lesson.practiceId), transaction),
+    requirePractice(lesson.practiceId, transaction),
     ratedStudents(lesson, transaction),
   ]);
   const { outcome, endedAt } = ending;
@@ -88,7 +87,7 @@ export async function completeLesson(
   decide: (lesson: Lesson, transaction: Transaction) => Promise<Ending | null> | Ending | null,
 ): Promise<boolean> {
   const completed = await db.runTransaction(async (transaction) => {
-    const lesson = await requireRow(lessonSchema, lessonPath(lessonId), transaction);
+    const lesson = await requireLesson(lessonId, transaction);
     const ending = await decide(lesson, transaction);
     const neededState = ending?.outcome === 'logged' ? 'scheduled' : 'live';
     if (!ending || lesson.state !== neededState) return false;

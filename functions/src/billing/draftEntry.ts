@@ -5,11 +5,10 @@ import { joinIds } from '@/domain/billing/ids';
 import { entrySchema } from '@/domain/billing/ledger';
 import { lessonRecordSchema, recordPath } from '@/domain/billing/record';
 import { AppError } from '@/domain/errors';
-import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
 import { payerOf } from '@/domain/people/contact';
 import { dateOf } from '@/domain/time';
 import { requireRow } from '../lib/documents';
-import { requireContact } from '../people/contacts';
+import { requireContact, requireLesson } from '../lib/rows';
 import { requireAccount } from './access';
 import { entryPath, type NewEntry } from './ledger';
 
@@ -80,7 +79,7 @@ const lateCancellation: Draft<'lateCancellation'> = async ({ type, ...fee }, con
   const { lessonId, studentId } = fee;
   const student = await requireContact(studentId, context.transaction);
   const head = await headOf(payerOf(student), context);
-  const lesson = await requireRow(lessonSchema, lessonPath(lessonId), context.transaction);
+  const lesson = await requireLesson(lessonId, context.transaction);
   if (!lesson.studentIds.includes(studentId)) throw new AppError('notFound');
   if (lesson.state !== 'cancelled') throw new AppError('feeNeedsCancellation');
   return {

@@ -1,18 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import {
-  packagePath,
-  rateOf,
-  ratePackageSchema,
-  rateSchema,
-  type Rate,
-} from '@/domain/billing/ratePackage';
+import { rateOf, rateSchema, type Rate } from '@/domain/billing/ratePackage';
 import type { Lesson } from '@/domain/lessons/lesson';
 import { teamMemberPath, teamMemberSchema } from '@/domain/organisation/practice';
 import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
-import { requireContact } from '../people/contacts';
+import { findPackage, requireContact } from '../lib/rows';
 
 export interface RatedStudent {
   student: Contact;
@@ -34,7 +28,7 @@ export async function currentRate(terms: Terms, student: Contact, within?: Trans
     (await findRow(teamMemberSchema, teamMemberPath(practiceId, teacherId), within))
       ?.defaultPackageId;
   if (!packageId) return null;
-  const ratePackage = await findRow(ratePackageSchema, packagePath(packageId), within);
+  const ratePackage = await findPackage(packageId, within);
   return ratePackage?.practiceId === practiceId ? rateOf(ratePackage) : null;
 }
 

@@ -7,7 +7,7 @@ import { sum } from '@/domain/numbers';
 import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { listRows } from '../lib/documents';
-import { findContact } from '../people/contacts';
+import { findContact } from '../lib/rows';
 
 const MOST_LINES = 1000;
 

@@ -1,14 +1,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as contracts from '@/domain/billing/contracts';
-import { packagePath, ratePackageSchema, type RatePackage } from '@/domain/billing/ratePackage';
+import { packagePath, type RatePackage } from '@/domain/billing/ratePackage';
 import { AppError } from '@/domain/errors';
 import { lessonSchema } from '@/domain/lessons/lesson';
 import { teamMemberSchema, teamPath } from '@/domain/organisation/practice';
 import { managesTeam } from '@/domain/organisation/staff';
 import { contactSchema } from '@/domain/people/contact';
 import { db } from '../lib/admin';
-import { findRow, listRows, type Stored } from '../lib/documents';
+import { listRows, type Stored } from '../lib/documents';
 import { implement } from '../lib/implement';
+import { findPackage } from '../lib/rows';
 import { assertAdmin, assertMayChange, requireStaff } from '../lib/staff';
 
 function holdersOfDefault({ id, practiceId }: RatePackage, transaction: Transaction) {
@@ -35,8 +36,7 @@ export const savePackage = implement(contracts.savePackage, ({ id, ...fields }, 
   db.runTransaction(async (transaction) => {
     const staff = await requireStaff(uid, fields.practiceId, transaction);
     assertAdmin(staff);
-    const path = packagePath(id);
-    const saved = await findRow(ratePackageSchema, path, transaction);
+    const saved = await findPackage(id, transaction);
     if (saved && saved.practiceId !== fields.practiceId) throw new AppError('notAllowed');
 
     // Without an active plan, an admin still sets their own prices, but not the team's.
@@ -49,6 +49,6 @@ export const savePackage = implement(contracts.savePackage, ({ id, ...fields }, 
       throw new AppError('packageIsDefault');
     }
     const ratePackage: Stored<RatePackage> = { ...fields, teacherId: saved?.teacherId ?? uid };
-    transaction.set(db.doc(path), ratePackage);
+    transaction.set(db.doc(packagePath(id)), ratePackage);
   }),
 );

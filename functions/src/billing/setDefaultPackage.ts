@@ -1,10 +1,10 @@
 import * as contracts from '@/domain/billing/contracts';
-import { packagePath, ratePackageSchema } from '@/domain/billing/ratePackage';
 import { AppError } from '@/domain/errors';
 import { teamMemberPath, teamMemberSchema } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
 import { requireRow } from '../lib/documents';
 import { implement } from '../lib/implement';
+import { requirePackage } from '../lib/rows';
 import { assertAdmin, assertMayChange, requireStaff } from '../lib/staff';
 
 export const setDefaultPackage = implement(
@@ -18,7 +18,7 @@ export const setDefaultPackage = implement(
       await requireRow(teamMemberSchema, memberPath, transaction);
 
       if (packageId) {
-        const chosen = await requireRow(ratePackageSchema, packagePath(packageId), transaction);
+        const chosen = await requirePackage(packageId, transaction);
         if (chosen.practiceId !== practiceId) throw new AppError('notFound');
         if (!chosen.active) throw new AppError('packageDeactivated');
       }

@@ -2,13 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 import * as contracts from '@/domain/billing/contracts';
 import { liveLessonSchema, liveLessonsPath } from '@/domain/call/liveLesson';
 import { AppError } from '@/domain/errors';
-import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
+import { lessonPath } from '@/domain/lessons/lesson';
 import { announceLive } from '../call/liveLesson';
 import { openNotebookSection } from '../lessons/notebook';
 import { db } from '../lib/admin';
-import { listRows, requireRow } from '../lib/documents';
+import { listRows } from '../lib/documents';
 import { implement } from '../lib/implement';
-import { assertMayChange, requireStaff } from '../lib/staff';
+import { requireOwnLesson } from '../lib/staff';
 import { fixRates, ratedStudents } from './rates';
 
 /** A notebook has one call, so the sweep would bill a lesson left open for the next one's time. */
@@ -21,8 +21,7 @@ export const startLesson = implement(
   contracts.startLesson,
   async ({ lessonId }, { uid }) => {
     const started = await db.runTransaction(async (transaction) => {
-      const lesson = await requireRow(lessonSchema, lessonPath(lessonId), transaction);
-      assertMayChange(await requireStaff(uid, lesson.practiceId, transaction), [lesson.teacherId]);
+      const lesson = await requireOwnLesson(uid, lessonId, transaction);
       if (lesson.state === 'live') return lesson;
       if (lesson.state !== 'scheduled') throw new AppError('cannotStartLesson');
       if (lesson.inNotebook) await assertCallIsFree(lesson.boardId, transaction);

@@ -1,17 +1,9 @@
+import { ENTRY_LABELS } from '@/domain/billing/entryLabels';
 import { formatMoney } from '@/domain/billing/money';
 import type { Statement, StatementLedger, StatementLine } from '@/domain/billing/statement';
 import { escapeMarkup } from '@/domain/markup';
 import type { Block, Message } from '../mail/message';
-
-const LABELS = {
-  charge: 'Lesson',
-  payment: 'Payment',
-  adjustment: 'Adjustment',
-  manual: 'Adjustment',
-  reversal: 'Reversal',
-  lateCancellation: 'Late-cancellation fee',
-  openingBalance: 'Balance brought in',
-};
+import { writeBalance } from '../mail/wording';
 
 const PAGE_STYLE = `
   @page { margin: 18mm }
@@ -32,13 +24,8 @@ const days = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: '
 const day = (date: string) => days.format(new Date(date));
 const periodOf = ({ from, to }: Statement) => `${day(from)} to ${day(to)}`;
 
-function standing(minor: number, currency: string): string {
-  const amount = formatMoney(Math.abs(minor), currency);
-  return minor === 0 ? amount : `${amount} ${minor < 0 ? 'owed' : 'in credit'}`;
-}
-
 const describe = ({ entry: { kind, reason, minutes, note }, studentName }: StatementLine) =>
-  [LABELS[reason ?? kind], studentName, minutes && `${minutes} min`, note]
+  [ENTRY_LABELS[reason ?? kind], studentName, minutes && `${minutes} min`, note]
     .filter(Boolean)
     .join(' · ');
 
@@ -53,15 +40,15 @@ function tableOf(ledger: StatementLedger, { from, to }: Statement): string {
       day(line.entry.date),
       describe(line),
       formatMoney(line.entry.amountMinor, currency),
-      standing(line.totalMinor, currency),
+      writeBalance(line.totalMinor, currency),
     ]),
   );
   return `<table class="${closingMinor < 0 ? 'owed' : ''}">
     <thead>${row(['Date', 'Description', `Amount (${currency})`, 'Balance'], 'th')}</thead>
     <tbody>
-      ${row([day(from), 'Opening balance', '', standing(openingMinor, currency)])}
+      ${row([day(from), 'Opening balance', '', writeBalance(openingMinor, currency)])}
       ${lines.join('')}
-      ${row([day(to), 'Closing balance', '', standing(closingMinor, currency)])}
+      ${row([day(to), 'Closing balance', '', writeBalance(closingMinor, currency)])}
     </tbody></table>`;
 }
 
@@ -78,12 +65,12 @@ export function statementPage(statement: Statement): string {
 
 const factsOf = ({ currency, openingMinor, closingMinor, lines }: StatementLedger): Block => ({
   facts: [
-    ['Opening balance', standing(openingMinor, currency)],
+    ['Opening balance', writeBalance(openingMinor, currency)],
     ...lines.map((line): [string, string] => [
       `${day(line.entry.date)} · ${describe(line)}`,
       formatMoney(line.entry.amountMinor, currency),
     ]),
-    ['Closing balance', standing(closingMinor, currency)],
+    ['Closing balance', writeBalance(closingMinor, currency)],
   ],
 });
 

@@ -2,10 +2,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
 import { hasActivePlan } from '@/domain/organisation/practice';
 import { managesTeam, seesTeam, type Staff } from '@/domain/organisation/staff';
-import { boardPath, boardSchema, isTaughtBy, type Board } from '@/domain/sharing/board';
+import { isTaughtBy, type Board } from '@/domain/sharing/board';
 import type { Member } from '@/domain/sharing/member';
-import { findRow } from '../lib/documents';
 import type { Caller } from '../lib/implement';
+import { findBoard } from '../lib/rows';
 import { findStaff } from '../lib/staff';
 import { findMember } from './members';
 import { familyRoleOf } from './people';
@@ -55,7 +55,7 @@ async function grantFor(
 /** What the caller may do on a board, whether or not they have entered it yet. */
 export async function findBoardAccess(boardId: string, caller: Caller, within?: Transaction) {
   const [board, member] = await Promise.all([
-    findRow(boardSchema, boardPath(boardId), within),
+    findBoard(boardId, within),
     findMember(boardId, caller.uid, within),
   ]);
   const grant = board && (await grantFor(board, member, caller, within));

@@ -1,5 +1,4 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
-import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
 import {
   inviteCodePath,
   inviteCodeSchema,
@@ -7,19 +6,26 @@ import {
   type InviteCode,
 } from '@/domain/sharing/inviteCode';
 import { db } from '../lib/admin';
-import { findRow, listRows } from '../lib/documents';
+import { listRows } from '../lib/documents';
 import { finishAll } from '../lib/finishAll';
 import { defineFollowUp } from '../lib/followUps';
+import { findLesson } from '../lib/rows';
 import { dismiss, listMembers, membersOf } from './members';
 
 export const activeCodes = () => db.collection('inviteCodes').where('active', '==', true);
+export const codesOfBoard = (boardId: string) => activeCodes().where('boardId', '==', boardId);
 export const listCodes = (query: Query, within?: Transaction) =>
   listRows(inviteCodeSchema, query, within);
 
 /** A lesson's code expires by the lesson as it is now, whatever the code has stored. */
 export async function expiryOf(code: InviteCode, now: Date): Promise<Date> {
-  const lesson = code.lessonId && (await findRow(lessonSchema, lessonPath(code.lessonId)));
+  const lesson = code.lessonId && (await findLesson(code.lessonId));
   return lesson ? lessonCodeExpiry(lesson, now) : code.expiresAt;
+}
+
+/** It then admits nobody new, and those who joined with it stay. */
+export function closeCode(transaction: Transaction, { code }: InviteCode): void {
+  transaction.update(db.doc(inviteCodePath(code)), { closed: true });
 }
 
 /** Ends a code, and in the same transaction the memberships of all who joined with it. */

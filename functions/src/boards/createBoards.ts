@@ -1,10 +1,11 @@
 import { AppError } from '@/domain/errors';
 import { assetIdsOf } from '@/domain/library/assetIds';
 import { searchKeysOf } from '@/domain/library/searchKeys';
-import { boardPath, boardSchema, type Board } from '@/domain/sharing/board';
+import { boardPath, type Board } from '@/domain/sharing/board';
 import { editsPath } from '@/domain/sync/edit';
 import { db } from '../lib/admin';
-import { findRow, type Stored } from '../lib/documents';
+import type { Stored } from '../lib/documents';
+import { findBoard } from '../lib/rows';
 import { copyAssets } from '../media/copyAssets';
 import { asNewElements, editsOf, readLiveElements } from './log';
 import { studentFields, type BoardStudent } from './people';
@@ -50,7 +51,7 @@ async function fillerFrom(sourceId: string, authorId: string) {
 }
 
 async function isStillToMake({ id, ownerId, practiceId }: NewBoard): Promise<boolean> {
-  const existing = await findRow(boardSchema, boardPath(id));
+  const existing = await findBoard(id);
   if (!existing) return true;
   if (existing.ownerId === ownerId && existing.practiceId === practiceId) return false;
   throw new AppError('notAllowed');

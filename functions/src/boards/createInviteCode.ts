@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 import { AppError } from '@/domain/errors';
-import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
 import { isShareable, type Board } from '@/domain/sharing/board';
 import * as contracts from '@/domain/sharing/contracts';
 import {
@@ -12,10 +11,10 @@ import {
   type InviteCode,
 } from '@/domain/sharing/inviteCode';
 import { db } from '../lib/admin';
-import { findRow } from '../lib/documents';
 import { implement } from '../lib/implement';
+import { findLesson } from '../lib/rows';
 import { requireBoardAccess } from './access';
-import { activeCodes, listCodes, revokeCode } from './codes';
+import { codesOfBoard, listCodes, revokeCode } from './codes';
 
 const MOST_A_BOARD = 20;
 
@@ -26,8 +25,7 @@ const randomCode = () =>
 
 /** A code follows its board's lesson, unless that is long over or the board is a notebook. */
 async function lessonTerms(board: Board, lessonId: string | null, now: Date) {
-  const lesson =
-    lessonId && !board.notebookOf && (await findRow(lessonSchema, lessonPath(lessonId)));
+  const lesson = lessonId && !board.notebookOf && (await findLesson(lessonId));
   if (!lesson || lesson.boardId !== board.id || lesson.state === 'cancelled') return null;
   const expiresAt = lessonCodeExpiry(lesson, now);
   return expiresAt > now ? { lessonId, expiresAt } : null;
@@ -56,7 +54,7 @@ export const createInviteCode = implement(contracts.createInviteCode, async (inp
   };
 
   const { code, others } = await db.runTransaction(async (transaction) => {
-    const active = await listCodes(activeCodes().where('boardId', '==', boardId), transaction);
+    const active = await listCodes(codesOfBoard(boardId), transaction);
     const made = active.find((each) => each.inviteId === inviteId);
     if (made) return { code: made, others: active.filter((each) => each !== made) };
     if (active.length >= MOST_A_BOARD) throw new AppError('tooManyCodes', { most: MOST_A_BOARD });

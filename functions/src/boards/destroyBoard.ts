@@ -2,11 +2,11 @@ import { boardPath } from '@/domain/sharing/board';
 import { membersPath } from '@/domain/sharing/member';
 import { db } from '../lib/admin';
 import { releaseAssets } from '../media/releaseAssets';
-import { activeCodes, revokeCodes } from './codes';
+import { codesOfBoard, revokeCodes } from './codes';
 
 /** The caller has checked that they may. */
 export async function destroyBoard(boardId: string): Promise<void> {
-  await revokeCodes(activeCodes().where('boardId', '==', boardId));
+  await revokeCodes(codesOfBoard(boardId));
   // Members go first, so that nobody writes behind the deletion.
   await db.recursiveDelete(db.collection(membersPath(boardId)));
   await releaseAssets(boardId);

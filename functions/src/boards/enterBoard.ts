@@ -1,12 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
-import { profilePath, profileSchema } from '@/domain/accounts/profile';
 import * as contracts from '@/domain/sharing/contracts';
 import { memberPath, type Member } from '@/domain/sharing/member';
 import { roomPath } from '@/domain/sharing/seats';
 import { db } from '../lib/admin';
-import { requireRow } from '../lib/documents';
 import { implement, type Caller } from '../lib/implement';
+import { requireProfile } from '../lib/rows';
 import { findBoardAccess, requireBoardAccess } from './access';
 import { noteChanges } from './changeMarks';
 import { CROWDED, leaseSeat } from './seats';
@@ -20,10 +19,7 @@ const admit = (boardId: string, caller: Caller, seated: boolean) =>
       'view',
       transaction,
     );
-    const name =
-      before?.via === 'code'
-        ? before.name
-        : (await requireRow(profileSchema, profilePath(uid))).displayName;
+    const name = before?.via === 'code' ? before.name : (await requireProfile(uid)).displayName;
     const member: Member = { ...grant, uid, boardId, name };
     if (seated) await leaseSeat(transaction, member);
     if (!isDeepStrictEqual(member, before))

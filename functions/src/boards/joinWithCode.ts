@@ -8,11 +8,11 @@ import { GUEST_PREFIX, memberPath, type Member } from '@/domain/sharing/member';
 import { auth, db } from '../lib/admin';
 import { findRow, requireRow } from '../lib/documents';
 import { implement, type Caller } from '../lib/implement';
+import { requireBoard } from '../lib/rows';
 import { sha256 } from '../lib/sha256';
 import { addressOf, spend } from '../lib/throttle';
 import { findBoardAccess } from './access';
 import { expiryOf } from './codes';
-import { requireBoard } from './log';
 import { findMember, membersOf } from './members';
 import { removedAt } from './removals';
 import { CROWDED, leaseSeat } from './seats';
@@ -57,9 +57,9 @@ async function newMember(
 ): Promise<Member> {
   const { boardId, inviteId } = code;
   const uid = uidFor(code, caller);
+  if (await isClosedTo(uid, code)) throw new AppError('codeClosed');
   const onAnotherDevice = code.studentId && (await findMember(boardId, uid, transaction));
   if (onAnotherDevice) return onAnotherDevice;
-  if (await isClosedTo(uid, code)) throw new AppError('codeClosed');
   const { defaultScope: scope } = await requireBoard(boardId, transaction);
   const byCode = { via: 'code', practiceId: null, inviteId, joinedAt: new Date() } as const;
   return { uid, boardId, name, role: 'guest', scope, ...byCode };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { FieldValue, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { byStacking, type BoardElement } from '@/domain/board';
-import { boardPath, boardSchema, type Board } from '@/domain/sharing/board';
+import type { Board } from '@/domain/sharing/board';
 import { rebuildBoard } from '@/domain/sync/checkpoint';
 import {
   checkpointPartSchema,
@@ -14,10 +14,8 @@ import { liveElementsOf, type Versions } from '@/domain/sync/merge';
 import { packEdits } from '@/domain/sync/packedEdit';
 import { finish } from '@/domain/sync/steps';
 import { db } from '../lib/admin';
-import { listRows, requireRow, rowOf } from '../lib/documents';
-
-export const requireBoard = (boardId: string, within?: Transaction) =>
-  requireRow(boardSchema, boardPath(boardId), within);
+import { listRows, rowOf } from '../lib/documents';
+import { requireBoard } from '../lib/rows';
 
 /** Streamed, so that a log full of superseded or worthless edits takes no memory. */
 async function* editsAfter(boardId: string, time: Date) {

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { boardPath, boardSchema, type Board, type Checkpoint } from '@/domain/sharing/board';
+import { boardPath, type Board, type Checkpoint } from '@/domain/sharing/board';
 import { checkpointsPath } from '@/domain/sync/edit';
 import { packVersions } from '@/domain/sync/packedVersions';
 import { finish } from '@/domain/sync/steps';
 import { db } from '../lib/admin';
-import { findRow } from '../lib/documents';
+import { findBoard } from '../lib/rows';
 import { readVersionsOf } from './log';
 
 /** False if another sweep got there first, or the board has gone. */
 const switchPointer = (board: Board, checkpoint: Checkpoint) =>
   db.runTransaction(async (transaction) => {
-    const latest = await findRow(boardSchema, boardPath(board.id), transaction);
+    const latest = await findBoard(board.id, transaction);
     if (latest?.version !== board.version) return false;
     transaction.update(db.doc(boardPath(board.id)), { checkpoint, version: board.version + 1 });
     return true;

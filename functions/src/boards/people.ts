@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
-import { boardPath, boardSchema, isTaughtBy, type Board } from '@/domain/sharing/board';
+import { boardPath, isTaughtBy, type Board } from '@/domain/sharing/board';
 import type { Member } from '@/domain/sharing/member';
 import { searchKeysOf } from '@/domain/library/searchKeys';
 import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
-import { findRow } from '../lib/documents';
+import { findBoard } from '../lib/rows';
+import { closeCode, codesOfBoard, listCodes } from './codes';
 import { dismiss, listMembers, membersOf } from './members';
 
 export type BoardStudent = Pick<Contact, 'id' | 'userId' | 'viewerIds'>;
@@ -26,6 +27,12 @@ function hasLostPlace({ uid, via, role }: Member, board: Board): boolean {
   return via === 'owner' && !isTaughtBy(board, uid);
 }
 
+/** A notebook's code joins as its student, so a former teacher could use it unseen. */
+async function exposedCodes(before: Board, after: Board, within: Transaction) {
+  const lostTeacher = [before.ownerId, ...before.coverIds].some((uid) => !isTaughtBy(after, uid));
+  return before.notebookOf && lostTeacher ? listCodes(codesOfBoard(before.id), within) : [];
+}
+
 type BoardChange = Partial<Pick<Board, 'ownerId' | 'coverIds' | 'title'>> & {
   students?: readonly BoardStudent[];
 };
@@ -39,7 +46,7 @@ export function changeBoard(
   decide: (within: Transaction, board: Board) => BoardChange | Promise<BoardChange>,
 ): Promise<void> {
   return db.runTransaction(async (transaction) => {
-    const board = await findRow(boardSchema, boardPath(boardId), transaction);
+    const board = await findBoard(boardId, transaction);
     if (!board) return;
     const { students, ...change } = await decide(transaction, board);
     const fields = { ...change, ...(students && studentFields(students)) };
@@ -47,9 +54,11 @@ export function changeBoard(
     if (isDeepStrictEqual(changed, board)) return;
 
     const members = await listMembers(membersOf(boardId), transaction);
+    const exposed = await exposedCodes(board, changed, transaction);
     const searchKeys = searchKeysOf(changed.title);
     transaction.update(db.doc(boardPath(boardId)), { ...fields, searchKeys });
     for (const member of members) if (hasLostPlace(member, changed)) dismiss(transaction, member);
+    for (const code of exposed) closeCode(transaction, code);
   });
 }
 

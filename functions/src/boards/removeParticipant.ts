@@ -1,10 +1,9 @@
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/sharing/contracts';
-import { inviteCodePath } from '@/domain/sharing/inviteCode';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
 import { requireBoardAccess } from './access';
-import { activeCodes, listCodes } from './codes';
+import { closeCode, codesOfBoard, listCodes } from './codes';
 import { dismiss, findMember } from './members';
 import { noteRemoval } from './removals';
 
@@ -17,9 +16,8 @@ export const removeParticipant = implement(
       if (!member) return;
       if (member.via !== 'code' && member.via !== 'family') throw new AppError('notAllowed');
       // A guest has no account, so could otherwise come straight back under another name.
-      const codes = await listCodes(activeCodes().where('boardId', '==', boardId), transaction);
-      for (const { code } of codes.filter(({ inviteId }) => inviteId === member.inviteId))
-        transaction.update(db.doc(inviteCodePath(code)), { closed: true });
+      const codes = await listCodes(codesOfBoard(boardId), transaction);
+      for (const code of codes) if (code.inviteId === member.inviteId) closeCode(transaction, code);
       noteRemoval(transaction, boardId, uid);
       dismiss(transaction, member);
     }),

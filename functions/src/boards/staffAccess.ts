@@ -1,8 +1,13 @@
 import { hasActivePlan } from '@/domain/organisation/practice';
 import { seesTeam } from '@/domain/organisation/staff';
+import { isTaughtBy } from '@/domain/sharing/board';
 import { db } from '../lib/admin';
+import { writeEach } from '../lib/bulk';
+import { finishAll } from '../lib/finishAll';
+import { defineFollowUp } from '../lib/followUps';
+import { findBoard } from '../lib/rows';
 import { findStaff } from '../lib/staff';
-import { activeCodes, revokeCodes } from './codes';
+import { activeCodes, closeCode, listCodes, revokeCode } from './codes';
 import { dismissAll, listMembers } from './members';
 
 // The rules check the team and the plan on every request, so access ends with them. These also
@@ -10,14 +15,24 @@ import { dismissAll, listMembers } from './members';
 
 const memberships = () => db.collectionGroup('members');
 const staffIn = (practiceId: string) => memberships().where('practiceId', '==', practiceId);
+const codesIn = (practiceId: string) =>
+  listCodes(activeCodes().where('practiceId', '==', practiceId));
 
-/** Call this once a teacher is off the team. */
+/** For a teacher who is off the team. Revokes the codes they made, and closes those they saw. */
 export async function removeTeacherFromBoards(practiceId: string, uid: string): Promise<void> {
-  await revokeCodes(
-    activeCodes().where('practiceId', '==', practiceId).where('createdBy', '==', uid),
-  );
+  const withdrawals = (await codesIn(practiceId)).map(async (code) => {
+    if (code.createdBy === uid) return revokeCode(code);
+    const board = await findBoard(code.boardId);
+    if (board && isTaughtBy(board, uid)) await writeEach([code], closeCode);
+  });
+  await finishAll(withdrawals);
   await dismissAll(await listMembers(staffIn(practiceId).where('uid', '==', uid)));
 }
+
+/** For when someone stops being an admin, who could read every code of the centre. */
+export const closeCentreCodes = defineFollowUp('centreCodes', async (practiceId) =>
+  writeEach(await codesIn(practiceId), closeCode),
+);
 
 /** Call this once a change of plan, or of someone's role, is saved. */
 export async function reviewTeamAccess(practiceId: string): Promise<void> {

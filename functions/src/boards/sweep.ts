@@ -1,8 +1,7 @@
-import { boardPath, boardSchema } from '@/domain/sharing/board';
 import { inviteCodePath, type InviteCode } from '@/domain/sharing/inviteCode';
 import { changeMarksPath, MARK_INTERVAL_MS, SETTLING_MS } from '@/domain/sync/edit';
 import { db } from '../lib/admin';
-import { findRow } from '../lib/documents';
+import { findBoard } from '../lib/rows';
 import { MOST_A_SWEEP, workThrough } from '../lib/workThrough';
 import { noteChanges } from './changeMarks';
 import { activeCodes, expiryOf, listCodes, retireCode } from './codes';
@@ -15,7 +14,7 @@ async function expireCode(code: InviteCode, now: Date): Promise<void> {
 }
 
 async function packIfIdle(boardId: string, settled: Date, idleSince: Date): Promise<void> {
-  const board = await findRow(boardSchema, boardPath(boardId));
+  const board = await findBoard(boardId);
   if (!board) return db.recursiveDelete(db.collection(changeMarksPath(boardId)));
   const { marks, changedAt } = await noteChanges(board);
   if (changedAt > idleSince.getTime()) return;

@@ -2,9 +2,7 @@ import type { EventAttributes } from 'ics';
 import type { Lesson } from '@/domain/lessons/lesson';
 import type { News } from '@/domain/lessons/news';
 import type { Attachment } from '../mail/message';
-import { appLink } from '../mail/send';
-
-export const lessonLink = ({ id }: Lesson) => appLink(`lessons/${id}`);
+import { lessonLink } from '../mail/send';
 
 /** With the same uid and a higher sequence, an event replaces the one in the family's calendar. */
 const eventOf = (lesson: Lesson, news: News): EventAttributes => ({

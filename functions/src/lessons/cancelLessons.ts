@@ -1,11 +1,11 @@
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/lessons/contracts';
-import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
+import { lessonPath } from '@/domain/lessons/lesson';
 import { revokeLessonCodes } from '../boards/codes';
 import { db } from '../lib/admin';
-import { requireRow } from '../lib/documents';
 import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
+import { requireLesson } from '../lib/rows';
 import { assertMayChange, requireStaff } from '../lib/staff';
 import { SENDS_MAIL } from '../mail/send';
 import { shareNotebooksOf } from './notebookAccess';
@@ -18,7 +18,7 @@ export const cancelLessons = implement(
     const updates = await runWithFollowUps(async (transaction) => {
       const staff = await requireStaff(uid, practiceId, transaction);
       const lessons = await Promise.all(
-        [...new Set(lessonIds)].map((id) => requireRow(lessonSchema, lessonPath(id), transaction)),
+        [...new Set(lessonIds)].map((id) => requireLesson(id, transaction)),
       );
       revokeLessonCodes.after(transaction, lessonIds);
       shareNotebooksOf(transaction, lessons);

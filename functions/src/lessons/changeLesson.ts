@@ -7,10 +7,11 @@ import { mayChange, type Staff } from '@/domain/organisation/staff';
 import { moveLessonCodes } from '../boards/codes';
 import { renameBoard } from '../boards/people';
 import { db } from '../lib/admin';
-import { listRows, requireRow } from '../lib/documents';
+import { listRows } from '../lib/documents';
 import { finishAll } from '../lib/finishAll';
 import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
+import { requireLesson } from '../lib/rows';
 import { assertAdmin, assertMayChange, requireStaff } from '../lib/staff';
 import { SENDS_MAIL } from '../mail/send';
 import { checkChosenRate, chosenStudents, chosenTeacher } from './choices';
@@ -70,7 +71,7 @@ export const changeLesson = implement(
   contracts.changeLesson,
   async ({ lessonId, following, changes }, { uid }) => {
     const updates = await runWithFollowUps(async (transaction) => {
-      const lesson = await requireRow(lessonSchema, lessonPath(lessonId), transaction);
+      const lesson = await requireLesson(lessonId, transaction);
       const staff = await requireStaff(uid, lesson.practiceId, transaction);
       assertMayChange(staff, [lesson.teacherId]);
       if (lesson.state !== 'scheduled') throw new AppError('lessonNotScheduled');

@@ -1,8 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { packagePath, ratePackageSchema } from '@/domain/billing/ratePackage';
 import { AppError } from '@/domain/errors';
 import { mayChange, type Staff } from '@/domain/organisation/staff';
-import { findRow } from '../lib/documents';
+import { findPackage } from '../lib/rows';
 import { assertAdmin, assertMayChange, findStaff } from '../lib/staff';
 import { studentsIn } from './students';
 
@@ -30,7 +29,7 @@ export async function chosenStudents(staff: Staff, studentIds: string[], within?
 /** In a centre, only admins set prices. */
 export async function checkChosenRate(staff: Staff, packageId: string, within?: Transaction) {
   assertAdmin(staff);
-  const offer = await findRow(ratePackageSchema, packagePath(packageId), within);
+  const offer = await findPackage(packageId, within);
   if (offer?.practiceId !== staff.practice.id || !offer.active)
     throw new AppError('rateUnavailable');
 }

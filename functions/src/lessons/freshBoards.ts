@@ -1,13 +1,12 @@
-import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
 import { changeBoard } from '../boards/people';
-import { findRow } from '../lib/documents';
 import { finishAll } from '../lib/finishAll';
 import { defineFollowUp } from '../lib/followUps';
+import { findLesson } from '../lib/rows';
 import { studentsIn } from './students';
 
 const shareBoard = (boardId: string) =>
   changeBoard(boardId, async (within, { lessonId }) => {
-    const lesson = lessonId && (await findRow(lessonSchema, lessonPath(lessonId), within));
+    const lesson = lessonId && (await findLesson(lessonId, within));
     if (!lesson) return {};
     return { ownerId: lesson.teacherId, students: await studentsIn([lesson], within) };
   });

@@ -10,9 +10,10 @@ import { boardPath, boardSchema } from '@/domain/sharing/board';
 import { elementId } from '@/domain/sync/edit';
 import { appendEdit } from '../boards/appendEdit';
 import { boardFields } from '../boards/createBoards';
-import { readLiveElements, requireBoard } from '../boards/log';
+import { readLiveElements } from '../boards/log';
 import { db } from '../lib/admin';
-import { findRow, listRows } from '../lib/documents';
+import { listRows } from '../lib/documents';
+import { findBoard, requireBoard } from '../lib/rows';
 import { copyAssets } from '../media/copyAssets';
 
 export async function findNotebook(studentId: string, within?: Transaction) {
@@ -40,7 +41,7 @@ export function notebookFor(student: Contact, ownerId: string): Promise<string> 
 
 /** The template as it is now, if it still exists. Its paper gives way to the notebook's own. */
 async function templateFor({ templateId }: Lesson, notebook: readonly BoardElement[]) {
-  if (!templateId || !(await findRow(boardSchema, boardPath(templateId)))) return [];
+  if (!templateId || !(await findBoard(templateId))) return [];
   const hasPaper = notebook.some(({ kind }) => kind === 'paper');
   return (await readLiveElements(templateId)).filter(({ kind }) => !hasPaper || kind !== 'paper');
 }

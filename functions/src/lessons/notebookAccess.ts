@@ -1,12 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { lessonSchema, type Lesson } from '@/domain/lessons/lesson';
-import { contactPath, contactSchema } from '@/domain/people/contact';
 import { HOUR_MS } from '@/domain/time';
 import { changeBoard } from '../boards/people';
 import { db } from '../lib/admin';
-import { listRows, requireRow } from '../lib/documents';
+import { listRows } from '../lib/documents';
 import { finishAll } from '../lib/finishAll';
 import { defineFollowUp } from '../lib/followUps';
+import { requireContact } from '../lib/rows';
 import { adminsOf } from '../organisation/admins';
 import { findNotebook } from './notebook';
 
@@ -27,7 +27,7 @@ async function shareNotebook(studentId: string): Promise<void> {
   const notebook = await findNotebook(studentId);
   if (!notebook) return;
   await changeBoard(notebook.id, async (within, board) => {
-    const student = await requireRow(contactSchema, contactPath(studentId), within);
+    const student = await requireContact(studentId, within);
     const { teacherIds, practiceId } = student;
     const keepers = teacherIds.length > 0 ? teacherIds : await adminsOf(practiceId, within);
     const ownerId = keepers.find((id) => id === board.ownerId) ?? keepers[0] ?? board.ownerId;

@@ -1,17 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/lessons/contracts';
-import { lessonPath, lessonSchema, type Lesson } from '@/domain/lessons/lesson';
+import { lessonPath, type Lesson } from '@/domain/lessons/lesson';
 import { startsOf } from '@/domain/lessons/series';
 import type { Contact } from '@/domain/people/contact';
 import { dateOf } from '@/domain/time';
 import { createBoards } from '../boards/createBoards';
-import { requireBoard } from '../boards/log';
 import { studentFields } from '../boards/people';
 import { db } from '../lib/admin';
-import { findRow } from '../lib/documents';
 import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
+import { findLesson, requireBoard } from '../lib/rows';
 import { sha256 } from '../lib/sha256';
 import { requireStaff } from '../lib/staff';
 import { requireTemplate } from '../library/templates';
@@ -72,7 +71,7 @@ async function outdatedBoards(lessons: Lesson[], students: Contact[]) {
 /** Says whether they are new, which on a retry they are not. */
 function storeOnce(booking: contracts.Booking, lessons: Lesson[]): Promise<boolean> {
   return runWithFollowUps(async (transaction) => {
-    const earlier = await findRow(lessonSchema, lessonPath(booking.id), transaction);
+    const earlier = await findLesson(booking.id, transaction);
     if (earlier && earlier.practiceId !== booking.practiceId) throw new AppError('notAllowed');
     if (earlier) return false;
     // Read again in here, so that a login that is being unlinked cannot keep these lessons.

@@ -2,9 +2,9 @@ import * as logger from 'firebase-functions/logger';
 import { byStart, type Lesson } from '@/domain/lessons/lesson';
 import { newsFor, type LessonUpdate, type News } from '@/domain/lessons/news';
 import { familyRecipients, type Recipient } from '../mail/recipients';
-import { trySendMail } from '../mail/send';
+import { lessonLink, trySendMail } from '../mail/send';
 import { writeMoment, writeNames } from '../mail/wording';
-import { calendarFile, lessonLink } from './calendarFile';
+import { calendarFile } from './calendarFile';
 import { studentsIn, studentsOf } from './students';
 
 /** Mail servers limit the connections of one sender, and a holiday can concern every family. */

@@ -1,17 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
-import {
-  practicePath,
-  practiceSchema,
-  teamMemberPath,
-  teamMemberSchema,
-} from '@/domain/organisation/practice';
+import { teamMemberPath, teamMemberSchema } from '@/domain/organisation/practice';
 import { isAdmin, mayChange, maySee, runsCentre, type Staff } from '@/domain/organisation/staff';
 import { findRow } from './documents';
+import { findPractice, requireLesson } from './rows';
 
 export async function findStaff(uid: string, practiceId: string, within?: Transaction) {
   const [practice, member] = await Promise.all([
-    findRow(practiceSchema, practicePath(practiceId), within),
+    findPractice(practiceId, within),
     findRow(teamMemberSchema, teamMemberPath(practiceId, uid), within),
   ]);
   return practice && member && { practice, member };
@@ -45,3 +41,9 @@ export function assertMayChange(staff: Staff, teacherIds: readonly string[]): vo
 }
 
 export const assertManagesTeam = (staff: Staff) => assertMayChange(staff, []);
+
+export async function requireOwnLesson(uid: string, lessonId: string, within?: Transaction) {
+  const lesson = await requireLesson(lessonId, within);
+  assertMayChange(await requireStaff(uid, lesson.practiceId, within), [lesson.teacherId]);
+  return lesson;
+}

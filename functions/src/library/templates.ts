@@ -1,13 +1,13 @@
 import { AppError } from '@/domain/errors';
 import { hasActivePlan } from '@/domain/organisation/practice';
 import type { Staff } from '@/domain/organisation/staff';
-import { boardPath, boardSchema, type Board } from '@/domain/sharing/board';
-import { findRow } from '../lib/documents';
+import type { Board } from '@/domain/sharing/board';
+import { findBoard } from '../lib/rows';
 import { assertMayChange } from '../lib/staff';
 
 /** A board of this practice that the caller works on, or a template that their centre shares. */
 export async function requireCopyable(staff: Staff, boardId: string): Promise<Board> {
-  const board = await findRow(boardSchema, boardPath(boardId));
+  const board = await findBoard(boardId);
   if (board?.practiceId !== staff.practice.id) throw new AppError('notAllowed');
   const isTeams = board.sharedWithTeam && board.ownerId !== staff.member.id;
   if (!isTeams) assertMayChange(staff, [board.ownerId]);

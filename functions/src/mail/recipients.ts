@@ -1,6 +1,5 @@
-import { profilePath, profileSchema } from '@/domain/accounts/profile';
-import { contactPath, contactSchema, payerOf, type Contact } from '@/domain/people/contact';
-import { findRow } from '../lib/documents';
+import { payerOf, type Contact } from '@/domain/people/contact';
+import { findContact, findProfile } from '../lib/rows';
 
 export interface Recipient {
   uid: string;
@@ -15,7 +14,7 @@ export interface Recipient {
 }
 
 async function asRecipient(contact: Contact | null, students: readonly Contact[]) {
-  const profile = contact?.userId && (await findRow(profileSchema, profilePath(contact.userId)));
+  const profile = contact?.userId && (await findProfile(contact.userId));
   if (!contact?.email || !profile) return [];
   const theirs = students.filter(({ id, parentId }) => [id, parentId].includes(contact.id));
   return {
@@ -35,7 +34,7 @@ async function asRecipient(contact: Contact | null, students: readonly Contact[]
  */
 export async function familyRecipients(students: readonly Contact[]): Promise<Recipient[]> {
   const parentIds = [...new Set(students.flatMap(({ parentId }) => parentId ?? []))];
-  const parents = await Promise.all(parentIds.map((id) => findRow(contactSchema, contactPath(id))));
+  const parents = await Promise.all(parentIds.map((id) => findContact(id)));
   const family = [...students, ...parents];
   return (await Promise.all(family.map((contact) => asRecipient(contact, students)))).flat();
 }

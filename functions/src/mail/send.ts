@@ -11,7 +11,8 @@ export const SENDS_MAIL = { secrets: [SMTP_URL] };
 const PATIENCE = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 30_000 };
 
 /** The address of a screen, such as `lessons/abc`. */
-export const appLink = (path = '') => `${APP_URL.value().replace(/\/$/, '')}/${path}`;
+export const appLink = (path: string) => `${APP_URL.value().replace(/\/$/, '')}/${path}`;
+export const lessonLink = ({ id }: { id: string }) => appLink(`lessons/${id}`);
 
 /** For mail that follows from another action, which must not fail with it. Says whether it went. */
 export async function trySendMail(message: Message): Promise<boolean> {

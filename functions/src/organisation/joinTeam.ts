@@ -1,9 +1,9 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { profilePath, type Profile } from '@/domain/accounts/profile';
 import { AppError } from '@/domain/errors';
-import { hasActivePlan, practicePath, practiceSchema } from '@/domain/organisation/practice';
+import { hasActivePlan } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
-import { requireRow } from '../lib/documents';
+import { requirePractice } from '../lib/rows';
 import { addToTeam } from './openPractice';
 import { workingIn } from './workplace';
 
@@ -11,7 +11,7 @@ import { workingIn } from './workplace';
 export async function joinTeam(transaction: Transaction, practiceId: string, profile: Profile) {
   if (!profile.practiceId) throw new AppError('teamNeedsTeacherAccount');
   if (profile.practiceIds.includes(practiceId)) return;
-  const centre = await requireRow(practiceSchema, practicePath(practiceId), transaction);
+  const centre = await requirePractice(practiceId, transaction);
   if (!hasActivePlan(centre)) throw new AppError('planInactive');
 
   addToTeam(transaction, practiceId, profile, 'teacher');

@@ -1,10 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { profilePath } from '@/domain/accounts/profile';
 import { teamMemberPath } from '@/domain/organisation/practice';
-import { requireProfile } from '../accounts/profiles';
-import { removeTeacherFromBoards } from '../boards/staffAccess';
+import { isAdmin } from '@/domain/organisation/staff';
+import { closeCentreCodes, removeTeacherFromBoards } from '../boards/staffAccess';
 import { db } from '../lib/admin';
 import { defineFollowUp, runWithFollowUps } from '../lib/followUps';
+import { requireProfile } from '../lib/rows';
 import { findStaff } from '../lib/staff';
 import { changeContacts, contactsWith } from '../people/contacts';
 import { openPractice } from './openPractice';
@@ -27,7 +28,8 @@ const handBackWork = defineFollowUp('formerTeacher', async (practiceId, uid) => 
 /** Ends a teacher's access. A founder whose only practice became this centre gets a new one. */
 export async function dropFromTeam(transaction: Transaction, practiceId: string, uid: string) {
   const profile = await requireProfile(uid, transaction);
-  if (!profile.practiceIds.includes(practiceId)) return;
+  const leaver = await findStaff(uid, practiceId, transaction);
+  if (!leaver) return;
   const kept = profile.practiceIds.filter((id) => id !== practiceId);
   const other = kept[0] ? await findStaff(uid, kept[0], transaction) : null;
   const next = other?.practice ?? { id: openPractice(transaction, profile), isCentre: false };
@@ -38,6 +40,7 @@ export async function dropFromTeam(transaction: Transaction, practiceId: string,
     ...(profile.practiceId === practiceId && workingIn(next, other?.member.role ?? 'admin')),
   });
   handBackWork.after(transaction, [practiceId, uid]);
+  if (isAdmin(leaver)) closeCentreCodes.after(transaction, [practiceId]);
 }
 
 export const leaveCentre = (practiceId: string, uid: string) =>

@@ -1,9 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import * as contracts from '@/domain/people/contracts';
 import { implement } from '../lib/implement';
+import { requireContact } from '../lib/rows';
 import { assertMayChange, requireStaff } from '../lib/staff';
 import { SENDS_MAIL } from '../mail/send';
-import { changeContacts, requireContact } from './contacts';
+import { changeContacts } from './contacts';
 import { sendContactInvitation } from './invitations';
 
 async function requireOwnContact(uid: string, contactId: string, within?: Transaction) {

@@ -5,15 +5,10 @@ import { withFamilyTies } from '@/domain/people/family';
 import { shareNotebooks } from '../lessons/notebookAccess';
 import { db } from '../lib/admin';
 import { updateAll } from '../lib/bulk';
-import { findRow, listRows, requireRow } from '../lib/documents';
+import { listRows } from '../lib/documents';
 import { runWithFollowUps } from '../lib/followUps';
+import { findContact } from '../lib/rows';
 import { refreshViewers } from './viewers';
-
-export const findContact = (contactId: string, within?: Transaction) =>
-  findRow(contactSchema, contactPath(contactId), within);
-
-export const requireContact = (contactId: string, within?: Transaction) =>
-  requireRow(contactSchema, contactPath(contactId), within);
 
 export const contactsWith = (
   field: 'practiceId' | 'parentId' | 'userId',

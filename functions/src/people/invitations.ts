@@ -5,7 +5,8 @@ import { contactPath, type Contact } from '@/domain/people/contact';
 import { sendLink } from '../accounts/links';
 import type { Link } from '../accounts/storedLink';
 import { db } from '../lib/admin';
-import { findContact, storeContacts } from './contacts';
+import { findContact } from '../lib/rows';
+import { storeContacts } from './contacts';
 
 /** Replaces any earlier invitation to the same contact. */
 export async function sendContactInvitation(contact: Contact): Promise<void> {

@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
-import { packagePath } from '@/domain/billing/ratePackage';
 import { AppError } from '@/domain/errors';
 import { teamPath } from '@/domain/organisation/practice';
 import { isAdmin, type Staff } from '@/domain/organisation/staff';
@@ -9,8 +8,9 @@ import * as contracts from '@/domain/people/contracts';
 import { mayReaddress, newContact } from '@/domain/people/family';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
+import { findContact, requirePackage } from '../lib/rows';
 import { assertManagesTeam, assertMayChange, requireStaff } from '../lib/staff';
-import { changeContacts, findContact } from './contacts';
+import { changeContacts } from './contacts';
 
 /** The stored contact, if it is the caller's to change, or else a new one that they teach. */
 async function openContact(
@@ -50,8 +50,8 @@ function checkPayer(staff: Staff, before: Contact, after: Contact) {
 async function checkPackage(transaction: Transaction, staff: Staff, packageId: string | null) {
   if (!isAdmin(staff)) throw new AppError('adminsManageFamilies');
   if (!packageId) return;
-  const ratePackage = await transaction.get(db.doc(packagePath(packageId)));
-  if (ratePackage.get('practiceId') !== staff.practice.id) throw new AppError('notFound');
+  const { practiceId } = await requirePackage(packageId, transaction);
+  if (practiceId !== staff.practice.id) throw new AppError('notFound');
 }
 
 async function checkTeachers(transaction: Transaction, staff: Staff, added: string[]) {

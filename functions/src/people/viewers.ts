@@ -2,13 +2,14 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import { lessonPath, lessonSchema } from '@/domain/lessons/lesson';
 import { profilePath } from '@/domain/accounts/profile';
-import { contactPath, contactSchema } from '@/domain/people/contact';
+import { contactSchema } from '@/domain/people/contact';
 import { changeBoard } from '../boards/people';
 import { studentsIn, studentsOf, viewersOf } from '../lessons/students';
 import { db } from '../lib/admin';
-import { listRows, requireRow } from '../lib/documents';
+import { listRows } from '../lib/documents';
 import { finishAll } from '../lib/finishAll';
 import { defineFollowUp } from '../lib/followUps';
+import { requireContact } from '../lib/rows';
 
 const withStudent = (collection: string, studentId: string) =>
   db.collection(collection).where('studentIds', 'array-contains', studentId);
@@ -24,7 +25,7 @@ async function refreshLessons(transaction: Transaction, studentId: string) {
 }
 
 async function refreshWrapUps(transaction: Transaction, studentId: string) {
-  const { viewerIds } = await requireRow(contactSchema, contactPath(studentId), transaction);
+  const { viewerIds } = await requireContact(studentId, transaction);
   const theirs = db.collection('wrapUps').where('studentId', '==', studentId);
   const { docs } = await transaction.get(theirs.select());
   for (const { ref } of docs) transaction.update(ref, { viewerIds });
@@ -40,7 +41,7 @@ async function refreshBoards(studentId: string) {
 }
 
 async function noteParentOf(studentId: string) {
-  const { userId } = await requireRow(contactSchema, contactPath(studentId));
+  const { userId } = await requireContact(studentId);
   if (!userId) return;
   const own = await listRows(
     contactSchema,

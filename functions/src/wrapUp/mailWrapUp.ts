@@ -5,10 +5,10 @@ import { wrapUpPath, wrapUpSchema, type WrapUp } from '@/domain/wrapUp/wrapUp';
 import { db } from '../lib/admin';
 import { requireRow } from '../lib/documents';
 import { implement } from '../lib/implement';
+import { requireContact } from '../lib/rows';
 import type { Message } from '../mail/message';
 import { familyRecipients, type Recipient } from '../mail/recipients';
 import { SENDS_MAIL, trySendMail } from '../mail/send';
-import { requireContact } from '../people/contacts';
 import { wrapUpMail } from './wrapUpMail';
 import { requireTaughtLesson, wrapUpsOf } from './wrapUps';
 

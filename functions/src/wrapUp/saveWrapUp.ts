@@ -4,7 +4,7 @@ import { lessonNotesPath, wrapUpPath, type WrapUp } from '@/domain/wrapUp/wrapUp
 import { db } from '../lib/admin';
 import type { Stored } from '../lib/documents';
 import { implement } from '../lib/implement';
-import { requireContact } from '../people/contacts';
+import { requireContact } from '../lib/rows';
 import { requireTaughtLesson, wrapUpsOf } from './wrapUps';
 
 const filledFrom = (saved: WrapUp, typed: contracts.WrapUpTexts): contracts.WrapUpTexts => ({

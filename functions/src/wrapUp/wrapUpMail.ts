@@ -8,10 +8,10 @@ import { dateOf } from '@/domain/time';
 import type { WrapUp } from '@/domain/wrapUp/wrapUp';
 import { db } from '../lib/admin';
 import { findRow, listRows } from '../lib/documents';
-import { writeDay, writeMoment, writeNames } from '../mail/wording';
+import { writeBalance, writeDay, writeMoment, writeNames } from '../mail/wording';
 import type { Fact, Message } from '../mail/message';
 import type { Recipient } from '../mail/recipients';
-import { appLink } from '../mail/send';
+import { lessonLink } from '../mail/send';
 
 async function chargeFor(lesson: Lesson, student: Contact, payerId: string): Promise<Fact[]> {
   const path = recordPath(recordIdOf(lesson.id, student.id));
@@ -21,10 +21,10 @@ async function chargeFor(lesson: Lesson, student: Contact, payerId: string): Pro
   return [[label, formatMoney(record.amountMinor, record.currency)]];
 }
 
-function balanceFact({ amountMinor, currency }: Balance): Fact {
-  const standing = amountMinor < 0 ? ' owed' : amountMinor > 0 ? ' in credit' : '';
-  return ['Balance', formatMoney(Math.abs(amountMinor), currency) + standing];
-}
+const balanceFact = ({ amountMinor, currency }: Balance): Fact => [
+  'Balance',
+  writeBalance(amountMinor, currency),
+];
 
 async function moneyFacts(lesson: Lesson, { isPayer, contactId, students }: Recipient) {
   if (!isPayer) return [];
@@ -75,7 +75,7 @@ export async function wrapUpMail({ lesson, wrapUp, recipient, pdf }: WrapUpMail)
       pdf && 'The pages from this lesson are attached.',
       { facts: facts.flat() },
     ],
-    action: { label: 'Open the lesson', url: appLink(`lessons/${lesson.id}`) },
+    action: { label: 'Open the lesson', url: lessonLink(lesson) },
     attachments: pdf ? [{ filename, contentType: 'application/pdf', content: pdf }] : [],
   };
 }

@@ -24,7 +24,7 @@ export const inviteCodeSchema = z.object({
   createdAt: instant,
   expiresAt: instant,
   revoked: z.boolean(),
-  /** Someone who joined with it was removed, so it admits nobody new. */
+  /** Someone who could know it has lost their place, so it admits nobody new. */
   closed: z.boolean(),
   /** False once it is revoked, or has expired and the sweep has cleared its members. */
   active: z.boolean(),

@@ -5,7 +5,7 @@ import { lessonById, lessonsFrom } from '@/services/api/lessons.api';
 import { contactById } from '@/services/api/people.api';
 import { adminDb } from '../../../dev/node/admin';
 import { addPackage, teachLesson } from '../../support/billing';
-import { enter } from '../../support/boards';
+import { enter, inviteTo, joinAsGuest } from '../../support/boards';
 import { finishFollowUps } from '../../support/followUps';
 import { bookLesson, storedLesson } from '../../support/lessons';
 import { createCentre, hireTeacher, setPlan } from '../../support/organisation';
@@ -66,17 +66,20 @@ test.each([false, true])(
   },
 );
 
-test('a cover teacher keeps a notebook for the wrap-up, and loses it an hour after End', async () => {
+test('a cover teacher keeps a notebook for the wrap-up, and loses it and its code an hour after End', async () => {
   const child = await addStudent(admin, { teacherIds: [priya.uid] });
   const inNotebook = { studentIds: [child.id], inNotebook: true };
   const { id, boardId } = await teachLesson(admin, { ...inNotebook, teacherId: cover.uid });
-  await bookForPriya(inNotebook);
+  const { code } = await inviteTo(priya, boardId);
+  await bookLesson(admin, { ...inNotebook, teacherId: admin.uid });
   await enter(cover, boardId);
+  const tablet = await joinAsGuest(code);
 
   await adminDb.doc(`lessons/${id}`).update({ endedAt: new Date(Date.now() - HOUR_MS) });
   await finishFollowUps(child.id);
   await refused(enter(cover, boardId));
-  await enter(priya, boardId);
+  await refused(joinAsGuest(code), 'codeClosed');
+  await Promise.all([enter(priya, boardId), enter(tablet, boardId)]);
 });
 
 test('a student’s last teacher loses the notebook with the student', async () => {

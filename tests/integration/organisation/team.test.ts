@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { redeemLink } from '@/domain/accounts/contracts';
 import * as contracts from '@/domain/organisation/contracts';
 import { contactById } from '@/services/api/people.api';
@@ -5,7 +6,7 @@ import { practiceById, profileOf, teamOf } from '@/services/api/session.api';
 import { adminDb } from '../../../dev/node/admin';
 import { createPerson } from '../../../dev/node/client';
 import { addPackage, pay, storedBalance, teachLesson } from '../../support/billing';
-import { enter, inviteTo, joinAsGuest } from '../../support/boards';
+import { createBoardFor, createGuest, enter, inviteTo, joinAsGuest } from '../../support/boards';
 import { createCentre, hireTeacher, setPlan } from '../../support/organisation';
 import { addStudent, mailedLink } from '../../support/people';
 import { refused } from '../../support/refused';
@@ -101,6 +102,34 @@ test('a removed founder loses the centre’s work and their codes, and gets a pr
   await enter(successor, boardId);
   expect(await successor.database.get(contactById(student.id))).toMatchObject({ teacherIds: [] });
   expect(await storedBalance(student.id)).toBe(-3000);
+});
+
+test('codes that a former teacher or admin could read admit nobody new, and their students stay', async () => {
+  const admin = await createCentre();
+  const { practiceId } = admin;
+  const [teacher, demoted, removed] = await Promise.all(
+    ['teacher', 'admin', 'admin'].map((role) => hireTeacher(admin, { role })),
+  );
+  async function studentOf(owner) {
+    const boardId = await createBoardFor(owner, { notebookOf: randomUUID() });
+    return { ...(await createGuest(admin, boardId)), boardId };
+  }
+  async function expectClosed(student) {
+    await refused(joinAsGuest(student.code), 'codeClosed');
+    await enter(student, student.boardId);
+  }
+
+  const [theirs, anothers] = await Promise.all([studentOf(teacher), studentOf(admin)]);
+  await admin.call(contracts.removeFromTeam, { practiceId, uid: teacher.uid });
+  await expectClosed(theirs);
+  await joinAsGuest(anothers.code);
+
+  await admin.call(contracts.setTeamRole, { practiceId, uid: demoted.uid, role: 'teacher' });
+  await expectClosed(anothers);
+
+  const latest = await studentOf(admin);
+  await admin.call(contracts.removeFromTeam, { practiceId, uid: removed.uid });
+  await expectClosed(latest);
 });
 
 test('with the plan cancelled an admin still teaches and is paid by their own students', async () => {

@@ -1,3 +1,4 @@
+import { ENTRY_LABELS } from '@/domain/billing/entryLabels';
 import type { BillingErrorCode } from '@/domain/errors/billing';
 
 export const billing = {
@@ -112,13 +113,7 @@ export const billing = {
     feeReversed: 'Fee reversed',
   },
   entry: {
-    charge: 'Lesson',
-    payment: 'Payment',
-    adjustment: 'Adjustment',
-    manual: 'Adjustment',
-    reversal: 'Reversal',
-    lateCancellation: 'Late-cancellation fee',
-    openingBalance: 'Balance brought in',
+    ...ENTRY_LABELS,
     reversed: 'Reversed',
   },
   balance: {

@@ -70,11 +70,12 @@ export const organisation = {
       'Admins see every student, lesson and balance, and can change the team and the plan.',
     makeTeacher: 'Remove admin rights',
     makeTeacherTitle: 'Remove admin rights from {{name}}?',
-    makeTeacherMessage: 'A teacher sees only their own students and lessons.',
+    makeTeacherMessage:
+      'A teacher sees only their own students and lessons. The centre’s invite codes close to new people, since an admin can read them all.',
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      'They lose access at once, and their invite codes stop working. Their students, boards and records stay with the centre; hand their coming lessons to another teacher in the calendar.',
+      'They lose access at once, and the invite codes that they could see let nobody new in. Their students, boards and records stay with the centre; hand their coming lessons to another teacher in the calendar.',
     changed: 'Team updated',
   },
   invite: {

@@ -34,7 +34,7 @@ export const sharing = {
     day: '24 hours',
     term: 'The term',
     expires: 'Works until {{time}}',
-    closed: 'Closed to new people, because someone who used it was removed.',
+    closed: 'Closed to new people, because someone who could see it has lost access.',
     copyCode: 'Copy code',
     copyLink: 'Copy link',
     share: 'Share',
