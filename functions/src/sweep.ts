@@ -1,4 +1,5 @@
 import { onSchedule } from 'firebase-functions/scheduler';
+import { endEmptyLessons } from './billing/endEmptyLessons';
 import { sweepBoards } from './boards/sweep';
 import { sweepCalls } from './call/sweep';
 import { finishAll } from './lib/finishAll';
@@ -10,6 +11,12 @@ export const sweep = onSchedule(
   { schedule: 'every 1 minutes', timeoutSeconds: 300, memory: '1GiB' },
   () => {
     const now = new Date();
-    return finishAll([sweepCalls(now), sweepFollowUps(now), sweepBoards(now), sweepMedia(now)]);
+    return finishAll([
+      endEmptyLessons(now),
+      sweepCalls(now),
+      sweepFollowUps(now),
+      sweepBoards(now),
+      sweepMedia(now),
+    ]);
   },
 );

@@ -3,7 +3,7 @@ import { teamInvitationsPath } from '@/domain/accounts/links';
 import { profilePath } from '@/domain/accounts/profile';
 import { practicePath, teamMemberPath } from '@/domain/organisation/practice';
 import { contactPath } from '@/domain/people/contact';
-import { destroyBoard } from '../boards/destroyBoard';
+import { destroyBoard } from '../library/destroyBoard';
 import { db } from '../lib/admin';
 import { deleteAll, updateAll, writeEach } from '../lib/bulk';
 import { anonymised, contactsWith } from '../people/contacts';

@@ -2,7 +2,7 @@ import * as contracts from '@/domain/accounts/contracts';
 import { AppError } from '@/domain/errors';
 import { implement } from '../lib/implement';
 import { eraseAccount } from './eraseAccount';
-import { forgetLinksTo } from './links';
+import { forgetLinksTo } from '../links/links';
 
 export const deleteMyAccount = implement(
   contracts.deleteMyAccount,

@@ -2,9 +2,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Profile } from '@/domain/accounts/profile';
 import { db } from '../lib/admin';
 import { openContactInvitation } from '../people/invitations';
-import { requireOpenLink } from './links';
-import type { Link } from './storedLink';
-import { openTeamInvitation } from './teamInvitations';
+import { requireOpenLink } from '../links/links';
+import type { Link } from '../links/storedLink';
+import { openTeamInvitation } from '../organisation/invitations';
 
 /** Gives a login what it was invited to. */
 type Accept = (profile: Profile) => Promise<void>;

@@ -12,10 +12,10 @@ import { implement } from '../lib/implement';
 import { requireProfile } from '../lib/rows';
 import { eraseAccount } from './eraseAccount';
 import { checkLink, openLink } from './grants';
-import { markLinkUsed } from './links';
+import { markLinkUsed } from '../links/links';
 import { findLogin, reclaimLogin, type Login } from './logins';
 import { ensureProfile } from './profiles';
-import type { Link } from './storedLink';
+import type { Link } from '../links/storedLink';
 
 function assertRoleFits({ invitedBy, suggested }: Link, actual: ChosenRole) {
   if (invitedBy && suggested.role && suggested.role !== actual) {

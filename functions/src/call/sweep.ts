@@ -2,7 +2,6 @@ import { DAY_MS } from '@/domain/time';
 import { db } from '../lib/admin';
 import { finishAll } from '../lib/finishAll';
 import { dropSilentCallers } from './dropSilentCallers';
-import { endEmptyLessons } from './endEmptyLessons';
 
 const MOST_DELETED_AT_ONCE = 5000;
 
@@ -24,8 +23,4 @@ async function clearOld({ collection, stamp, days }: (typeof LEFTOVERS)[number],
 }
 
 export const sweepCalls = (now: Date) =>
-  finishAll([
-    endEmptyLessons(now),
-    dropSilentCallers(now),
-    ...LEFTOVERS.map((leftover) => clearOld(leftover, now)),
-  ]);
+  finishAll([dropSilentCallers(now), ...LEFTOVERS.map((leftover) => clearOld(leftover, now))]);

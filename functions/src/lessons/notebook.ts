@@ -9,7 +9,7 @@ import type { Contact } from '@/domain/people/contact';
 import { boardPath, boardSchema } from '@/domain/sharing/board';
 import { elementId } from '@/domain/sync/edit';
 import { appendEdit } from '../boards/appendEdit';
-import { boardFields } from '../boards/createBoards';
+import { boardFields } from '../library/newBoards';
 import { readLiveElements } from '../boards/log';
 import { db } from '../lib/admin';
 import { listRows } from '../lib/documents';

@@ -7,7 +7,7 @@ import { listRows } from '../lib/documents';
 import { finishAll } from '../lib/finishAll';
 import { defineFollowUp } from '../lib/followUps';
 import { requireContact } from '../lib/rows';
-import { adminsOf } from '../organisation/admins';
+import { adminsOf } from '../lib/teamAdmins';
 import { findNotebook } from './notebook';
 
 /** A teacher's device makes the wrap-up's PDF from the notebook, after End. */

@@ -5,7 +5,7 @@ import { lessonPath, type Lesson } from '@/domain/lessons/lesson';
 import { startsOf } from '@/domain/lessons/series';
 import type { Contact } from '@/domain/people/contact';
 import { dateOf } from '@/domain/time';
-import { createBoards } from '../boards/createBoards';
+import { createBoards } from '../library/newBoards';
 import { studentFields } from '../boards/people';
 import { db } from '../lib/admin';
 import { runWithFollowUps } from '../lib/followUps';

@@ -2,7 +2,7 @@ import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/library/contracts';
 import { boardPath, type Board } from '@/domain/sharing/board';
 import { requireBoardAccess } from '../boards/access';
-import { createBoards } from '../boards/createBoards';
+import { createBoards } from './newBoards';
 import { db } from '../lib/admin';
 import { implement, type Caller } from '../lib/implement';
 import { requireBoard } from '../lib/rows';

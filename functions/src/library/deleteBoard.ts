@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/library/contracts';
 import { requireBoardAccess } from '../boards/access';
-import { destroyBoard } from '../boards/destroyBoard';
+import { destroyBoard } from './destroyBoard';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
 

@@ -2,7 +2,7 @@ import * as contracts from '@/domain/organisation/contracts';
 import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
 import { assertManagesTeam, requireStaff } from '../lib/staff';
-import { assertAnotherAdmin } from './admins';
+import { assertAnotherAdmin } from '../lib/teamAdmins';
 import { dropFromTeam } from './leaveCentre';
 
 export const removeFromTeam = implement(contracts.removeFromTeam, async (input, caller) => {

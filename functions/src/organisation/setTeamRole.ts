@@ -9,7 +9,7 @@ import { runWithFollowUps } from '../lib/followUps';
 import { implement } from '../lib/implement';
 import { requireProfile } from '../lib/rows';
 import { assertManagesTeam, findStaff, requireStaff } from '../lib/staff';
-import { assertAnotherAdmin } from './admins';
+import { assertAnotherAdmin } from '../lib/teamAdmins';
 import { workingIn } from './workplace';
 
 export const setTeamRole = implement(contracts.setTeamRole, async (input, caller) => {

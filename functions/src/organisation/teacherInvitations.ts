@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/organisation/contracts';
 import { teamPath } from '@/domain/organisation/practice';
-import { sendTeamInvitation, withdrawTeamInvitation } from '../accounts/teamInvitations';
+import { sendTeamInvitation, withdrawTeamInvitation } from './invitations';
 import { db } from '../lib/admin';
 import { implement } from '../lib/implement';
 import { assertManagesTeam, requireStaff } from '../lib/staff';

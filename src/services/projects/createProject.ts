@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { byStacking, type BoardElement } from '@/domain/board';
 import type { Services } from '../createServices';
-import { saveThumbnail } from '../exports/saveThumbnail';
+import { saveThumbnail } from './saveThumbnail';
 import type { BoardPlace } from '../sync';
 import { eraseContents } from './deleteProject';
 import { addProject } from './projectList';

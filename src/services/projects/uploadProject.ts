@@ -6,7 +6,7 @@ import type { Project } from '@/domain/library/project';
 import { unsentElements } from '@/domain/library/upload';
 import { boardById } from '../api/boards.api';
 import type { Services } from '../createServices';
-import { saveThumbnail } from '../exports/saveThumbnail';
+import { saveThumbnail } from './saveThumbnail';
 import type { Transfer } from '../media';
 import { stopIfCancelled } from '../media/stopIfCancelled';
 import type { BoardPlace } from '../sync';

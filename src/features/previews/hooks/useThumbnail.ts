@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { isTeacher } from '@/domain/sharing/member';
 import { MINUTE_MS } from '@/domain/time';
 import { useServices } from '@/services/context';
-import { saveThumbnail } from '@/services/exports/saveThumbnail';
+import { saveThumbnail } from '@/services/projects/saveThumbnail';
 import { findProject } from '@/services/projects/projectList';
 import type { OpenBoard } from '@/services/sync';
 

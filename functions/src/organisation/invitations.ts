@@ -6,9 +6,9 @@ import type { Practice } from '@/domain/organisation/practice';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
 import { sha256 } from '../lib/sha256';
-import { joinTeam } from '../organisation/joinTeam';
-import { sendLink } from './links';
-import type { Link } from './storedLink';
+import { joinTeam } from './joinTeam';
+import { sendLink } from '../links/links';
+import type { Link } from '../links/storedLink';
 
 const invitationPath = (practiceId: string, email: string) =>
   `${teamInvitationsPath(practiceId)}/${sha256(email)}`;

@@ -7,8 +7,8 @@ import { db } from '../lib/admin';
 import type { Stored } from '../lib/documents';
 import { findBoard } from '../lib/rows';
 import { copyAssets } from '../media/copyAssets';
-import { asNewElements, editsOf, readLiveElements } from './log';
-import { studentFields, type BoardStudent } from './people';
+import { asNewElements, editsOf, readLiveElements } from '../boards/log';
+import { studentFields, type BoardStudent } from '../boards/people';
 
 type Required = 'id' | 'ownerId' | 'practiceId' | 'title';
 type Optional = 'isTemplate' | 'templateSourceId' | 'lessonId' | 'notebookOf' | 'listing';

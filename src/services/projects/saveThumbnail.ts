@@ -1,9 +1,9 @@
 import type { Scene } from '@/domain/board';
 import { thumbnailFraming } from '@/domain/library/thumbnail';
 import type { MediaFile, MediaStore } from '../media';
-import { findProject, updateProject } from '../projects/projectList';
+import { findProject, updateProject } from './projectList';
 import type { BoardPlace } from '../sync';
-import { pngOf } from './pngOf';
+import { pngOf } from '../exports/pngOf';
 
 async function putInProject(media: MediaStore, place: BoardPlace, file: MediaFile) {
   const project = await findProject(place.id);

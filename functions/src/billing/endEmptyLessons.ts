@@ -1,11 +1,11 @@
 import { heartbeatRunSchema, heartbeatsPath } from '@/domain/call/attendance';
 import { emptyDeadline, endingWhenLeft, LONGEST_EMPTY_MS } from '@/domain/call/liveLesson';
 import { lessonSchema, type Lesson } from '@/domain/lessons/lesson';
-import { completeLesson } from '../billing/completeLesson';
+import { completeLesson } from './completeLesson';
 import { db } from '../lib/admin';
 import { listRows, rowOf } from '../lib/documents';
 import { finishAll } from '../lib/finishAll';
-import { readAttendance } from './readAttendance';
+import { readAttendance } from '../call/readAttendance';
 
 async function endIfEmpty(lesson: Lesson, now: Date) {
   const { id, boardId, startedAt, plannedMinutes } = lesson;

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
 import { teamPath } from '@/domain/organisation/practice';
-import { db } from '../lib/admin';
+import { db } from './admin';
 
 export async function adminsOf(practiceId: string, within: Transaction): Promise<string[]> {
   const admins = await within.get(db.collection(teamPath(practiceId)).where('role', '==', 'admin'));

@@ -2,7 +2,7 @@ import { boardPath } from '@/domain/sharing/board';
 import { membersPath } from '@/domain/sharing/member';
 import { db } from '../lib/admin';
 import { releaseAssets } from '../media/releaseAssets';
-import { codesOfBoard, revokeCodes } from './codes';
+import { codesOfBoard, revokeCodes } from '../boards/codes';
 
 /** The caller has checked that they may. */
 export async function destroyBoard(boardId: string): Promise<void> {
