@@ -1,3 +1,4 @@
+import { namesCurrency } from '../billing/parseAmount';
 import { AppError } from '../errors';
 
 /** The headings that each column goes by, without case, spaces or punctuation. */
@@ -14,7 +15,7 @@ const HEADINGS = {
   basis: /^((rate|billing)?(basis|unit)|(rate|billing)type|per|billed)$/,
   currency: /^(currency(code)?|ccy)$/,
   balance: /^(opening|starting|current)?balance$/,
-  owed: /^(amount|balance)?(owed|owes|owing|outstanding)|^(amount|balance)due$/,
+  owed: /^((amount|balance)?(owe[ds]|owing|outstanding)(amount|balance|fees)?|(amount|balance)due)$/,
 };
 
 export type Column = keyof typeof HEADINGS;
@@ -22,9 +23,11 @@ export type Columns = Map<Column, number>;
 
 const ALL_COLUMNS = Object.keys(HEADINGS) as Column[];
 
-/** The currency in a heading such as "Rate (EUR)" or "Balance £". */
+/** The currency in a heading such as "Rate (EUR)" or "Balance £". "Balance (due)" has none. */
 export const markInHeading = (heading: string) =>
-  /[([]\s*([A-Za-z]{3})\s*[)\]]|([$£¥₠-₿])/.exec(heading)?.slice(1).find(Boolean) ?? '';
+  [...heading.matchAll(/[([]\s*([A-Za-z]{3})\s*[)\]]|[$£¥₠-₿]/g)]
+    .map(([sign, code = sign]) => code)
+    .find(namesCurrency) ?? '';
 
 export function columnHeaded(heading: string): Column | undefined {
   const letters = heading

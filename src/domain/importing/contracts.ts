@@ -21,7 +21,7 @@ export const importRowSchema = z.object({
 export type Person = z.infer<typeof person>;
 export type ImportRow = z.infer<typeof importRowSchema>;
 
-/** Adds all of the students who are not there yet, or none. */
+/** Adds the students who are not there yet, so a call that failed can be made again. */
 export const importStudents = contract({
   name: 'importStudents',
   audience: 'account',

@@ -38,6 +38,18 @@ test.each([
   expect(rowsOf(file)).toEqual([ZOE]);
 });
 
+test('a word in a heading’s brackets is not taken for a currency, which would turn a debt to credit', () => {
+  expect(rowsOf('Name,Balance (due) £\nLeo,80')).toMatchObject([
+    { currency: 'GBP', openingMinor: -8000 },
+  ]);
+});
+
+test('a count of outstanding lessons is not taken for money owed', () => {
+  expect(ignoredHeadings(sheet('Name,Outstanding lessons,Outstanding balance\nLeo,3,80'))).toEqual([
+    'Outstanding lessons',
+  ]);
+});
+
 test('a row’s own currency and basis come before what is assumed', () => {
   const file = 'Name,Rate,Basis,Currency,Phone\nA,3500,per lesson,jpy,1\nB,£30 a lesson,,,\nC,-,,,';
   expect(rowsOf(file).map(({ currency, rate }) => [currency, rate])).toEqual([
