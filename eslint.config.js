@@ -113,6 +113,19 @@ module.exports = defineConfig(
       ],
     },
   },
+  {
+    files: ['src/**'],
+    ignores: ['src/services/api/*.api.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ObjectExpression > Property[key.name="collection"]',
+          message: 'Write queries in src/services/api, where a test finds the index of each.',
+        },
+      ],
+    },
+  },
   ...['app', 'navigation', 'components', 'state', 'services'].map((layer) =>
     layerRules(layer, `src/${layer}/**`),
   ),

@@ -1,13 +1,20 @@
 import { heartbeatRunSchema, heartbeatsPath } from '@/domain/call/attendance';
 import { chatMessageSchema, chatPath } from '@/domain/call/chat';
 import { liveLessonSchema, liveLessonsPath } from '@/domain/call/liveLesson';
-import { callerSchema, callersPath } from '@/domain/call/signalling';
+import { callerSchema, callersPath, signalRowSchema, signalsPath } from '@/domain/call/signalling';
 
 export const callersOf = (boardId: string) =>
   ({
     collection: callersPath(boardId),
     schema: callerSchema,
     orderBy: [['joinedAt', 'asc']],
+  }) as const;
+
+export const signalsTo = (boardId: string, uid: string) =>
+  ({
+    collection: signalsPath(boardId),
+    schema: signalRowSchema,
+    where: [['to', '==', uid]],
   }) as const;
 
 /** Someone who came with a code may ask only for what was written since. */

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
-import { practicePath, practiceSchema, type PlanStatus } from '@/domain/organisation/practice';
+import type { PlanStatus } from '@/domain/organisation/practice';
+import { practiceById } from '../api/session.api';
 import type { Backend } from '../firebase/backend';
 
 export interface PlanBilling {
@@ -18,10 +19,7 @@ export function createPlanBilling({ database, settings }: Backend): PlanBilling 
   }
   return {
     async getPlanStatus(orgId) {
-      const practice = await database.get({
-        document: practicePath(orgId),
-        schema: practiceSchema,
-      });
+      const practice = await database.get(practiceById(orgId));
       return practice?.plan === 'organisation' ? practice.planStatus : null;
     },
     startPurchase: (orgId) => openFor(orgId, settings.planCheckoutUrl),

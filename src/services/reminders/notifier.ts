@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../i18n';
+import { inTurn } from '../inTurn';
 import type { Notifier, Reminder } from './notifier.types';
 
 const CHANNEL = 'lesson-reminders';
@@ -42,7 +43,7 @@ async function replaceAll(reminders: readonly Reminder[]) {
   );
 }
 
-let lastReplacement = Promise.resolve();
+const enqueue = inTurn();
 
 export const notifier: Notifier = {
   isAllowed,
@@ -55,11 +56,7 @@ export const notifier: Notifier = {
   openSettings: () => void Linking.openSettings(),
 
   // In turn, or an earlier list could add its reminders after a later one has cleared them.
-  replaceAll(reminders) {
-    const replace = () => replaceAll(reminders);
-    lastReplacement = lastReplacement.then(replace, replace);
-    return lastReplacement;
-  },
+  replaceAll: (reminders) => enqueue(() => replaceAll(reminders)),
 
   onOpened(listener) {
     const open = (response: Notifications.NotificationResponse | null) => {

@@ -1,4 +1,4 @@
-import { undeclared } from '../../dev/stack/indexes';
+import { undeclared } from '../../../dev/stack/indexes';
 
 const index = (queryScope, ...fields) => ({
   collectionGroup: 'lessons',

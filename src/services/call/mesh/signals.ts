@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { signalRowSchema, signalsPath, type Signal } from '@/domain/call/signalling';
+import { signalsPath, type Signal } from '@/domain/call/signalling';
+import { signalsTo } from '../../api/call.api';
 import { SERVER_TIME, type Database } from '../../firebase/database';
 import type { CallPlace } from '../transport';
 
@@ -16,14 +17,10 @@ export function openSignals(
   const waiting = new Map<string, Signal>();
   const inFlight = new Set<string>();
 
-  const close = database.watchList(
-    { collection, schema: signalRowSchema, where: [['to', '==', uid]] },
-    {
-      next: ({ data }) =>
-        store.setState({ from: new Map(data.map((row) => [row.from, row.body])) }),
-      error: onError,
-    },
-  );
+  const close = database.watchList(signalsTo(boardId, uid), {
+    next: ({ data }) => store.setState({ from: new Map(data.map((row) => [row.from, row.body])) }),
+    error: onError,
+  });
 
   /** Candidates found while a write is in flight go together in the next. */
   async function send(to: string, signal: Signal) {

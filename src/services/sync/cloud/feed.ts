@@ -1,19 +1,9 @@
-import * as z from 'zod';
 import type { Checkpoint } from '@/domain/sharing/board';
-import {
-  checkpointPartSchema,
-  checkpointsPath,
-  editsPath,
-  SETTLING_MS,
-  storedEditSchema,
-  type StoredEdit,
-} from '@/domain/sync/edit';
+import { SETTLING_MS, type StoredEdit } from '@/domain/sync/edit';
+import { editsAfter, partsOfCheckpoint, type HeardEdit } from '../../api/sync.api';
 import type { ListSnapshot, Unsubscribe } from '../../firebase/database';
 import type { BoardCopy } from '../device/boardCopy';
 import type { BoardContext } from '../surroundings';
-
-const heardEditSchema = storedEditSchema.extend({ hasPendingWrites: z.boolean() });
-type HeardEdit = z.infer<typeof heardEditSchema>;
 
 interface FeedListener {
   /** Resolves once these edits, and all heard before them, are merged. */
@@ -34,11 +24,7 @@ function isMostlySettled(edits: readonly StoredEdit[], cursor: number): boolean 
 }
 
 async function readCheckpoint(context: BoardContext, copy: BoardCopy, checkpoint: Checkpoint) {
-  const parts = await context.database.list({
-    collection: checkpointsPath(context.boardId),
-    schema: checkpointPartSchema.transform(({ versions }) => versions),
-    where: [['checkpointId', '==', checkpoint.id]],
-  });
+  const parts = await context.database.list(partsOfCheckpoint(context.boardId, checkpoint.id));
   if (parts.length !== checkpoint.parts) throw new Error('The checkpoint has just been replaced.');
   await copy.takeCheckpoint(parts, checkpoint.through.getTime());
 }
@@ -65,13 +51,7 @@ export function followEdits(
   function listen() {
     stopListening?.();
     if (stopped) return;
-    const source = {
-      collection: editsPath(context.boardId),
-      schema: heardEditSchema,
-      orderBy: [['at', 'asc']],
-      // A filter would leave out our own pending edits, and the SDK would then fetch each twice.
-      startAfter: [new Date(copy.cursor)],
-    } as const;
+    const source = editsAfter(context.boardId, new Date(copy.cursor));
     const stop = context.database.watchList(source, {
       next: async (snapshot) => {
         await take(snapshot);

@@ -1,6 +1,7 @@
-import { editsPath, storedEditSchema, type Edit, type StoredEdit } from '@/domain/sync/edit';
+import type { Edit, StoredEdit } from '@/domain/sync/edit';
 import { readEdit } from '@/domain/sync/packedEdit';
 import type { Steps } from '@/domain/sync/steps';
+import { pageOfEdits } from '../../api/sync.api';
 import { inSlices } from '../inSlices';
 import type { BoardContext } from '../surroundings';
 
@@ -14,17 +15,7 @@ function* readInto(history: Edit[], page: readonly StoredEdit[]): Steps {
 export async function readHistory({ database, boardId }: BoardContext): Promise<Edit[]> {
   const history: Edit[] = [];
   for (;;) {
-    const last = history.at(-1);
-    const page = await database.list({
-      collection: editsPath(boardId),
-      schema: storedEditSchema,
-      orderBy: [
-        ['at', 'asc'],
-        ['__name__', 'asc'],
-      ],
-      startAfter: last && [new Date(last.at), last.id],
-      limit: PAGE,
-    });
+    const page = await database.list(pageOfEdits(boardId, history.at(-1), PAGE));
     await inSlices(readInto(history, page));
     if (page.length < PAGE) return history;
   }

@@ -1,22 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { memberSchema, membersPath, type Member } from '@/domain/sharing/member';
-import {
-  hasRoomFor,
-  occupied,
-  roomPath,
-  roomSchema,
-  type Seat,
-  type Seats,
-} from '@/domain/sharing/seats';
+import type { Member } from '@/domain/sharing/member';
+import { hasRoomFor, occupied, type Seat, type Seats } from '@/domain/sharing/seats';
 import type { StoredEdit } from '@/domain/sync/edit';
-import {
-  IDLE,
-  presencePath,
-  readActivity,
-  storedPresenceSchema,
-  type Activity,
-  type StoredPresence,
-} from '@/domain/sync/presence';
+import { IDLE, readActivity, type Activity, type StoredPresence } from '@/domain/sync/presence';
+import { membersOf, presenceOfOthers, roomOf } from '../../api/sync.api';
 import type { Unsubscribe } from '../../firebase/database';
 import { changesNothing } from '../changesNothing';
 import type { Participant } from '../openBoard';
@@ -54,22 +41,18 @@ export class Room {
     const { database, boardId, uid } = this.context;
     const error = this.connection.recover;
     const stops = [
-      database.watch(
-        { document: roomPath(boardId), schema: roomSchema },
-        { next: ({ data }) => this.takeSeats(data?.seats ?? {}), error },
-      ),
-      database.watchList(
-        {
-          collection: presencePath(boardId),
-          schema: storedPresenceSchema,
-          where: [['uid', '!=', uid]],
-        },
-        { next: ({ changed }) => this.takePresence(changed), error },
-      ),
-      database.watchList(
-        { collection: membersPath(boardId), schema: memberSchema },
-        { next: ({ data, fromCache }) => fromCache || this.members.setState(data, true), error },
-      ),
+      database.watch(roomOf(boardId), {
+        next: ({ data }) => this.takeSeats(data?.seats ?? {}),
+        error,
+      }),
+      database.watchList(presenceOfOthers(boardId, uid), {
+        next: ({ changed }) => this.takePresence(changed),
+        error,
+      }),
+      database.watchList(membersOf(boardId), {
+        next: ({ data, fromCache }) => fromCache || this.members.setState(data, true),
+        error,
+      }),
     ];
     const reviews = setInterval(() => this.review(), REVIEW_MS);
     return () => {
