@@ -66,15 +66,19 @@ function curveThrough(pairs: number[], grain: number): string {
 }
 
 /** One pass: a path of length L between ends c apart strays from them by at most √(L² − c²) / 2. */
-function simplifiedSteps(line: Polyline, tolerance: number): string {
+function simplified(line: Polyline, from: Viewpoint): string {
+  const tolerance = TOLERANCE / from.scale;
   const grain = tolerance > 1 ? 100 : 10;
+  const snap = (units: number) => (Math.round((units * 100) / grain) * grain) | 0;
+  let x = line[0] ?? 0;
+  let y = line[1] ?? 0;
+  const startX = snap(x - from.x) / 100;
+  const startY = snap(y - from.y) / 100;
   const parts = ['l'];
-  let penX = line[0] ?? 0;
-  let penY = line[1] ?? 0;
-  let keptX = penX;
-  let keptY = penY;
-  let x = penX;
-  let y = penY;
+  let penX = from.x + startX;
+  let penY = from.y + startY;
+  let keptX = x;
+  let keptY = y;
   let length = 0;
   for (let i = STRIDE; i <= line.length; i += STRIDE) {
     const isEnd = i === line.length;
@@ -84,8 +88,8 @@ function simplifiedSteps(line: Polyline, tolerance: number): string {
     const chord = (nextX - keptX) * (nextX - keptX) + (nextY - keptY) * (nextY - keptY);
     length += hop;
     if (isEnd || length * length - chord > 4 * tolerance * tolerance) {
-      const dx = (Math.round(((x - penX) * 100) / grain) * grain) | 0;
-      const dy = (Math.round(((y - penY) * 100) / grain) * grain) | 0;
+      const dx = snap(x - penX);
+      const dy = snap(y - penY);
       if (dx !== 0 || dy !== 0) parts.push(step(dx), step(dy));
       penX += dx / 100;
       penY += dy / 100;
@@ -96,13 +100,13 @@ function simplifiedSteps(line: Polyline, tolerance: number): string {
     x = nextX;
     y = nextY;
   }
-  return parts.length > 1 ? parts.join('') : DOT;
+  return `M${startX} ${startY}${parts.length > 1 ? parts.join('') : DOT}`;
 }
 
 /** Path data for the middle of a stroke, to be drawn as a line. */
 export function centreLine(line: Polyline, from: Viewpoint): string {
+  if (from.scale < 1) return simplified(line, from);
   const start = moveToStart(line, from);
-  if (from.scale < 1) return start + simplifiedSteps(line, TOLERANCE / from.scale);
   const pairs = [];
   for (let i = 0; i < line.length; i += STRIDE) pairs.push(line[i] ?? 0, line[i + 1] ?? 0);
   return start + DOT + (pairs.length > 2 ? curveThrough(pairs, grainAt(from)) : '');

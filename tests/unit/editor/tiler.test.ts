@@ -7,18 +7,18 @@ import { marksPainter, paperPainter } from '@/features/editor/tiles/painters';
 import { Tiler } from '@/features/editor/tiles/tiler';
 import { handwriting, strokeElement } from '../../support/board';
 
-function windowOn(painter) {
+function windowOn(painter, { changes = 60_000 } = {}) {
   const tiler = new Tiler(painter, {
     density: 1,
-    budget: { urgent: 60_000, moving: 3, resting: 50 },
+    budget: { gaps: 60_000, changes, moving: 3, resting: 50 },
   });
   let tiles = [];
   const frame = (camera, isResting = false) => {
     const { x, y, zoom } = camera;
     const visible = { minX: x, minY: y, maxX: x + 800 / zoom, maxY: y + 600 / zoom };
-    const { sheets, isFinished } = tiler.advance({ camera, visible, isResting });
+    const { sheets, ...progress } = tiler.advance({ camera, visible, isResting });
     tiles = sheets?.flatMap((sheet) => sheet.tiles) ?? tiles;
-    return { tiles, visible, isFinished };
+    return { tiles, visible, ...progress };
   };
   const rest = (camera) => {
     while (!frame(camera, true).isFinished);
@@ -132,4 +132,23 @@ describe('strokes of one style share a path', () => {
       ]),
     ).toEqual(['ac', 'b']);
   });
+});
+
+test('a change too large for one frame leaves the old tiles up until the new ones are ready', () => {
+  const scene = new Scene(handwriting(250));
+  const { tiler, frame, rest } = windowOn(marksPainter(scene, 1), { changes: 3 });
+  const camera = { x: 0, y: 0, zoom: 1 };
+  rest(camera);
+  const { tiles: before, visible } = frame(camera);
+  const keysInView = (tiles) =>
+    tiles.filter(({ cell }) => overlaps(cell, visible)).map(({ cell }) => cell.key);
+
+  scene.apply(scene.all().map((element) => ({ ...element, color: '#abcdef' })));
+  tiler.invalidate([scene.bounds()]);
+  const { tiles, isWhole } = frame(camera);
+  expect(isWhole).toBe(false);
+  expect(keysInView(tiles)).toEqual(keysInView(before));
+
+  const colors = rest(camera).flatMap(({ shapes }) => shapes.map(({ color }) => color));
+  expect(new Set(colors)).toEqual(new Set(['#abcdef']));
 });

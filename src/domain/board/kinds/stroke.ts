@@ -9,8 +9,8 @@ import type { Kind } from './kind';
 const HIGHLIGHT_OPACITY = 0.35;
 /** Below this many pixels, pressure cannot be seen, so a plain line stands in for the outline. */
 const THINNEST_OUTLINE = 2;
-/** A line of fewer pixels than this fades into the paper. */
-const THINNEST_LINE = 0.55;
+/** A line of fewer pixels fades into the paper. Twice this is still a hairline, and quick to draw. */
+const THINNEST_LINE = 0.5;
 
 function arePoints(points: unknown): points is Polyline {
   if (!(points instanceof Float32Array)) return false;

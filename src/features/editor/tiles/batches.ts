@@ -1,6 +1,7 @@
 import { overlaps, type Box, type Drawn, type DrawnPath } from '@/domain/board';
 
-const MOST_IN_A_PATH = 64;
+/** Each path costs React a node, but filling slows with the square of a path's edges. */
+const MOST_IN_A_PATH = { filled: 64, lines: 512 };
 const LOOK_BACK = 12;
 
 interface Batch {
@@ -25,7 +26,7 @@ const touches = ({ boxes }: Batch, box: Box) => boxes.some((other) => overlaps(o
 /** Highlights that may cross stay apart: in one path they would not darken there. */
 const canJoin = (batch: Batch, path: DrawnPath, box: Box) =>
   !batch.closed &&
-  batch.boxes.length < MOST_IN_A_PATH &&
+  batch.boxes.length < MOST_IN_A_PATH[path.strokeWidth === 0 ? 'filled' : 'lines'] &&
   isSameStyle(batch.shape, path) &&
   (path.opacity === 1 || !touches(batch, box));
 

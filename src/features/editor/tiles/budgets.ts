@@ -1,6 +1,7 @@
-/** Milliseconds a frame: for gaps in view, and for work that can wait. */
+/** Milliseconds a frame: for gaps in view, for changes in view, and for work that can wait. */
 export interface Budget {
-  urgent: number;
+  gaps: number;
+  changes: number;
   moving: number;
   resting: number;
 }
@@ -10,6 +11,6 @@ export interface Budget {
  * one. A phone's camera moves on whatever JavaScript does, and that thread has to answer the pen.
  */
 export const BUDGETS: Record<'web' | 'default', Budget> = {
-  web: { urgent: 250, moving: 3, resting: 9 },
-  default: { urgent: 4, moving: 3, resting: 4 },
+  web: { gaps: 250, changes: 12, moving: 3, resting: 9 },
+  default: { gaps: 4, changes: 4, moving: 3, resting: 4 },
 };

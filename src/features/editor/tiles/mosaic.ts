@@ -21,23 +21,26 @@ const areaOf = (box: Box | null) => (box ? widthOf(box) * heightOf(box) : 0);
 /** The tiles on show. They may be of any sizes, but never overlap, so no ink is drawn twice. */
 export class Mosaic {
   private readonly tiles = new Map<string, Tile>();
-  private readonly outdated = new Set<string>();
+  private readonly outdated = new Map<string, Cell>();
   private changed = true;
 
   has(cell: Cell, anchor: Anchor): boolean {
     return this.tiles.get(cell.key)?.anchor === anchor && !this.outdated.has(cell.key);
   }
 
-  /** Whether up-to-date tiles of any size fill as much of the cell as is in view. */
+  /** Whether tiles of any size fill as much of the cell as is in view. */
   covers(cell: Cell, view: Box): boolean {
-    if (this.tiles.has(cell.key)) return !this.outdated.has(cell.key);
-    const needed = intersection(cell, view);
+    const needed = !this.tiles.has(cell.key) && intersection(cell, view);
     if (!needed) return true;
     let filled = 0;
-    for (const tile of this.tiles.values()) {
-      if (!this.outdated.has(tile.cell.key)) filled += areaOf(intersection(tile.cell, needed));
-    }
+    for (const tile of this.tiles.values()) filled += areaOf(intersection(tile.cell, needed));
     return filled >= areaOf(needed) * (1 - 1e-9);
+  }
+
+  /** Whether all that shows of the cell is up to date. */
+  isCurrent(cell: Cell, view: Box): boolean {
+    const shown = this.outdated.size > 0 && intersection(cell, view);
+    return !shown || ![...this.outdated.values()].some((other) => overlaps(other, shown));
   }
 
   /** The larger cell on show that this one lies in. */
@@ -65,7 +68,7 @@ export class Mosaic {
 
   /** They stay on show until they are replaced. */
   outdate(test: (cell: Cell) => boolean): void {
-    for (const { cell } of this.tiles.values()) if (test(cell)) this.outdated.add(cell.key);
+    for (const { cell } of this.tiles.values()) if (test(cell)) this.outdated.set(cell.key, cell);
   }
 
   /** Null if nothing has changed since the last call. Empty tiles are left out. */

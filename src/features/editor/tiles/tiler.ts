@@ -1,24 +1,14 @@
-import {
-  centreOf,
-  distance,
-  grow,
-  intersection,
-  MIN_ZOOM,
-  overlaps,
-  scaleAbout,
-  transformBox,
-  union,
-  type Box,
-  type Camera,
-} from '@/domain/board';
+import { distance, grow, intersection, MIN_ZOOM, overlaps, union } from '@/domain/board';
+import type { Box, Camera } from '@/domain/board';
 import type { Budget } from './budgets';
 import { cellsOver, spanAt, TILE_PIXELS, type Cell, type Painter } from './grid';
 import { Mosaic, type Anchor, type Sheet } from './mosaic';
+import { cellsOnTheWayOut, viewAt, type Outlook } from './outlook';
 import { Paintings } from './paintings';
-import { reachOf, stepOutFrom, zoomToLay } from './zoomSteps';
+import { headingOf, reachOf, stepOutFrom, zoomToLay, type Heading } from './zoomSteps';
 
 /** Showing a tile costs time after it is painted, in React and in the renderer. */
-const SHOWING_MS = { aTile: 0.25, aByte: 0.00003 };
+const SHOWING_MS = { aTile: 1, aByte: 0.00001 };
 /** Tiles just out of view are laid only while all the bitmaps fit in this. */
 const MOST_BITMAP_BYTES = 128 * 2 ** 20;
 /** Layout is in 32-bit floats, which lose pixels this far from their origin. */
@@ -26,14 +16,10 @@ const FURTHEST_PIXELS = 60_000;
 /** A tile enlarged more than this is too blurred to stand in for its parts. */
 const MOST_ENLARGEMENT = 4;
 const MOST_BOXES = 200;
+/** Where a brisk zoom out will be over its next frames, as parts of the present zoom. */
+const ZOOMS_AHEAD = [0.9, 0.8, 0.7, 0.6];
 
-export interface Outlook {
-  camera: Camera;
-  visible: Box;
-  isResting: boolean;
-}
-
-export interface Progress {
+interface Progress {
   /** Null if they are as they were. */
   sheets: Sheet[] | null;
   /** All that is in view is up to date, if not yet sharp. */
@@ -46,22 +32,15 @@ interface Device {
   budget: Budget;
 }
 
-/** What zooming out would show just before tiles laid for this zoom give way. */
-const widestView = ({ camera, visible }: Outlook, laid: number): Box =>
-  transformBox(visible, scaleAbout(centreOf(visible), Math.max(1, camera.zoom / reachOf(laid))));
-
-/** Every cell that zooming right out would show, last first. */
-function cellsOnTheWayOut(outlook: Outlook, laid: number): Cell[] {
-  const further = reachOf(laid) > MIN_ZOOM ? cellsOnTheWayOut(outlook, stepOutFrom(laid)) : [];
-  return [...further, ...cellsOver(widestView(outlook, laid), spanAt(laid))];
-}
-
 /** Decides, a frame at a time, which tiles show a board. */
 export class Tiler {
   private readonly mosaic = new Mosaic();
   private readonly paintings: Paintings;
   private anchor: Anchor = { key: 0, x: 0, y: 0, zoom: 0 };
-  private lastZoom = Infinity;
+  /** The same, unless a zoom out has begun to lay the next size of tile. */
+  private newestAnchor = this.anchor;
+  private lastCamera: Camera = this.anchor;
+  private heading: Heading = 'level';
   private deadline = 0;
   private preparedFor: Camera | null = null;
   private unprepared: Cell[] = [];
@@ -85,26 +64,28 @@ export class Tiler {
     this.mosaic.outdate(isTouched);
   }
 
-  /** Fills gaps first. Spare time sharpens what is in view, then readies what may come next. */
+  /** Fills gaps first, then shows changes. Spare time sharpens, and readies what may come next. */
   advance(outlook: Outlook): Progress {
-    const { visible, camera, isResting } = outlook;
+    const { visible, isResting } = outlook;
     const { budget } = this.device;
-    if (this.moveAnchor(outlook) || isResting) this.evict(outlook);
+    this.follow(outlook);
     const inView = cellsOver(visible, this.span);
-    const isZoomingIn = camera.zoom > this.lastZoom && !isResting;
-    this.lastZoom = camera.zoom;
 
-    this.deadline = performance.now() + budget.urgent;
-    const isWhole = inView.every(
-      (cell) => this.mosaic.covers(cell, visible) || this.show(cell, outlook),
-    );
+    this.deadline = performance.now() + budget.gaps;
+    const isCovered = this.cover(visible, outlook);
 
-    this.deadline += (isResting ? budget.resting : budget.moving) - budget.urgent;
-    const refresh = (cell: Cell) => this.mosaic.has(cell, this.anchor) || this.show(cell, outlook);
+    // A large change, such as someone else's paste, takes a few frames and leaves the pen free.
+    this.deadline += budget.changes - budget.gaps;
+    const isWhole =
+      isCovered &&
+      inView.every((cell) => this.mosaic.isCurrent(cell, visible) || this.show(cell, outlook));
+
+    this.deadline += (isResting ? budget.resting : budget.moving) - budget.changes;
     const isFinished =
       isWhole &&
-      inView.every(refresh) &&
-      (isZoomingIn || this.neighbourhood(outlook).every(refresh)) &&
+      (this.heading !== 'out' || this.layOnTheWayOut(outlook)) &&
+      this.lay(inView, outlook) &&
+      (this.heading !== 'level' || this.lay(this.neighbourhood(outlook), outlook)) &&
       (!isResting || this.prepareWiderViews(outlook));
     return { sheets: this.mosaic.takeSheets(), isWhole, isFinished };
   }
@@ -113,18 +94,32 @@ export class Tiler {
     return spanAt(this.anchor.zoom);
   }
 
-  /** Tiles are laid afresh at steps of a zoom, and exactly once it rests. Says if that is now. */
-  private moveAnchor({ camera, isResting }: Outlook): boolean {
-    const { anchor } = this;
-    const zoom = isResting ? camera.zoom : zoomToLay(anchor.zoom, camera.zoom);
-    if (zoom === anchor.zoom && distance(anchor, camera) * zoom < FURTHEST_PIXELS) return false;
+  /** Tiles are laid afresh at steps of a zoom, and exactly once it rests. */
+  private follow(outlook: Outlook): void {
+    const { camera, isResting } = outlook;
+    if (isResting) this.heading = 'level';
+    else if (camera !== this.lastCamera) this.heading = headingOf(this.lastCamera, camera);
+    this.lastCamera = camera;
+
+    const before = this.anchor;
+    const zoom = isResting ? camera.zoom : zoomToLay(before.zoom, camera.zoom);
+    this.anchor = this.anchorFor(camera, zoom);
+    if (this.anchor !== before || isResting) this.evict(outlook);
+  }
+
+  private anchorFor(camera: Camera, zoom: number): Anchor {
+    const suitable = [this.anchor, this.newestAnchor].find(
+      (anchor) => anchor.zoom === zoom && distance(anchor, camera) * zoom < FURTHEST_PIXELS,
+    );
+    if (suitable) return suitable;
     const pixels = zoom * this.device.density;
     const snap = (value: number) => Math.round(value * pixels) / pixels;
-    this.anchor = { key: anchor.key + 1, x: snap(camera.x), y: snap(camera.y), zoom };
-    return true;
+    const key = this.newestAnchor.key + 1;
+    return (this.newestAnchor = { key, x: snap(camera.x), y: snap(camera.y), zoom });
   }
 
   private evict({ visible, isResting }: Outlook): void {
+    if (this.heading === 'out') return;
     const { span } = this;
     const near = grow(visible, span);
     this.mosaic.remove(({ cell, anchor }, isOutdated) => {
@@ -133,8 +128,18 @@ export class Tiler {
     });
   }
 
+  private cover(view: Box, outlook: Outlook): boolean {
+    return cellsOver(view, this.span).every(
+      (cell) => this.mosaic.covers(cell, view) || this.show(cell, outlook),
+    );
+  }
+
+  private lay(cells: Cell[], outlook: Outlook, anchor = this.anchor): boolean {
+    return cells.every((cell) => this.mosaic.has(cell, anchor) || this.show(cell, outlook, anchor));
+  }
+
   /** False if time ran out. A larger tile gives way only to all its parts in view at once. */
-  private show(cell: Cell, outlook: Outlook): boolean {
+  private show(cell: Cell, outlook: Outlook, anchor = this.anchor): boolean {
     if (performance.now() >= this.deadline) return false;
     const larger = this.mosaic.around(cell);
     const uncovered = larger && intersection(larger, outlook.visible);
@@ -148,19 +153,31 @@ export class Tiler {
     // Tiles leave only as others arrive, since any change to them costs the frame a layout.
     this.evict(outlook);
     for (const painting of paintings) {
-      this.mosaic.lay({ ...painting, anchor: this.anchor });
+      this.mosaic.lay({ ...painting, anchor });
       if (painting.shapes.length === 0) continue;
       this.deadline -= SHOWING_MS.aTile + painting.bytes * SHOWING_MS.aByte;
     }
     return true;
   }
 
-  private neighbourhood(outlook: Outlook): Cell[] {
+  /** A whole ring of tiles comes into view at once, so it is laid over the frames before. */
+  private layOnTheWayOut(outlook: Outlook): boolean {
+    const { camera } = outlook;
+    const reach = reachOf(this.anchor.zoom);
+    const widest = viewAt(outlook, reach);
+    return ZOOMS_AHEAD.every((part) => {
+      const zoom = Math.max(MIN_ZOOM, camera.zoom * part);
+      const view = viewAt(outlook, zoom);
+      if (zoom >= reach) return this.cover(view, outlook);
+      const next = this.anchorFor(camera, stepOutFrom(this.anchor.zoom));
+      const beyond = cellsOver(view, spanAt(next.zoom)).filter((cell) => !overlaps(cell, widest));
+      return this.cover(widest, outlook) && this.lay(beyond, outlook, next);
+    });
+  }
+
+  private neighbourhood({ visible }: Outlook): Cell[] {
     const { anchor, span } = this;
-    const ring = grow(outlook.visible, span / 2);
-    // While zooming out, tiles beyond the reach of this size would be replaced unseen.
-    const reach = outlook.camera.zoom === anchor.zoom ? ring : widestView(outlook, anchor.zoom);
-    const cells = cellsOver(intersection(ring, reach) ?? ring, span);
+    const cells = cellsOver(grow(visible, span / 2), span);
     const bytesEach = 4 * (span * anchor.zoom * this.device.density) ** 2;
     return cells.length * bytesEach > MOST_BITMAP_BYTES ? [] : cells;
   }
