@@ -24,6 +24,16 @@ test.each(['00:24', '19:30'])('a lesson at %s keeps its time', (time) => {
   expect(wallClockOf(instantAt(shown, 'Asia/Karachi'), 'Asia/Karachi')).toEqual(shown);
 });
 
-test('a Canadian tutor may write $', () => {
-  expect(parseAmount('$40', 'CAD')).toEqual({ minor: 4000 });
+test.each([
+  ['$40', 'CAD'],
+  ['CA$40', 'CAD'],
+  ['40 kr', 'SEK'],
+  ['40,00 zł', 'PLN'],
+  ['R 40', 'ZAR'],
+])('%s is an amount of %s', (typed, currency) => {
+  expect(parseAmount(typed, currency)).toEqual({ minor: 4000 });
+});
+
+test('another currency’s short sign is refused', () => {
+  expect(parseAmount('40 kr', 'EUR')).toEqual({ fault: 'amountInvalid' });
 });

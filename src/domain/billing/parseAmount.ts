@@ -1,5 +1,6 @@
 import type { AmountErrorCode } from '../errors/billing';
 import { CURRENCIES, decimalsOf, MAX_AMOUNT_MINOR } from './money';
+import { shortSignOf } from './shortSigns';
 
 type ParsedAmount = { minor: number } | { fault: AmountErrorCode };
 
@@ -14,17 +15,13 @@ const bare = (mark: string) => mark.replace(/[\s\d.,()+-]/g, '').toUpperCase();
 function marksOf(currency: string): string[] {
   const known = marksByCurrency.get(currency);
   if (known) return known;
-  const symbol = (currencyDisplay: 'symbol' | 'narrowSymbol') =>
-    new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay }).format(0);
-  const narrow = symbol('narrowSymbol');
+  const sign = shortSignOf(currency);
   const word = CURRENCIES.get(currency)?.name.split(' ').at(-1) ?? currency;
   const marks = [
     currency,
-    symbol('symbol'),
-    narrow,
-    // Hermes has no narrow symbols, and gives CA$ for $.
-    narrow.replace(/^[A-Z]+(?=[$¥])/, ''),
-    currency.slice(0, 2) + narrow,
+    new Intl.NumberFormat('en', { style: 'currency', currency }).format(0),
+    sign,
+    currency.slice(0, 2) + sign,
     word,
     `${word}s`,
   ];
