@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import InCallManager from 'react-native-incall-manager';
+import { renewScreenAwake } from '../../device/screenAwake';
 import { i18n } from '../../i18n';
 import { prepareSystem } from './background';
 import { meter } from './nativeMeter';
@@ -20,6 +21,9 @@ async function listCameras() {
   );
 }
 
+/** incall-manager stops on a thread of its own, and does not say when it has. */
+const STOPPING_MS = 3000;
+
 async function holdCall(untilEnded: Promise<void>) {
   // If this fails the call still works, for as long as the app is in front.
   await prepareSystem(untilEnded).catch(() => undefined);
@@ -27,6 +31,8 @@ async function holdCall(untilEnded: Promise<void>) {
   InCallManager.start({ media: 'video' });
   await untilEnded;
   InCallManager.stop();
+  // That also lets the screen sleep, although the board may still be open.
+  setTimeout(renewScreenAwake, STOPPING_MS);
 }
 
 export const platform: RtcPlatform = {
