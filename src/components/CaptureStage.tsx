@@ -56,6 +56,8 @@ function Stage({ artwork, pixels, resolve, reject }: Capture) {
           key={index}
           source={{ uri: href }}
           resizeMode="stretch"
+          // Android would otherwise halve a picture of more than 2,048 pixels.
+          resizeMethod="none"
           fadeDuration={0}
           onLoad={arrived}
           onError={({ nativeEvent }) => reject(failure(nativeEvent.error))}

@@ -1,5 +1,7 @@
-import { Path, Text } from 'react-native-svg';
+import { Platform } from 'react-native';
+import { Path, Text, TSpan } from 'react-native-svg';
 import { TEXT_FONT, type Drawn, type DrawnPath, type DrawnText } from '@/domain/board/drawing';
+import { LIMITS } from '@/domain/board/limits';
 
 /** Round corners are slow to draw, and cannot be seen on a line of fewer pixels than this. */
 const THINNEST_ROUNDED = 3;
@@ -25,10 +27,22 @@ function path({ d, color, opacity, strokeWidth }: DrawnPath, key: number, scale:
 /** SVG closes up ordinary spaces, which would undo a student's columns. */
 const NO_BREAK_SPACE = '\u00a0';
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/**
+ * Android draws a letter at a time, which leaves Arabic unjoined, unless the text has a width to
+ * wrap in. The mark keeps the line at the left of that width.
+ */
+function shaped(text: string) {
+  if (Platform.OS !== 'android' || !RIGHT_TO_LEFT.test(text)) return text;
+  return <TSpan inlineSize={LIMITS.span}>{LEFT_TO_RIGHT_MARK + text}</TSpan>;
+}
+
 function line({ x, y, text, size, color }: DrawnText, key: number) {
   return (
     <Text key={key} x={x} y={y} fill={color} fontSize={size} fontFamily={TEXT_FONT}>
-      {text.replaceAll(' ', NO_BREAK_SPACE)}
+      {shaped(text.replaceAll(' ', NO_BREAK_SPACE))}
     </Text>
   );
 }
