@@ -19,7 +19,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 // Queries linger for minutes after their screen has gone.
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => act(() => useSessionStore.setState({ session: null })));
 
 const ROUTES = [...TAB_ROUTES, ...STACK_ROUTES];
