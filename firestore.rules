@@ -8,6 +8,27 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
+    function isPiece(value) {
+      return value is bytes && value.size() <= 100000;
+    }
+
+    function isFullUnlessLast(pieces, index) {
+      return index >= pieces.size() - 1 || (pieces[index] is bytes && pieces[index].size() == 100000);
+    }
+
+    // A phone cannot read a longer piece, so more bytes are a list of them (src/domain/storedBytes.ts).
+    function isStoredBytes(value) {
+      return isPiece(value)
+        || (value is list && value.size() >= 2 && value.size() <= 9 && isPiece(value[value.size() - 1])
+          && isFullUnlessLast(value, 0) && isFullUnlessLast(value, 1) && isFullUnlessLast(value, 2)
+          && isFullUnlessLast(value, 3) && isFullUnlessLast(value, 4) && isFullUnlessLast(value, 5)
+          && isFullUnlessLast(value, 6) && isFullUnlessLast(value, 7));
+    }
+
+    function byteCount(value) {
+      return value is bytes ? value.size() : (value.size() - 1) * 100000 + value[value.size() - 1].size();
+    }
+
     // All that an invitation grants needs a confirmed address. Guests have none.
     function isVerified() {
       return request.auth != null && request.auth.token.get('email_verified', false);
@@ -154,7 +175,7 @@ service cloud.firestore {
             && editId.matches('[A-Za-z0-9_-]{1,64}')
             && edit.writerId == request.auth.uid
             && edit.at == request.time
-            && edit.elements is bytes && edit.elements.size() <= 256 * 1024
+            && isStoredBytes(edit.elements) && byteCount(edit.elements) <= 256 * 1024
             && (edit.touchesOthers == false
               || (edit.touchesOthers == true && myMembership(boardId).scope == 'all'));
         }
@@ -251,8 +272,8 @@ service cloud.firestore {
       function isChunk(chunk, index) {
         let rest = reservation().bytes - int(index) * 900000;
         return index.matches('0|[1-9][0-9]?') && rest > 0
-          && chunk.keys().hasOnly(['data']) && chunk.data is bytes
-          && chunk.data.size() == (rest < 900000 ? rest : 900000);
+          && chunk.keys().hasOnly(['data']) && isStoredBytes(chunk.data)
+          && byteCount(chunk.data) == (rest < 900000 ? rest : 900000);
       }
 
       // Rules cannot search boards, so a reader's grant names one that holds this file.

@@ -171,7 +171,7 @@ test('files reach the other side of a lesson through lost connections and refusa
       docs.map(({ id }) => adminDb.collection(`media/${id}/chunks`).get()),
     );
     return files.flatMap((chunks) =>
-      chunks.docs.map((chunk) => chunk.get('data').toString('latin1')),
+      chunks.docs.map((chunk) => Buffer.concat([chunk.get('data')].flat()).toString('latin1')),
     );
   };
 

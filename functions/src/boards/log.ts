@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { byStacking, type BoardElement } from '@/domain/board';
 import type { Board } from '@/domain/sharing/board';
+import { storedBytes } from '@/domain/storedBytes';
 import { rebuildBoard } from '@/domain/sync/checkpoint';
 import {
   checkpointPartSchema,
@@ -59,6 +60,11 @@ export function asNewElements(elements: readonly BoardElement[], authorId: strin
 export function editsOf(name: string, writerId: string, elements: readonly BoardElement[]) {
   return finish(packEdits(elements)).map(({ packed }, index) => ({
     id: `${name}-${index}`,
-    fields: { writerId, at: FieldValue.serverTimestamp(), touchesOthers: true, elements: packed },
+    fields: {
+      writerId,
+      at: FieldValue.serverTimestamp(),
+      touchesOthers: true,
+      elements: storedBytes(packed),
+    },
   }));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { boardPath, type Board, type Checkpoint } from '@/domain/sharing/board';
+import { storedBytes } from '@/domain/storedBytes';
 import { checkpointsPath } from '@/domain/sync/edit';
 import { packVersions } from '@/domain/sync/packedVersions';
 import { finish } from '@/domain/sync/steps';
@@ -25,7 +26,9 @@ export async function packBoard(board: Board, through: Date): Promise<void> {
   const parts = finish(packVersions((await readVersionsOf(board)).values()));
   const id = randomUUID();
   const version = board.version + 1;
-  for (const versions of parts) await stored.add({ checkpointId: id, version, versions });
+  for (const part of parts) {
+    await stored.add({ checkpointId: id, version, versions: storedBytes(part) });
+  }
 
   const switched = await switchPointer(board, { id, parts: parts.length, through });
   const { docs } = await stored.where('version', '<=', version).select('checkpointId').get();

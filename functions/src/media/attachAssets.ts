@@ -33,7 +33,7 @@ async function hashOfChunks(storagePath: string, bytes: number): Promise<string>
   for (const index of chunkIndexes(bytes)) {
     const chunk = await db.doc(`${chunksPath(storagePath)}/${index}`).get();
     if (!chunk.exists) throw new AppError('mediaIncomplete');
-    hash.update(chunk.get('data'));
+    for (const piece of [chunk.get('data')].flat()) hash.update(piece);
   }
   return hash.digest('hex');
 }

@@ -1,7 +1,7 @@
 import UPNG from '@pdf-lib/upng';
 import { buf as crc32 } from 'crc-32';
 import { Deflate } from 'pako';
-import { sum } from '../numbers';
+import { joinBytes } from '../storedBytes';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const EIGHT_BIT_RGBA = [8, 6];
@@ -56,16 +56,6 @@ function scanlinesOf(png: Uint8Array, { width, height }: PixelSize): Uint8Array 
   return lines;
 }
 
-function joined(parts: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(sum(parts.map((part) => part.length)));
-  let offset = 0;
-  for (const part of parts) {
-    whole.set(part, offset);
-    offset += part.length;
-  }
-  return whole;
-}
-
 type CaptureStrip = (top: number, height: number) => Promise<Uint8Array>;
 
 /** One PNG from strips captured in turn. Only one strip's pixels are in memory at a time. */
@@ -85,5 +75,5 @@ export async function pngFromStrips(
     if (height === size.height && hasSize(strip, size)) return strip;
     deflate.push(scanlinesOf(strip, { width: size.width, height }), top + height === size.height);
   }
-  return joined([...parts, chunk('IEND', new Uint8Array())]);
+  return joinBytes([...parts, chunk('IEND', new Uint8Array())]);
 }

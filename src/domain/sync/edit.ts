@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { BoardElement } from '../board';
 import { instant } from '../fields';
 import { boardPath, type Scope } from '../sharing/board';
+import { joinBytes } from '../storedBytes';
 import { MINUTE_MS } from '../time';
 
 export const MAX_EDIT_BYTES = 256 * 1024;
@@ -18,7 +19,10 @@ export const MARK_INTERVAL_MS = MINUTE_MS;
 /** The author of everything in a local project. */
 export const LOCAL_AUTHOR = 'local';
 
-export const bytesField = z.custom<Uint8Array>((value) => ArrayBuffer.isView(value));
+const piece = z.custom<Uint8Array>((value) => ArrayBuffer.isView(value));
+
+/** Reads what `storedBytes` wrote. */
+export const bytesField = z.union([piece, z.array(piece).transform(joinBytes)]);
 
 /** `boards/{boardId}/edits/{id}`: created by its writer, and never changed. */
 export const storedEditSchema = z.object({

@@ -25,6 +25,7 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type * as z from 'zod';
+import { convertEach, storedBytes } from '@/domain/storedBytes';
 import type { FirestoreAddress } from '../settings';
 import {
   SERVER_TIME,
@@ -37,11 +38,11 @@ import { rethrowAsAppError, toAppError } from './errors';
 
 const WITH_METADATA = { includeMetadataChanges: true };
 
+const plainValue = (value: unknown) => (value instanceof Bytes ? value.toUint8Array() : value);
+
 function parseRow<Row>(snapshot: DocumentSnapshot, schema: z.ZodType<Row>): Row {
   const fields: Fields = { ...snapshot.data({ serverTimestamps: 'estimate' }) };
-  for (const [name, value] of Object.entries(fields)) {
-    if (value instanceof Bytes) fields[name] = value.toUint8Array();
-  }
+  for (const [name, value] of Object.entries(fields)) fields[name] = convertEach(value, plainValue);
   const { hasPendingWrites } = snapshot.metadata;
   return schema.parse({ ...fields, id: snapshot.id, hasPendingWrites });
 }
@@ -51,7 +52,8 @@ const parseIfPresent = <Row>(snapshot: DocumentSnapshot, schema: z.ZodType<Row>)
 
 function storedValue(value: unknown) {
   if (value === SERVER_TIME) return serverTimestamp();
-  return value instanceof Uint8Array ? Bytes.fromUint8Array(value) : value;
+  if (!(value instanceof Uint8Array)) return value;
+  return convertEach(storedBytes(value), (piece) => Bytes.fromUint8Array(piece));
 }
 
 const stored = (fields: Fields) =>

@@ -2,6 +2,7 @@ import { fromByteArray } from 'base64-js';
 import { FirebaseError, type FirebaseApp } from 'firebase/app';
 import { Bytes, doc, getDoc, initializeFirestore, setDoc } from 'firebase/firestore/lite';
 import { AppError } from '@/domain/errors';
+import { convertEach, joinBytes, storedBytes } from '@/domain/storedBytes';
 import type { Fields } from '../firebase/database';
 import { toAppError } from '../firebase/errors';
 import type { FirestoreAddress } from '../settings';
@@ -14,6 +15,9 @@ function explain(cause: unknown): never {
   throw unanswered ? new AppError('offline', {}, { cause }) : toAppError(cause);
 }
 
+/** `Bytes.fromUint8Array` builds its string a letter at a time, and leaves far more garbage. */
+const toBytes = (piece: Uint8Array) => Bytes.fromBase64String(fromByteArray(piece));
+
 /**
  * Firestore by plain requests. On the live channel a file would queue ahead of every stroke, and
  * a write would wait for ever when offline.
@@ -25,13 +29,12 @@ export function openChunkChannel(app: FirebaseApp, address?: FirestoreAddress) {
   return {
     read,
     write,
-    // `Bytes.fromUint8Array` builds its string a letter at a time, and leaves far more garbage.
     writeChunk: (path: string, data: Uint8Array) =>
-      write(path, { data: Bytes.fromBase64String(fromByteArray(data)) }),
+      write(path, { data: convertEach(storedBytes(data), toBytes) }),
     async readChunk(path: string): Promise<Uint8Array> {
-      const data: unknown = (await read(path))?.data;
-      if (!(data instanceof Bytes)) throw new AppError('mediaMissing');
-      return data.toUint8Array();
+      const data: Bytes | Bytes[] | undefined = (await read(path))?.data;
+      if (!data) throw new AppError('mediaMissing');
+      return joinBytes([data].flat().map((piece) => piece.toUint8Array()));
     },
   };
 }

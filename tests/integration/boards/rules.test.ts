@@ -1,7 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { Bytes } from 'firebase/firestore';
 import * as z from 'zod';
 import { setScope } from '@/domain/sharing/contracts';
-import { MAX_EDIT_BYTES } from '@/domain/sync/edit';
+import { PIECE_BYTES } from '@/domain/storedBytes';
+import { MAX_EDIT_BYTES, storedEditSchema } from '@/domain/sync/edit';
 import { SERVER_TIME } from '@/services/firebase/database';
 import { adminDb } from '../../../dev/node/admin';
 import { createClient, createPerson } from '../../../dev/node/client';
@@ -16,6 +18,7 @@ const succeeds = (attempt) =>
       ['notAllowed', 'signInRequired'].includes(error.code) ? false : Promise.reject(error),
   );
 
+const pieceOf = (length) => Bytes.fromUint8Array(new Uint8Array(length));
 const edit = ({ uid = 'nobody' }, fields?) => ({
   writerId: uid,
   at: SERVER_TIME,
@@ -94,11 +97,23 @@ describe('a tutor’s board', () => {
     ['another writer', { writerId: 'someone-else' }],
     ['a chosen time', { at: new Date(2100, 0) }],
     ['too many bytes', { elements: new Uint8Array(MAX_EDIT_BYTES + 1) }],
+    ['more in one piece than a phone can read', { elements: pieceOf(PIECE_BYTES + 1) }],
+    ['a long piece before a short one', { elements: [pieceOf(MAX_EDIT_BYTES), pieceOf(1)] }],
+    ['text among its pieces', { elements: [pieceOf(PIECE_BYTES), 'text'] }],
     ['text for bytes', { elements: 'text' }],
     ['a vague scope', { touchesOthers: 'no' }],
     ['an extra field', { note: 'hello' }],
   ])('refuses an edit with %s', async (_what, fields) => {
     expect(await draws(people.owner, boardId, fields)).toBe(false);
+  });
+
+  test('takes the longest edit in pieces, and gives it back whole', async () => {
+    const { owner } = people;
+    const document = `${board}/edits/longest`;
+    const elements = new Uint8Array(randomBytes(MAX_EDIT_BYTES));
+    await owner.database.set(document, edit(owner, { elements }));
+    const stored = await owner.database.get({ document, schema: storedEditSchema });
+    expect(Buffer.compare(stored.elements, elements)).toBe(0);
   });
 
   test('never lets an edit be changed or deleted', async () => {
