@@ -1,5 +1,6 @@
 import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { TextScaleLimit } from '@/design-system';
 import { afterModalCloses } from '@/services/device/afterModalCloses';
 
 export interface ScreenModalProps {
@@ -45,7 +46,9 @@ export function ScreenModal({ title, onClose, children }: ScreenModalProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <QueueContext value={innerQueue}>{children}</QueueContext>
+      <QueueContext value={innerQueue}>
+        <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
+      </QueueContext>
     </Modal>
   );
 }

@@ -85,7 +85,9 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
         <Animated.View style={[styles.panel, shape, entrance]}>
           <Row style={[styles.titleRow, { paddingTop: padding }]}>
             <Stack grow>
-              <Heading numberOfLines={3}>{title}</Heading>
+              <Heading numberOfLines={short ? 1 : 3} maxFontSizeMultiplier={1.4}>
+                {title}
+              </Heading>
             </Stack>
             <IconButton icon={X} label={t('close')} onPress={() => onClose()} />
           </Row>

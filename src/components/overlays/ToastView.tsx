@@ -38,7 +38,7 @@ export function ToastView({ atTop }: { atTop: boolean }) {
   const place = atTop ? { top: insets.top + space.sm } : { bottom: insets.bottom + aboveBars };
   return (
     <View style={[styles.frame, place]}>
-      <View style={[styles.toast, !action && styles.untouchable]}>
+      <View style={[styles.toast, action ? styles.withAction : styles.untouchable]}>
         <Banner message={message} tone={tone} icon={tone === 'positive' ? CircleCheck : undefined}>
           {action && (
             <Button
@@ -61,9 +61,16 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { maxWidth: size.formColumn, borderRadius: radius.field, boxShadow: shadow.floating },
+  toast: {
+    flexShrink: 1,
+    maxWidth: size.formColumn,
+    borderRadius: radius.field,
+    boxShadow: shadow.floating,
+  },
+  withAction: { flexGrow: 1 },
   untouchable: { pointerEvents: 'none' },
 });

@@ -5,9 +5,12 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { useTextScale } from '../theme/textScale';
 import { useTheme } from '../theme/useTheme';
 import { radius, size, space } from '../tokens/metrics';
 import { TONES, type Tone } from './tones';
+
+const LEAST_MESSAGE_WIDTH = 200;
 
 interface BannerProps {
   message: string;
@@ -21,6 +24,7 @@ export function Banner({ message, tone = 'attention', icon, children }: BannerPr
   const { colors } = useTheme();
   const { fill, ink } = TONES[tone];
   const isError = tone === 'danger';
+  const flexBasis = LEAST_MESSAGE_WIDTH * useTextScale();
   return (
     <Row
       wrap
@@ -30,7 +34,7 @@ export function Banner({ message, tone = 'attention', icon, children }: BannerPr
       aria-live={isError ? 'assertive' : 'polite'}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      <Row gap="md" style={styles.message}>
+      <Row gap="md" style={[styles.message, Boolean(children) && { flexBasis }]}>
         <Icon glyph={icon ?? (isError ? CircleAlert : Info)} color={ink} size={size.smallIcon} />
         <Text variant="label" color={ink} style={styles.text}>
           {message}

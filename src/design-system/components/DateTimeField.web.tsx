@@ -33,5 +33,5 @@ const inputStyle: CSSProperties = {
   outline: 0,
   background: 'none',
   fontFamily: typography.body.fontFamily,
-  fontSize: typography.body.fontSize,
+  fontSize: '1rem',
 };

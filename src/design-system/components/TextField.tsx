@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type Glyph } from '../primitives/Icon';
+import { atTextScale } from '../theme/textScale';
 import { useTheme } from '../theme/useTheme';
 import { size, space } from '../tokens/metrics';
 import { typography } from '../tokens/typography';
@@ -17,7 +18,15 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 export function TextField(props: TextFieldProps) {
   const { label, hideLabel, hint, error, icon, action, style, ...input } = props;
   const { colors } = useTheme();
-  const box = useFieldBox(error);
+  const look = [
+    useFieldBox(error),
+    typography.body,
+    { color: colors.text },
+    input.multiline && styles.multiline,
+    icon && styles.afterIcon,
+    action && styles.beforeAction,
+    style,
+  ];
   return (
     <Field {...{ label, hideLabel, hint, error }}>
       <View style={styles.frame}>
@@ -25,15 +34,7 @@ export function TextField(props: TextFieldProps) {
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
-          style={[
-            box,
-            typography.body,
-            { color: colors.text },
-            input.multiline && styles.multiline,
-            icon && styles.afterIcon,
-            action && styles.beforeAction,
-            style,
-          ]}
+          style={atTextScale(look, input)}
           {...input}
         />
         {icon && (

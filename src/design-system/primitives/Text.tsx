@@ -1,4 +1,6 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { atTextScale } from '../theme/textScale';
 import { useTheme } from '../theme/useTheme';
 import type { ColorName } from '../tokens/colors';
 import { typography, type TextVariant } from '../tokens/typography';
@@ -9,14 +11,14 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** The most that large text may grow in a place that cannot scroll. */
+export const TextScaleLimit = createContext<number | undefined>(undefined);
+
 export function Text({ variant = 'body', color = 'text', align, style, ...rest }: TextProps) {
   const { colors } = useTheme();
-  return (
-    <NativeText
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
-      {...rest}
-    />
-  );
+  const look = [typography[variant], { color: colors[color], textAlign: align }, style];
+  const props = { maxFontSizeMultiplier: use(TextScaleLimit), ...rest };
+  return <NativeText style={atTextScale(look, props)} {...props} />;
 }
 
 /** Text that screen readers can jump to. A screen's title is level 1. */
