@@ -1,12 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { viewerOf, type RootParams } from '@/navigation';
+import { Platform } from 'react-native';
+import { browserSteps, viewerOf, type RootParams } from '@/navigation';
 import { useSession } from '@/state/session';
+import { DialogHistory } from './DialogHistory';
 import { lazyScreen } from './lazyScreen';
 import { RailLayout } from './RailLayout';
 import { stackRoutesFor, tabRoutesFor } from './routeList';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParams>();
+const inBrowser = Platform.OS === 'web';
 
 export function RootNavigator() {
   const session = useSession();
@@ -14,7 +17,13 @@ export function RootNavigator() {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}
+      layout={({ state, children }) => (
+        <RailLayout state={state}>
+          {children}
+          {inBrowser && <DialogHistory state={state} />}
+        </RailLayout>
+      )}
+      UNSTABLE_router={inBrowser ? browserSteps : undefined}
       // A link that needed signing in opens once the person has.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >

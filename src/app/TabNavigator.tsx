@@ -31,7 +31,8 @@ export function TabNavigator() {
   const wide = useWideWindow();
   return (
     <Tabs.Navigator
-      backBehavior="history"
+      // In a browser the root stack retraces the tabs.
+      backBehavior={Platform.OS === 'web' ? 'none' : 'history'}
       screenLayout={({ children }) => <ShownWhileFocused>{children}</ShownWhileFocused>}
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index]} />}

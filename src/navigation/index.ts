@@ -1,3 +1,4 @@
+export { browserSteps, DIALOG_CLOSED, DIALOG_OPENED, stepsOf } from './browserSteps';
 export { linksFor } from './links';
 export { TAB_NAMES, type RootParams, type TabParams } from './params';
 export {

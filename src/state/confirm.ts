@@ -7,9 +7,11 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** The browser may be undoing a Back as it opens, so it must add nothing to the history. */
+  interruptsBack?: boolean;
 }
 
-type OpenQuestion = Question & { answer: (confirmed: boolean) => void };
+export type OpenQuestion = Question & { answer: (confirmed: boolean) => void };
 
 export const useQuestionStore = create<{ question: OpenQuestion | null }>(() => ({
   question: null,

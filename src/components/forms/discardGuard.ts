@@ -1,4 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { i18n } from '@/services/i18n';
 import { confirm } from '@/state/confirm';
 
@@ -9,12 +11,19 @@ export const confirmDiscard = () =>
     confirmLabel: i18n.t('discard.confirm'),
     cancelLabel: i18n.t('discard.keep'),
     destructive: true,
+    interruptsBack: true,
   });
 
-/** Asks before Back closes the screen, and throws away a form that is on it or over it. */
+/** Asks before Back, or a browser's Reload, throws away a form on the screen or over it. */
 export function useDiscardGuard(unsaved: boolean) {
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
+import { useQuestionStore } from '@/state/confirm';
 import { QuestionSheet } from './QuestionSheet';
 import { ToastView } from './ToastView';
 
@@ -11,6 +12,7 @@ const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
  */
 export function Notices({ overDialog = false }: { overDialog?: boolean }) {
   const id = useId();
+  const question = useQuestionStore((state) => state.question);
   useEffect(() => {
     useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
@@ -19,7 +21,7 @@ export function Notices({ overDialog = false }: { overDialog?: boolean }) {
   return (
     <>
       <ToastView atTop={overDialog} />
-      <QuestionSheet />
+      {question && <QuestionSheet question={question} />}
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Text } from '@/design-system';
-import { useQuestionStore } from '@/state/confirm';
+import type { OpenQuestion } from '@/state/confirm';
+import { useClosedByBack } from '@/state/openDialogs';
 import { Sheet } from './Sheet';
 
-export function QuestionSheet() {
+export function QuestionSheet({ question }: { question: OpenQuestion }) {
   const { t } = useTranslation();
-  const question = useQuestionStore((state) => state.question);
-  if (!question) return null;
   const decline = () => question.answer(false);
+  useClosedByBack(decline, !question.interruptsBack);
   return (
     <Sheet
       title={question.title}
