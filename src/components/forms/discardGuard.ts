@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { askBeforeUnload } from '@/services/device/askBeforeUnload';
 import { i18n } from '@/services/i18n';
 import { confirm } from '@/state/confirm';
 
@@ -20,10 +20,5 @@ export function useDiscardGuard(unsaved: boolean) {
   usePreventRemove(unsaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [unsaved]);
+  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
 }
