@@ -12,7 +12,7 @@ async function endIfEmpty(lesson: Lesson, now: Date) {
   const latestFirst = db.collection(heartbeatsPath(boardId)).orderBy('to', 'desc');
   const [latest] = await listRows(heartbeatRunSchema, latestFirst.limit(1));
   if (!startedAt || emptyDeadline(startedAt, latest?.to) > now) return;
-  const { together } = await readAttendance(lesson, now);
+  const together = await readAttendance(lesson, now);
   const ending = endingWhenLeft(startedAt, plannedMinutes, together);
   await completeLesson(id, ({ withCall }) => (withCall ? ending : null));
 }

@@ -11,7 +11,7 @@ export const quoteLesson = implement(contracts.quoteLesson, async ({ lessonId },
   const now = new Date();
   if (lesson.state === 'completed') throw new AppError('cannotEndLesson');
 
-  const [students, { together }] = await Promise.all([
+  const [students, together] = await Promise.all([
     ratedStudents(lesson),
     readAttendance(lesson, now),
   ]);

@@ -24,13 +24,6 @@ export const heartbeatRunSchema = z.object({
 
 type HeartbeatRun = z.infer<typeof heartbeatRunSchema>;
 
-interface Attendance {
-  /** The uid of everyone who was in the call, the teacher and guests included. */
-  attendeeIds: string[];
-  /** From when the teacher and someone else were first in the call together until they last were. */
-  together: TimeRange | null;
-}
-
 const earlier = (a: Date, b: Date) => (a < b ? a : b);
 const later = (a: Date, b: Date) => (a > b ? a : b);
 const byStart = (a: TimeRange, b: TimeRange) => a.from.getTime() - b.from.getTime();
@@ -69,21 +62,15 @@ function staysOf(uid: string, runs: HeartbeatRun[]): TimeRange[] {
   return joinShortGaps([...own, ...claims.flatMap((claim) => crediblePart(claim, own))]);
 }
 
-/** Who was in a board's call during `period`, and when the teacher had company. */
-export function attendanceOf(
+/** Within `period`, from when the teacher first had company in the call until they last did. */
+export function timeTogether(
   runs: HeartbeatRun[],
   teacherId: string,
   period: TimeRange,
-): Attendance {
-  const attendees = [...new Set(runs.map(({ uid }) => uid))]
-    .map((uid) => ({ uid, stays: staysOf(uid, runs).flatMap((stay) => overlapOf(stay, period)) }))
-    .filter(({ stays }) => stays.length > 0);
-  const teaching = attendees.find(({ uid }) => uid === teacherId)?.stays ?? [];
-  const meetings = attendees
-    .flatMap(({ uid, stays }) => (uid === teacherId ? [] : stays))
+): TimeRange | null {
+  const teaching = staysOf(teacherId, runs).flatMap((stay) => overlapOf(stay, period));
+  const meetings = [...new Set(runs.map(({ uid }) => uid))]
+    .flatMap((uid) => (uid === teacherId ? [] : staysOf(uid, runs)))
     .flatMap((stay) => teaching.flatMap((taught) => overlapOf(taught, stay)));
-  return {
-    attendeeIds: attendees.map(({ uid }) => uid),
-    together: meetings.length > 0 ? meetings.reduce(spanning) : null,
-  };
+  return meetings.length > 0 ? meetings.reduce(spanning) : null;
 }

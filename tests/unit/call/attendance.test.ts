@@ -1,4 +1,4 @@
-import { attendanceOf } from '@/domain/call/attendance';
+import { timeTogether } from '@/domain/call/attendance';
 import { emptyDeadline, endingWhenLeft } from '@/domain/call/liveLesson';
 import { MINUTE_MS } from '@/domain/time';
 
@@ -11,43 +11,38 @@ const run = (uid, from, to, more = {}) => ({
   left: false,
   ...more,
 });
-const attendance = (...runs) => attendanceOf(runs, 'teacher', between(0, 120));
+const together = (...runs) => timeTogether(runs, 'teacher', between(0, 120));
 
 describe('attendance', () => {
   test('together runs from the first meeting to the last, across a drop-out', () => {
-    expect(attendance(run('teacher', 0, 60), run('leo', 5, 20), run('leo', 30, 45))).toEqual({
-      attendeeIds: ['teacher', 'leo'],
-      together: between(5, 45),
-    });
+    expect(together(run('teacher', 0, 60), run('leo', 5, 20), run('leo', 30, 45))).toEqual(
+      between(5, 45),
+    );
   });
 
   test('students who stay on without the teacher are not together with them', () => {
     const runs = [run('teacher', 0, 30), run('leo', 0, 50), run('ana', 0, 50)];
-    expect(attendance(...runs).together).toEqual(between(0, 30));
+    expect(together(...runs)).toEqual(between(0, 30));
   });
 
   test('people who miss each other never met', () => {
-    expect(attendance(run('teacher', 0, 10), run('leo', 12, 20)).together).toBeNull();
+    expect(together(run('teacher', 0, 10), run('leo', 12, 20))).toBeNull();
   });
 
   test('a call before the lesson started does not count', () => {
-    expect(attendance(run('teacher', -20, 40), run('ana', -20, -5), run('leo', -1, 40))).toEqual({
-      attendeeIds: ['teacher', 'leo'],
-      together: between(0, 40),
-    });
+    expect(together(run('teacher', -20, 40), run('ana', -20, -5), run('leo', -1, 40))).toEqual(
+      between(0, 40),
+    );
   });
 
   test('a connected peer vouches for someone whose timers were paused', () => {
     const runs = [run('leo', 0, 5), run('teacher', 1, 45, { peerIds: ['leo'] })];
-    expect(attendance(...runs).together).toEqual(between(1, 45));
+    expect(together(...runs)).toEqual(between(1, 45));
   });
 
   test('nobody can be vouched for who never joined, or after they hung up', () => {
     const claim = run('leo', 1, 80, { peerIds: ['teacher', 'ana'] });
-    expect(attendance(run('teacher', 0, 45, { left: true }), claim)).toEqual({
-      attendeeIds: ['teacher', 'leo'],
-      together: between(1, 45),
-    });
+    expect(together(run('teacher', 0, 45, { left: true }), claim)).toEqual(between(1, 45));
   });
 });
 
@@ -63,8 +58,8 @@ describe('a lesson that everyone left', () => {
     [between(3, 90), 90, 'leftCall'],
     [between(3, 91), 60, 'overran'],
     [null, 0, 'neverMet'],
-  ])('together %j ends at minute %i as %s', (together, minute, outcome) => {
-    expect(endingWhenLeft(at(0), 60, together)).toEqual({
+  ])('together %j ends at minute %i as %s', (met, minute, outcome) => {
+    expect(endingWhenLeft(at(0), 60, met)).toEqual({
       startedAt: at(0),
       endedAt: at(minute),
       outcome,
