@@ -1,7 +1,10 @@
 import { setScope } from '@/domain/sharing/contracts';
+import { roomPath } from '@/domain/sharing/seats';
+import { MINUTE_MS } from '@/domain/time';
 import { PORTS } from '../dev/addresses';
+import { adminDb } from '../dev/node/admin';
 import { createPerson } from '../dev/node/client';
-import { createBoardFor, createGuest, liveElementsOn } from '../tests/support/boards';
+import { createBoardFor, createGuest, liveElementsOn, packNow } from '../tests/support/boards';
 import {
   boardReady,
   devTools,
@@ -46,10 +49,10 @@ async function teacherAtBoard(device) {
   return { teacher, boardId, path, page };
 }
 
-test('faults: offline work in two tabs survives a closed page and a restart', async ({
+test('faults: offline work in two tabs survives a closed page, a restart and ten minutes', async ({
   device,
 }) => {
-  const { boardId, path, page } = await teacherAtBoard(device);
+  const { teacher, boardId, path, page } = await teacherAtBoard(device);
   await drawAt(page, 250);
   await serverHas(boardId, 1);
   await cutNetwork(page);
@@ -65,13 +68,20 @@ test('faults: offline work in two tabs survives a closed page and a restart', as
   await inkAt(tab, 400);
   await tab.close();
 
+  await page.clock.install();
   await page.reload();
   await expect(syncState(page)).toHaveText('Offline');
   for (const y of [250, 300, 350]) await inkAt(page, y);
   await serverHas(boardId, 1);
 
+  // Long enough for the retries to back off, the seat to lapse and the sweep to pack the board.
+  for (let minute = 0; minute < 10; minute++) await page.clock.fastForward(MINUTE_MS);
+  const room = adminDb.doc(roomPath(boardId));
+  await Promise.all([room.set({ seats: {} }), packNow(boardId)]);
+
   await restoreNetwork(page);
   await waitForSaved(page);
+  await expect.poll(async () => (await room.get()).get('seats')).toHaveProperty([teacher.uid]);
   // The unfinished stroke is kept if the closing page had time to store it.
   await serverHas(boardId, (await hasInk(page, { x: 500, y: 400 })) ? 4 : 3);
 });

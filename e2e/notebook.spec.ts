@@ -2,12 +2,12 @@ import { boundsOf } from '@/domain/board';
 import { sectionsAmong } from '@/domain/lessons/sections';
 import { shiftDate } from '@/domain/time';
 import { createPerson } from '../dev/node/client';
-import { addPackage, today } from '../tests/support/billing';
+import { addPackage, storedBalance, today } from '../tests/support/billing';
 import { liveElementsOn } from '../tests/support/boards';
 import { bookLesson } from '../tests/support/lessons';
-import { waitForMail } from '../tests/support/mail';
+import { setMailOutage, waitForMail } from '../tests/support/mail';
 import { addParent, addStudent, linkLogin } from '../tests/support/people';
-import { confirmEnd, openEnd } from './support/billing';
+import { openEnd } from './support/billing';
 import * as board from './support/board';
 import { button, expect, shown, test } from './support/test';
 
@@ -49,11 +49,20 @@ test('notebook: a lesson, its wrap-up, homework done offline, and the next lesso
     await board.expectInk(student, CLASSWORK);
   });
 
-  await test.step('the wrap-up reaches the family', async () => {
+  await test.step('the wrap-up reaches the family once the mail server is back', async () => {
     const end = await openEnd(tutor);
     await end.getByRole('textbox', { name: 'Summary' }).fill('Halves and quarters.');
     await end.getByRole('textbox', { name: 'Homework' }).fill('Add three eighths to a half.');
-    await confirmEnd(end);
+    await setMailOutage(parent.email, true);
+    await end.getByRole('button', { name: 'End and charge' }).click();
+    await expect(end).toContainText('The wrap-up is saved, but its e-mail couldn’t be sent');
+    const charged = await storedBalance(payer.id);
+    expect(charged).toBeLessThan(0);
+
+    await setMailOutage(parent.email, false);
+    await button(end, 'Save wrap-up').click();
+    await expect(end).toBeHidden();
+    expect(await storedBalance(payer.id)).toBe(charged);
     const mail = await waitForMail(parent.email, /^Lesson summary: Fractions/);
     expect(mail.text).toContain('Add three eighths to a half.');
     expect(mail.attachments).toMatchObject([{ contentType: 'application/pdf' }]);

@@ -1,5 +1,6 @@
 import { json } from 'node:stream/consumers';
 import { createPerson } from '../dev/node/client';
+import { setMailOutage } from '../tests/support/mail';
 import { addStudent, mailedLink, newAddress } from '../tests/support/people';
 import { PHONE } from './support/devices';
 import { button, expect, field, shown, tab, test } from './support/test';
@@ -50,6 +51,10 @@ test('accounts: a magic link signs a parent up, once, and they can delete the ac
   await page.getByRole('radio', { name: 'Parent' }).click();
   await field(page, 'Your name').fill('Grace Okafor');
   await field(page, 'E-mail').fill(email);
+  await setMailOutage(email, true);
+  await button(page, 'Sign up without a password').click();
+  await expect(page.getByRole('alert')).toContainText('The e-mail couldn’t be sent');
+  await setMailOutage(email, false);
   await button(page, 'Sign up without a password').click();
   await expect(shown(page, 'Check your e-mail')).toBeVisible();
 

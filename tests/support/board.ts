@@ -36,3 +36,11 @@ export function handwriting(count, seed = 1, fields = {}) {
     strokeElement({ ...stroke, ...fields }),
   );
 }
+
+/** A block around any text, with room for a few points. */
+export function blockOf(json) {
+  const text = Buffer.from(json);
+  const length = Buffer.alloc(4);
+  length.writeUInt32LE(text.length);
+  return Buffer.concat([length, text, Buffer.alloc(64)]);
+}

@@ -6,7 +6,7 @@ import { packEdits, packElements, readEdit, readElements } from '@/domain/sync/p
 import { packVersions, PART_BYTES, readVersions } from '@/domain/sync/packedVersions';
 import { IDLE, packActivity, readActivity } from '@/domain/sync/presence';
 import { finish } from '@/domain/sync/steps';
-import { elementOf, handwriting, strokeElement } from '../../support/board';
+import { blockOf, elementOf, handwriting, strokeElement } from '../../support/board';
 
 const FUZZED = {
   seed: 907,
@@ -41,13 +41,6 @@ const damaged = (bytes) =>
     .map(([places, flip, end]) =>
       bytes.map((byte, i) => (places.includes(i) ? byte ^ flip : byte)).slice(0, end),
     );
-
-function blockOf(json) {
-  const text = Buffer.from(json);
-  const length = Buffer.alloc(4);
-  length.writeUInt32LE(text.length);
-  return Buffer.concat([length, text, Buffer.alloc(64)]);
-}
 
 describe('edits', () => {
   test('come back exactly as they were packed, wherever their bytes lie', () => {
