@@ -3,13 +3,14 @@ import { Path, Text, TSpan } from 'react-native-svg';
 import { TEXT_FONT, type Drawn, type DrawnPath, type DrawnText } from '@/domain/board/drawing';
 import { LIMITS } from '@/domain/board/limits';
 
-/** Round corners are slow to draw, and cannot be seen on a line of fewer pixels than this. */
+/** Round ends and corners are slow to draw, and cannot be seen on a line of fewer pixels than this. */
 const THINNEST_ROUNDED = 3;
 
 function path({ d, color, opacity, strokeWidth }: DrawnPath, key: number, scale: number) {
   // Plain `opacity` would cost a phone a second bitmap.
   const alpha = opacity < 1 ? opacity : undefined;
   if (strokeWidth === 0) return <Path key={key} d={d} fill={color} fillOpacity={alpha} />;
+  const isThin = strokeWidth * scale < THINNEST_ROUNDED;
   return (
     <Path
       key={key}
@@ -18,8 +19,8 @@ function path({ d, color, opacity, strokeWidth }: DrawnPath, key: number, scale:
       stroke={color}
       strokeOpacity={alpha}
       strokeWidth={strokeWidth}
-      strokeLinecap="round"
-      strokeLinejoin={strokeWidth * scale < THINNEST_ROUNDED ? 'bevel' : 'round'}
+      strokeLinecap={isThin ? 'square' : 'round'}
+      strokeLinejoin={isThin ? 'bevel' : 'round'}
     />
   );
 }
