@@ -4,6 +4,9 @@ import { configure } from '@testing-library/react-native';
 // React Native loads components on first use, which takes seconds before Babel's cache is warm.
 configure({ asyncUtilTimeout: 20_000 });
 
+// React Native has this, but its Jest preset does not.
+global.requestIdleCallback = (callback) => setTimeout(callback);
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

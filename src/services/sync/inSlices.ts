@@ -1,8 +1,8 @@
 import type { Steps } from '@/domain/sync/steps';
 import { nextTurn } from './nextTurn';
 
-/** With the step that overruns it, a slice stays within half a frame on a phone. */
-const SLICE_MS = 4;
+/** With the step or the garbage collection that overruns it, a slice stays within half a frame. */
+const SLICE_MS = 1.5;
 
 export async function inSlices<Result>(steps: Steps<Result>): Promise<Result> {
   for (let began = performance.now(); ;) {

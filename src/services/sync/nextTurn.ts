@@ -1,4 +1,4 @@
 import { wait } from '../wait';
 
-/** Lets waiting touches and frames be handled. */
+/** Lets other work run in Node, where scripts and simulations open boards too. */
 export const nextTurn = () => wait(0);
