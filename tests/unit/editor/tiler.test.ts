@@ -10,7 +10,7 @@ import { handwriting, strokeElement } from '../../support/board';
 function windowOn(painter, { changes = 60_000 } = {}) {
   const tiler = new Tiler(painter, {
     density: 1,
-    budget: { gaps: 60_000, changes, moving: 3, resting: 50 },
+    budget: { gaps: 60_000, changes, zooming: 3, panning: 3, resting: 50 },
   });
   let tiles = [];
   const frame = (camera, isResting = false) => {

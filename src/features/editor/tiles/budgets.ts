@@ -2,7 +2,8 @@
 export interface Budget {
   gaps: number;
   changes: number;
-  moving: number;
+  zooming: number;
+  panning: number;
   resting: number;
 }
 
@@ -11,6 +12,6 @@ export interface Budget {
  * one. A phone's camera moves on whatever JavaScript does, and that thread has to answer the pen.
  */
 export const BUDGETS: Record<'web' | 'default', Budget> = {
-  web: { gaps: 250, changes: 12, moving: 3, resting: 9 },
-  default: { gaps: 4, changes: 4, moving: 3, resting: 4 },
+  web: { gaps: 250, changes: 12, zooming: 3, panning: 8, resting: 9 },
+  default: { gaps: 4, changes: 4, zooming: 3, panning: 4, resting: 4 },
 };

@@ -1,4 +1,12 @@
-import { centreOf, MIN_ZOOM, scaleAbout, transformBox } from '@/domain/board';
+import {
+  centreOf,
+  distance,
+  grow,
+  MIN_ZOOM,
+  moveBy,
+  scaleAbout,
+  transformBox,
+} from '@/domain/board';
 import type { Box, Camera } from '@/domain/board';
 import { cellsOver, spanAt, type Cell } from './grid';
 import { reachOf, stepOutFrom } from './zoomSteps';
@@ -7,6 +15,29 @@ export interface Outlook {
   camera: Camera;
   visible: Box;
   isResting: boolean;
+}
+
+/** The camera's latest move. */
+export interface Step {
+  from: Camera;
+  to: Camera;
+}
+
+export type Heading = 'in' | 'out' | 'level';
+
+/** A step that zooms by less than this is the tremor of two fingers that pan. */
+const LEAST_ZOOM = 0.015;
+
+export function headingOf({ from, to }: Step): Heading {
+  if (Math.abs(to.zoom - from.zoom) < from.zoom * LEAST_ZOOM) return 'level';
+  return to.zoom > from.zoom ? 'in' : 'out';
+}
+
+/** What panning this much further would show: straight on or, from a standstill, any way. */
+export function viewSoon(visible: Box, { from, to }: Step, further: number): Box {
+  const steps = further / distance(from, to);
+  if (steps === Infinity) return grow(visible, further);
+  return transformBox(visible, moveBy((to.x - from.x) * steps, (to.y - from.y) * steps));
 }
 
 /** What zooming out to this would show. */

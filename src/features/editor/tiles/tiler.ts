@@ -3,9 +3,10 @@ import type { Box, Camera } from '@/domain/board';
 import type { Budget } from './budgets';
 import { cellsOver, spanAt, TILE_PIXELS, type Cell, type Painter } from './grid';
 import { Mosaic, type Anchor, type Sheet } from './mosaic';
-import { cellsOnTheWayOut, viewAt, type Outlook } from './outlook';
+import { cellsOnTheWayOut, headingOf, viewAt, viewSoon } from './outlook';
+import type { Heading, Outlook, Step } from './outlook';
 import { Paintings } from './paintings';
-import { headingOf, reachOf, stepOutFrom, zoomToLay, type Heading } from './zoomSteps';
+import { reachOf, stepOutFrom, zoomToLay } from './zoomSteps';
 
 /** Showing a tile costs time after it is painted, in React and in the renderer. */
 const SHOWING_MS = { aTile: 1, aByte: 0.00001 };
@@ -16,6 +17,8 @@ const FURTHEST_PIXELS = 60_000;
 /** A tile enlarged more than this is too blurred to stand in for its parts. */
 const MOST_ENLARGEMENT = 4;
 const MOST_BOXES = 200;
+/** How far beyond the view tiles are laid and kept, in tiles. */
+const MARGIN = 0.5;
 /** Where a brisk zoom out will be over its next frames, as parts of the present zoom. */
 const ZOOMS_AHEAD = [0.9, 0.8, 0.7, 0.6];
 
@@ -39,8 +42,7 @@ export class Tiler {
   private anchor: Anchor = { key: 0, x: 0, y: 0, zoom: 0 };
   /** The same, unless a zoom out has begun to lay the next size of tile. */
   private newestAnchor = this.anchor;
-  private lastCamera: Camera = this.anchor;
-  private heading: Heading = 'level';
+  private step: Step = { from: this.anchor, to: this.anchor };
   private deadline = 0;
   private preparedFor: Camera | null = null;
   private unprepared: Cell[] = [];
@@ -80,7 +82,8 @@ export class Tiler {
       isCovered &&
       inView.every((cell) => this.mosaic.isCurrent(cell, visible) || this.show(cell, outlook));
 
-    this.deadline += (isResting ? budget.resting : budget.moving) - budget.changes;
+    const moving = this.heading === 'level' ? budget.panning : budget.zooming;
+    this.deadline += (isResting ? budget.resting : moving) - budget.changes;
     const isFinished =
       isWhole &&
       (this.heading !== 'out' || this.layOnTheWayOut(outlook)) &&
@@ -94,12 +97,15 @@ export class Tiler {
     return spanAt(this.anchor.zoom);
   }
 
+  private get heading(): Heading {
+    return headingOf(this.step);
+  }
+
   /** Tiles are laid afresh at steps of a zoom, and exactly once it rests. */
   private follow(outlook: Outlook): void {
     const { camera, isResting } = outlook;
-    if (isResting) this.heading = 'level';
-    else if (camera !== this.lastCamera) this.heading = headingOf(this.lastCamera, camera);
-    this.lastCamera = camera;
+    if (isResting) this.step = { from: camera, to: camera };
+    else if (camera !== this.step.to) this.step = { from: this.step.to, to: camera };
 
     const before = this.anchor;
     const zoom = isResting ? camera.zoom : zoomToLay(before.zoom, camera.zoom);
@@ -121,7 +127,7 @@ export class Tiler {
   private evict({ visible, isResting }: Outlook): void {
     if (this.heading === 'out') return;
     const { span } = this;
-    const near = grow(visible, span);
+    const near = grow(visible, span * MARGIN);
     this.mosaic.remove(({ cell, anchor }, isOutdated) => {
       const isSpent = isOutdated || cell.span > span || (isResting && anchor !== this.anchor);
       return cell.span > span * MOST_ENLARGEMENT || !overlaps(cell, isSpent ? visible : near);
@@ -177,7 +183,7 @@ export class Tiler {
 
   private neighbourhood({ visible }: Outlook): Cell[] {
     const { anchor, span } = this;
-    const cells = cellsOver(grow(visible, span / 2), span);
+    const cells = cellsOver(viewSoon(visible, this.step, span * MARGIN), span);
     const bytesEach = 4 * (span * anchor.zoom * this.device.density) ** 2;
     return cells.length * bytesEach > MOST_BITMAP_BYTES ? [] : cells;
   }

@@ -1,4 +1,4 @@
-import { MIN_ZOOM, type Camera } from '@/domain/board';
+import { MIN_ZOOM } from '@/domain/board';
 import { spanAt, TILE_PIXELS } from './grid';
 
 /** While the camera moves, tiles are enlarged this much before they are laid afresh. */
@@ -19,14 +19,4 @@ export function reachOf(laid: number): number {
 export function zoomToLay(laid: number, zoom: number): number {
   if (zoom > laid * MOST_STRETCH) return zoom;
   return zoom < reachOf(laid) ? Math.min(zoom, stepOutFrom(laid)) : laid;
-}
-
-export type Heading = 'in' | 'out' | 'level';
-
-/** A step that zooms by less than this is the tremor of two fingers that pan. */
-const LEAST_STEP = 0.015;
-
-export function headingOf(from: Camera, to: Camera): Heading {
-  if (Math.abs(to.zoom - from.zoom) < from.zoom * LEAST_STEP) return 'level';
-  return to.zoom > from.zoom ? 'in' : 'out';
 }
