@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import {
   Icon,
+  largeText,
   radius,
   size,
   space,
@@ -37,7 +38,7 @@ export function TabItem({ label, icon, selected, place, onPress }: TabItemProps)
         variant={beside ? 'strong' : 'tiny'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={largeText.pinned}
       >
         {label}
       </Text>

@@ -24,7 +24,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
   return (
     <Stack gap="lg" align="center" style={styles.frame}>
       <Avatar icon={icon} tone={tone} size={72} />
-      <Stack gap="xs">
+      <Stack gap="xs" style={styles.words}>
         <Heading align="center">{title}</Heading>
         <Text color="muted" align="center">
           {message}
@@ -36,5 +36,12 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', maxWidth: 400, padding: space.lg, paddingVertical: space.xxl },
+  words: { maxWidth: '100%' },
+  frame: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    padding: space.lg,
+    paddingVertical: space.xxl,
+  },
 });

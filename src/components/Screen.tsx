@@ -1,28 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import {
-  Heading,
-  IconButton,
-  Row,
+  largeText,
   size,
   space,
   Stack,
-  Text,
+  TextScaleLimit,
   themedStyles,
   useWideWindow,
 } from '@/design-system';
 import { OfflineBanner } from './OfflineBanner';
-import { useGoBack } from './useGoBack';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-interface ScreenProps {
-  title: string;
-  subtitle?: string;
-  /** `HeaderButton`s beside the title. */
-  actions?: ReactNode;
+interface ScreenProps extends ScreenHeaderProps {
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;
   width?: 'column' | 'wideColumn';
@@ -32,12 +24,11 @@ interface ScreenProps {
 }
 
 export function Screen(props: ScreenProps) {
-  const { title, subtitle, actions, footer, width = 'column', scroll = true, children } = props;
-  const { t } = useTranslation();
+  const { footer, width = 'column', scroll = true, children, ...header } = props;
+  const { title } = header;
   const styles = useStyles();
   const wide = useWideWindow();
   const navigation = useNavigation();
-  const goBack = useGoBack();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const isTab = navigation.getState()?.type === 'tab';
@@ -47,30 +38,12 @@ export function Screen(props: ScreenProps) {
   return (
     <SafeAreaView role="main" edges={edges} style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-        <Stack style={[column, styles.header, wide && styles.wideHeader]}>
-          <Row>
-            {!isTab && (
-              <IconButton icon={ArrowLeft} label={t('back')} onPress={goBack} style={styles.back} />
-            )}
-            <Stack gap="none" grow justify="center" style={styles.titles}>
-              <Heading
-                level={1}
-                variant={wide && isTab ? 'display' : 'title'}
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.3}
-              >
-                {title}
-              </Heading>
-              {subtitle ? (
-                <Text color="muted" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Stack>
-            {actions}
-          </Row>
-          <OfflineBanner />
-        </Stack>
+        <TextScaleLimit value={largeText.pinned}>
+          <Stack style={[column, styles.header, wide && styles.wideHeader]}>
+            <ScreenHeader {...header} isTab={isTab} />
+            <OfflineBanner />
+          </Stack>
+        </TextScaleLimit>
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
             <Stack gap="xl" style={[column, styles.content]}>
@@ -82,7 +55,9 @@ export function Screen(props: ScreenProps) {
             {children}
           </Stack>
         )}
-        {footer && <Stack style={[column, styles.footer]}>{footer}</Stack>}
+        <TextScaleLimit value={largeText.pinned}>
+          {footer && <Stack style={[column, styles.footer]}>{footer}</Stack>}
+        </TextScaleLimit>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -94,8 +69,6 @@ const useStyles = themedStyles((colors) => ({
   wideColumn: { paddingHorizontal: space.xxl },
   header: { paddingTop: space.md, paddingBottom: space.sm },
   wideHeader: { paddingTop: space.xl, paddingBottom: space.md },
-  back: { marginLeft: -space.sm },
-  titles: { minHeight: size.target },
   content: { paddingTop: space.sm, paddingBottom: space.xxl },
   footer: { paddingVertical: space.md },
 }));

@@ -74,7 +74,8 @@ export function FormSegmented<Values extends FieldValues>(props: Bound<Values> &
 type DateTimeProps = FieldProps & Pick<DateTimeFieldProps, 'mode'>;
 
 export function FormDateTime<Values extends FieldValues>(props: Bound<Values> & DateTimeProps) {
-  return <DateTimeField {...useBinding<Values, DateTimeProps>(props).control} />;
+  const { control } = useBinding<Values, DateTimeProps>(props);
+  return <DateTimeField {...control} onSubmit={props.form.submit} />;
 }
 
 export function FormSwitch<Values extends FieldValues>(props: Bound<Values> & FieldProps) {

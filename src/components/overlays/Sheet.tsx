@@ -6,12 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Heading,
   IconButton,
+  largeText,
   radius,
   Row,
   shadow,
   size,
   space,
   Stack,
+  TextScaleLimit,
   themedStyles,
   useEntrance,
   useShortWindow,
@@ -83,9 +85,12 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, wide && styles.wideFrame]}>
         <Animated.View style={[styles.panel, shape, entrance]}>
-          <Row style={[styles.titleRow, { paddingTop: padding }]}>
-            <Stack grow>
-              <Heading numberOfLines={short ? 1 : 3} maxFontSizeMultiplier={1.4}>
+          <Row align="flex-start" style={[styles.titleRow, { paddingTop: padding }]}>
+            <Stack grow justify="center" style={styles.title}>
+              <Heading
+                numberOfLines={short ? 1 : 3}
+                maxFontSizeMultiplier={largeText.byVariant.title}
+              >
                 {title}
               </Heading>
             </Stack>
@@ -97,7 +102,9 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
           ) : (
             <ScrollingBody {...props} />
           )}
-          {footer && <Stack style={styles.band}>{footer}</Stack>}
+          <TextScaleLimit value={largeText.pinned}>
+            {footer && <Stack style={styles.band}>{footer}</Stack>}
+          </TextScaleLimit>
         </Animated.View>
       </KeyboardAvoidingView>
       {above}
@@ -119,6 +126,7 @@ const useStyles = themedStyles((colors) => ({
   },
   centred: { borderRadius: radius.card },
   titleRow: { paddingLeft: space.xl, paddingRight: space.md },
+  title: { minHeight: size.target, paddingVertical: space.sm },
   band: { paddingHorizontal: space.xl, paddingVertical: space.sm },
   shrinking: { flexShrink: 1 },
   body: { borderBottomWidth: 1, borderColor: colors.surface },

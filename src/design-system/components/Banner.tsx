@@ -5,12 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
-import { useTextScale } from '../theme/textScale';
+import { useCell } from '../theme/room';
 import { useTheme } from '../theme/useTheme';
 import { radius, size, space } from '../tokens/metrics';
 import { TONES, type Tone } from './tones';
-
-const LEAST_MESSAGE_WIDTH = 200;
 
 interface BannerProps {
   message: string;
@@ -24,7 +22,7 @@ export function Banner({ message, tone = 'attention', icon, children }: BannerPr
   const { colors } = useTheme();
   const { fill, ink } = TONES[tone];
   const isError = tone === 'danger';
-  const flexBasis = LEAST_MESSAGE_WIDTH * useTextScale();
+  const besideButtons = useCell(200);
   return (
     <Row
       wrap
@@ -34,7 +32,7 @@ export function Banner({ message, tone = 'attention', icon, children }: BannerPr
       aria-live={isError ? 'assertive' : 'polite'}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      <Row gap="md" style={[styles.message, Boolean(children) && { flexBasis }]}>
+      <Row gap="md" style={[styles.message, Boolean(children) && besideButtons]}>
         <Icon glyph={icon ?? (isError ? CircleAlert : Info)} color={ink} size={size.smallIcon} />
         <Text variant="label" color={ink} style={styles.text}>
           {message}
@@ -48,5 +46,5 @@ export function Banner({ message, tone = 'attention', icon, children }: BannerPr
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.field, paddingHorizontal: space.lg, paddingVertical: space.xs },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -5,7 +5,7 @@ import { typography } from '../tokens/typography';
 import type { DateTimeFieldProps } from './DateTimeField.types';
 import { Field, useFieldBox } from './Field';
 
-export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps) {
+export function DateTimeField({ mode, value, onChange, onSubmit, ...field }: DateTimeFieldProps) {
   const { colors, dark } = useTheme();
   const box = useFieldBox(field.error);
   return (
@@ -18,6 +18,7 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
           value={value}
           max={mode === 'date' ? '9999-12-31' : undefined}
           onChange={(event) => onChange(event.target.value)}
+          onKeyDown={({ key }) => key === 'Enter' && onSubmit?.()}
           style={{ ...inputStyle, color: colors.text, colorScheme: dark ? 'dark' : 'light' }}
         />
       </View>

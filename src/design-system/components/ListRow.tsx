@@ -3,15 +3,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/Stack';
-import { Text } from '../primitives/Text';
+import { Text, TextScaleLimit } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { useCell } from '../theme/room';
 import type { ColorName } from '../tokens/colors';
 import { size, space } from '../tokens/metrics';
+import { largeText } from '../tokens/typography';
 
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Cuts short a subtitle of names, which the screen that the row opens gives in full. */
+  brief?: boolean;
   leading?: ReactNode;
   /** Shown inside the tappable area; a tappable row without it gets a chevron. */
   trailing?: ReactNode;
@@ -20,17 +24,19 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, titleColor, subtitle, leading, trailing, action, ...touch } = props;
+  const { title, titleColor, subtitle, brief, leading, trailing, action, ...touch } = props;
+  // With less room than this, what trails the words goes below them, and so does the action.
+  const cell = useCell(120);
   const content = (
     <>
-      {leading}
+      <TextScaleLimit value={largeText.pinned}>{leading}</TextScaleLimit>
       <Row wrap grow justify="flex-end" style={styles.body}>
-        <Stack gap="none" style={styles.words}>
+        <Stack gap="none" style={cell}>
           <Text variant="strong" color={titleColor} numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" numberOfLines={brief ? 2 : undefined}>
               {subtitle}
             </Text>
           ) : null}
@@ -40,32 +46,31 @@ export function ListRow(props: ListRowProps) {
     </>
   );
   return (
-    <Row gap="xs">
+    <Row wrap gap="none" justify="flex-end" style={styles.frame}>
       {touch.onPress ? (
-        <Touchable style={styles.row} {...touch}>
+        <Touchable style={[styles.row, cell]} {...touch}>
           {content}
           {trailing === undefined && !action && (
             <Icon glyph={ChevronRight} color="muted" size={size.smallIcon} />
           )}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={[styles.row, cell]}>{content}</View>
       )}
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { columnGap: space.xs },
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: size.target + space.md,
     paddingVertical: space.md,
   },
+  action: { maxWidth: '100%', paddingVertical: space.xs },
   body: { columnGap: space.md, rowGap: space.xs },
-  // With less room than this, as in large text, what trails the words goes below them.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
 });

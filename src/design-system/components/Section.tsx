@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Row, Stack } from '../primitives/Stack';
 import { Heading } from '../primitives/Text';
+import { useCell } from '../theme/room';
 
 interface SectionProps {
   title: string;
@@ -11,8 +12,8 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps) {
   return (
     <Stack gap={action ? 'xs' : 'md'}>
-      <Row>
-        <Stack grow>
+      <Row wrap gap="none" justify="flex-end">
+        <Stack style={useCell(120)}>
           <Heading>{title}</Heading>
         </Stack>
         {action}

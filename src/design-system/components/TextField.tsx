@@ -4,7 +4,7 @@ import { Icon, type Glyph } from '../primitives/Icon';
 import { atTextScale } from '../theme/textScale';
 import { useTheme } from '../theme/useTheme';
 import { size, space } from '../tokens/metrics';
-import { typography } from '../tokens/typography';
+import { largeText, typography } from '../tokens/typography';
 import { IconButton, type ButtonProps } from './Button';
 import { Field, useFieldBox, type FieldProps } from './Field';
 
@@ -16,7 +16,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, hint, error, icon, action, style, ...input } = props;
+  const { label, hideLabel, hint, error, icon, action, style, ...rest } = props;
+  const input = { maxFontSizeMultiplier: largeText.most, ...rest };
   const { colors } = useTheme();
   const look = [
     useFieldBox(error),

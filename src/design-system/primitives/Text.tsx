@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { atTextScale } from '../theme/textScale';
 import { useTheme } from '../theme/useTheme';
 import type { ColorName } from '../tokens/colors';
-import { typography, type TextVariant } from '../tokens/typography';
+import { largeText, typography, type TextVariant } from '../tokens/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -17,7 +17,8 @@ export const TextScaleLimit = createContext<number | undefined>(undefined);
 export function Text({ variant = 'body', color = 'text', align, style, ...rest }: TextProps) {
   const { colors } = useTheme();
   const look = [typography[variant], { color: colors[color], textAlign: align }, style];
-  const props = { maxFontSizeMultiplier: use(TextScaleLimit), ...rest };
+  const limit = use(TextScaleLimit) ?? largeText.byVariant[variant] ?? largeText.most;
+  const props = { maxFontSizeMultiplier: limit, ...rest };
   return <NativeText style={atTextScale(look, props)} {...props} />;
 }
 

@@ -22,3 +22,11 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** How many times its size text may grow to. Titles are large already, so they grow less. */
+export const largeText = {
+  most: 2,
+  /** In what cannot scroll out of the way: headers, footers, bars and grids. */
+  pinned: 1.3,
+  byVariant: { display: 1.3, title: 1.5, heading: 1.8 } as Partial<Record<TextVariant, number>>,
+};

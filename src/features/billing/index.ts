@@ -3,7 +3,7 @@ export { BalanceBadge, BalanceSummary, Standing } from './components/BalanceFigu
 export { CurrencyTabs } from './components/CurrencyTabs';
 export { DefaultPackageSelect } from './components/DefaultPackageSelect';
 export { EndLessonDialog } from './components/EndLessonDialog';
-export { EntryRow, ReverseButton } from './components/EntryRow';
+export { EntryRow } from './components/EntryRow';
 export { ExportButton } from './components/ExportButton';
 export { Figures } from './components/Figures';
 export { CURRENCY_CHOICES } from './components/FormAmount';
@@ -11,6 +11,7 @@ export { FormPackage } from './components/FormPackage';
 export { LessonBilling } from './components/LessonBilling';
 export { PeriodFields } from './components/PeriodFields';
 export { RecordRow } from './components/RecordRow';
+export { ReverseButton } from './components/ReverseButton';
 export { useMayPostFor, useSeesBalances } from './hooks/useBalances';
 export { useContactName } from './hooks/useContactName';
 export { useCsvExport } from './hooks/useCsvExport';

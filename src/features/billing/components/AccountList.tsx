@@ -25,6 +25,7 @@ function AccountRow({ account: { payer, balances, childNames } }: { account: Pay
     <ListRow
       title={title}
       subtitle={forFamily && payer.kind === 'student' ? payer.name : childNames.join(', ')}
+      brief
       leading={useWideWindow() && <Avatar name={title} />}
       trailing={
         standings.length > 0 ? (
@@ -71,4 +72,4 @@ export function AccountList({ accounts }: { accounts: readonly PayerAccount[] })
   );
 }
 
-const styles = StyleSheet.create({ standings: { maxWidth: '48%' } });
+const styles = StyleSheet.create({ standings: { maxWidth: '100%' } });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, DateTimeField, Row, Segmented, Stack, Text } from '@/design-system';
+import { Banner, DateTimeField, Row, Segmented, Stack, Text, useCell } from '@/design-system';
 import { describeFieldError } from '@/services/i18n';
 import { useDateFormats } from '@/state/session';
 import type { Ending } from '../hooks/useEnding';
@@ -12,6 +12,7 @@ const EDGES = [
 export function BilledTime({ ending, plannedMinutes }: { ending: Ending; plannedMinutes: number }) {
   const { t } = useTranslation('billing');
   const formats = useDateFormats();
+  const cell = useCell(128);
   const { offers, span, fault } = ending;
 
   return (
@@ -35,9 +36,9 @@ export function BilledTime({ ending, plannedMinutes }: { ending: Ending; planned
           }
         />
       )}
-      <Row gap="md">
+      <Row wrap gap="md">
         {EDGES.map(([edge, label]) => (
-          <Stack key={edge} grow>
+          <Stack key={edge} style={cell}>
             <DateTimeField
               mode="time"
               label={t(label)}

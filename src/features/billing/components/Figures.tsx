@@ -1,13 +1,13 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card, Row, space, Text, type ColorName } from '@/design-system';
+import { StyleSheet } from 'react-native';
+import { Card, Row, space, Text, useScaledWidth, type ColorName } from '@/design-system';
 
 const CHARACTER_WIDTH = 14;
 const USUAL_LENGTH = 8;
 
 /** Cards are equally wide, unless a long amount needs more. */
-function roomFor(values: string[], fontScale: number) {
+function roomFor(values: string[], characterWidth: number) {
   const characters = Math.max(USUAL_LENGTH, ...values.map(({ length }) => length));
-  return { flexBasis: characters * CHARACTER_WIDTH * fontScale + space.xxl };
+  return { flexBasis: characters * characterWidth + space.xxl };
 }
 
 export interface Figure {
@@ -19,7 +19,7 @@ export interface Figure {
 
 /** Headline numbers, side by side as far as they fit. */
 export function Figures({ figures }: { figures: readonly Figure[] }) {
-  const { fontScale } = useWindowDimensions();
+  const characterWidth = useScaledWidth(CHARACTER_WIDTH);
   return (
     <Row wrap gap="md" align="stretch">
       {figures.map(({ label, values, color }) => (
@@ -28,7 +28,7 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
           gap="none"
           role="group"
           aria-label={label}
-          style={[styles.figure, roomFor(values, fontScale)]}
+          style={[styles.figure, roomFor(values, characterWidth)]}
         >
           <Text variant="label" color="muted">
             {label}

@@ -2,7 +2,7 @@ import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormSelect, FormText, type SchemaForm } from '@/components';
-import { Row, Stack, type Choice } from '@/design-system';
+import { Field, Row, Stack, type Choice } from '@/design-system';
 import { CURRENCIES } from '@/domain/billing/money';
 
 export const CURRENCY_CHOICES: Choice[] = [...CURRENCIES].map(([code, { name }]) => ({
@@ -21,31 +21,34 @@ interface FormAmountProps<Values extends FieldValues> {
 }
 
 export function FormAmount<Values extends FieldValues>(props: FormAmountProps<Values>) {
-  const { form, label, fixedCurrency, ...input } = props;
+  const { form, label, hint, fixedCurrency, ...input } = props;
   const { t } = useTranslation('billing');
+  const name = label ?? t('amount');
   return (
-    <Row gap="md" align="flex-start">
-      <Stack grow>
-        <FormText
-          form={form}
-          name={'amount' as FieldPath<Values>}
-          label={label ?? t('amount')}
-          inputMode="decimal"
-          autoComplete="off"
-          selectTextOnFocus
-          {...input}
-        />
-      </Stack>
-      <Stack style={styles.currency}>
-        <FormSelect
-          form={form}
-          name={'currency' as FieldPath<Values>}
-          label={t('currency')}
-          choices={CURRENCY_CHOICES}
-          disabled={fixedCurrency}
-        />
-      </Stack>
-    </Row>
+    <Field hideLabel label={name} hint={hint}>
+      <Row gap="md" align="flex-start">
+        <Stack grow>
+          <FormText
+            form={form}
+            name={'amount' as FieldPath<Values>}
+            label={name}
+            inputMode="decimal"
+            autoComplete="off"
+            selectTextOnFocus
+            {...input}
+          />
+        </Stack>
+        <Stack style={styles.currency}>
+          <FormSelect
+            form={form}
+            name={'currency' as FieldPath<Values>}
+            label={t('currency')}
+            choices={CURRENCY_CHOICES}
+            disabled={fixedCurrency}
+          />
+        </Stack>
+      </Row>
+    </Field>
   );
 }
 

@@ -3,7 +3,8 @@ import { Loaded, ShowMore, usePagedLists } from '@/components';
 import { ListCard } from '@/design-system';
 import { isReversed, withRunningTotals, type Balance } from '@/domain/billing/ledger';
 import { entriesIn } from '@/services/api/billing.api';
-import { EntryRow, ReverseButton } from './EntryRow';
+import { EntryRow } from './EntryRow';
+import { ReverseButton } from './ReverseButton';
 
 /** One currency's entries, newest first, each with the balance that it left. */
 export function Ledger({ balance, mayPost }: { balance: Balance; mayPost: boolean }) {

@@ -1,8 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Select } from '@/components';
-import { DateTimeField, Row, Stack } from '@/design-system';
+import { DateTimeField, Row, Stack, useCell } from '@/design-system';
 import { PERIOD_PRESETS, periodSchema, type PeriodPreset } from '@/domain/billing/period';
 import { describeFieldError } from '@/services/i18n';
 import type { PeriodChoice } from '../hooks/usePeriod';
@@ -13,10 +12,11 @@ const CHOICES = [...(Object.keys(PERIOD_PRESETS) as PeriodPreset[]), 'custom' as
 export function PeriodFields({ choice, children }: { choice: PeriodChoice; children?: ReactNode }) {
   const { t } = useTranslation('billing');
   const { typed } = choice;
+  const cell = useCell(168);
   const issues = periodSchema.safeParse(typed).error?.issues;
 
   const dates = (['from', 'to'] as const).map((end) => (
-    <Stack key={end} style={styles.field}>
+    <Stack key={end} style={cell}>
       <DateTimeField
         mode="date"
         label={t(`period.${end}`)}
@@ -30,7 +30,7 @@ export function PeriodFields({ choice, children }: { choice: PeriodChoice; child
   return (
     <Stack>
       <Row wrap gap="md" align="flex-start">
-        <Stack style={styles.field}>
+        <Stack style={cell}>
           <Select
             label={t('period.label')}
             choices={CHOICES.map((value) => ({ value, label: t(`period.${value}`) }))}
@@ -38,7 +38,7 @@ export function PeriodFields({ choice, children }: { choice: PeriodChoice; child
             onChange={choice.choose}
           />
         </Stack>
-        {Children.map(children, (field) => field && <Stack style={styles.field}>{field}</Stack>)}
+        {Children.map(children, (field) => field && <Stack style={cell}>{field}</Stack>)}
       </Row>
       {choice.preset === 'custom' && (
         <Row wrap gap="md" align="flex-start">
@@ -48,5 +48,3 @@ export function PeriodFields({ choice, children }: { choice: PeriodChoice; child
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 168 } });

@@ -5,15 +5,13 @@ import { Stack, Text } from '@/design-system';
 import { entryReason, postEntry } from '@/domain/billing/contracts';
 import type { Entry } from '@/domain/billing/ledger';
 import { useServerCall } from '@/services/api/hooks';
-import { dotted } from '@/services/i18n/dotted';
-import { signedMoney } from '@/services/i18n/money';
 import { showToast } from '@/state/toast';
-import { entryLabel, ledgerDate } from '../wording';
+import { EntryRow } from './EntryRow';
 
 const schema = z.object({ note: entryReason });
 
 export function ReversalDialog({ entry, onClose }: { entry: Entry; onClose: () => void }) {
-  const { id, kind, amountMinor, currency, date } = entry;
+  const { id, kind } = entry;
   const { t } = useTranslation('billing');
   const post = useServerCall(postEntry).mutateAsync;
   const form = useSchemaForm(schema, { note: t('reversal.usualReason') }, async ({ note }) => {
@@ -25,13 +23,9 @@ export function ReversalDialog({ entry, onClose }: { entry: Entry; onClose: () =
 
   return (
     <FormDialog title={action} submitLabel={action} form={form} onClose={onClose}>
-      <Stack gap="xs">
-        <Text variant="strong">
-          {dotted(entryLabel(entry), ledgerDate(date), signedMoney(amountMinor, currency))}
-        </Text>
-        <Text color="muted">
-          {t('reversal.effect', { amount: signedMoney(-amountMinor, currency) })}
-        </Text>
+      <Stack gap="none">
+        <EntryRow entry={entry} />
+        <Text color="muted">{t('reversal.effect')}</Text>{' '}
       </Stack>
       <FormText form={form} name="note" label={t('reason')} selectTextOnFocus />
     </FormDialog>

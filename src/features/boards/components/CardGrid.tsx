@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, useWideWindow } from '@/design-system';
+import { space, useScaledWidth, useWideWindow } from '@/design-system';
 
 const NARROWEST_CELL = 210;
-const FEWEST_COLUMNS = 2;
+/** Cards may be this narrow, rather than stand in one column. */
+const NARROWEST_OF_TWO = 130;
 const HALF_GAP = space.md / 2;
 /** In per cent: a hair under the whole, so that rounding never wraps a row's last card. */
 const ROW = 99.9;
@@ -14,7 +15,9 @@ interface CardGridProps<Item> {
 }
 
 export function CardGrid<Item extends { id: string }>({ items, children }: CardGridProps<Item>) {
-  const [columns, setColumns] = useState(useWideWindow() ? 4 : FEWEST_COLUMNS);
+  const [columns, setColumns] = useState(useWideWindow() ? 4 : 2);
+  const narrowest = useScaledWidth(NARROWEST_CELL);
+  const roomForTwo = 2 * useScaledWidth(NARROWEST_OF_TWO);
   return (
     <View
       role="list"
@@ -22,7 +25,8 @@ export function CardGrid<Item extends { id: string }>({ items, children }: CardG
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen under another has no width.
         if (layout.width === 0) return;
-        setColumns(Math.max(FEWEST_COLUMNS, Math.floor(layout.width / NARROWEST_CELL)));
+        const fewest = layout.width >= roomForTwo ? 2 : 1;
+        setColumns(Math.max(fewest, Math.floor(layout.width / narrowest)));
       }}
     >
       {items.map((item) => (

@@ -4,7 +4,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useToday } from '@/components/useNow';
-import { Button, Heading, IconButton, Row, Segmented, Stack, useTheme } from '@/design-system';
+import {
+  Button,
+  Heading,
+  IconButton,
+  largeText,
+  Row,
+  Segmented,
+  Stack,
+  TextScaleLimit,
+  useTheme,
+} from '@/design-system';
 import { stepPeriod, VIEWS, type Period } from '@/domain/lessons/period';
 
 interface CalendarToolbarProps {
@@ -27,32 +37,36 @@ export function CalendarToolbar({
   const today = useToday();
   const step = (steps: number) => () => onChange(stepPeriod(period, steps));
   return (
-    <Row wrap>
-      <Row gap="none" style={styles.period}>
-        <Row grow>
-          <Heading aria-live="polite" style={styles.title}>
-            {title}
-          </Heading>
-          {loading && <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />}
+    <TextScaleLimit value={largeText.pinned}>
+      <Row wrap>
+        <Row gap="none" style={styles.period}>
+          <Row grow>
+            <Heading aria-live="polite" style={styles.title}>
+              {title}
+            </Heading>
+            {loading && (
+              <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
+            )}
+          </Row>
+          <IconButton icon={ChevronLeft} label={t(`previous.${period.view}`)} onPress={step(-1)} />
+          <Button
+            variant="quiet"
+            label={t('today')}
+            onPress={() => onChange({ ...period, date: today.date })}
+          />
+          <IconButton icon={ChevronRight} label={t(`next.${period.view}`)} onPress={step(1)} />
         </Row>
-        <IconButton icon={ChevronLeft} label={t(`previous.${period.view}`)} onPress={step(-1)} />
-        <Button
-          variant="quiet"
-          label={t('today')}
-          onPress={() => onChange({ ...period, date: today.date })}
-        />
-        <IconButton icon={ChevronRight} label={t(`next.${period.view}`)} onPress={step(1)} />
+        <Stack style={styles.control}>
+          <Segmented
+            label={t('view')}
+            choices={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+            value={period.view}
+            onChange={(view) => onChange({ ...period, view })}
+          />
+        </Stack>
+        {filter && <Stack style={styles.control}>{filter}</Stack>}
       </Row>
-      <Stack style={styles.control}>
-        <Segmented
-          label={t('view')}
-          choices={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
-          value={period.view}
-          onChange={(view) => onChange({ ...period, view })}
-        />
-      </Stack>
-      {filter && <Stack style={styles.control}>{filter}</Stack>}
-    </Row>
+    </TextScaleLimit>
   );
 }
 

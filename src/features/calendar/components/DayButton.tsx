@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radius, Row, size, space, Text, themedStyles, Touchable } from '@/design-system';
+import {
+  largeText,
+  radius,
+  Row,
+  size,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+} from '@/design-system';
 import { dayOfMonth } from '@/domain/time';
 import { longDayOf, weekdayOf } from '../labels';
 
@@ -22,7 +31,7 @@ export function DayNumber({ date, isToday, chosen, faint }: DayNumberProps) {
       <Text
         variant={faint ? 'body' : 'strong'}
         color={chosen ? 'onPrimary' : isToday ? 'onAccent' : ordinary}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={largeText.pinned}
       >
         {dayOfMonth(date)}
       </Text>
@@ -47,7 +56,7 @@ export function DayButton({ lessonCount, withWeekday, withDots, onPress, ...day 
       style={styles.button}
     >
       {withWeekday && (
-        <Text variant="tiny" color="muted" maxFontSizeMultiplier={1.3}>
+        <Text variant="tiny" color="muted" maxFontSizeMultiplier={largeText.pinned}>
           {weekdayOf(day.date)}
         </Text>
       )}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDateTime, FormDialog, FormSelect, Loaded, useSchemaForm } from '@/components';
-import { Banner, Row, Stack } from '@/design-system';
+import { Banner, Row, Stack, useCell } from '@/design-system';
 import { documentId } from '@/domain/fields';
 import { isAhead, type Lesson } from '@/domain/lessons/lesson';
 import { holidaySchema, type Holiday } from '@/domain/lessons/series';
@@ -37,6 +37,7 @@ export function HolidayDialog({ teacherId, firstDay, onClose }: HolidayDialogPro
   const { t } = useTranslation('calendar', { keyPrefix: 'holiday' });
   const { database } = useServices();
   const { timeZone } = useDateFormats();
+  const cell = useCell(150);
   const students = useStudentChoices();
   const cancel = useCancelLessons(onClose);
   const staff = useStaff();
@@ -64,9 +65,9 @@ export function HolidayDialog({ teacherId, firstDay, onClose }: HolidayDialogPro
       submitLabel={t('confirm')}
       onClose={onClose}
     >
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         {(['from', 'to'] as const).map((end) => (
-          <Stack key={end} grow>
+          <Stack key={end} style={cell}>
             <FormDateTime form={form} name={end} mode="date" label={t(end)} />
           </Stack>
         ))}

@@ -1,5 +1,14 @@
 import { useToday } from '@/components/useNow';
-import { Card, Divider, Row, space, Text, themedStyles, useWideWindow } from '@/design-system';
+import {
+  Card,
+  Divider,
+  largeText,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  useWideWindow,
+} from '@/design-system';
 import type { Stretch } from '@/domain/lessons/dayLayout';
 import { daysOfWeek } from '@/domain/lessons/period';
 import type { ViewProps } from '../view';
@@ -61,6 +70,7 @@ export function HoursView({ period, weeks, days, teacherId, swipe, onChange }: V
               variant="tiny"
               align="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={largeText.pinned}
               style={styles.teacher}
             >
               {column.teacherName}

@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { radius, space, Text, Touchable, typography, useTheme } from '@/design-system';
+import {
+  largeText,
+  radius,
+  space,
+  Text,
+  Touchable,
+  typography,
+  useTextScale,
+  useTheme,
+} from '@/design-system';
 import { standingOf, type Lesson } from '@/domain/lessons/lesson';
 import { timesOf, type LessonLabel } from '@/features/lessons';
 import { dotted } from '@/services/i18n/dotted';
@@ -30,8 +39,9 @@ export function LessonBlock({ lesson, label, now, width, height, onLongPress }: 
   const times = timesOf(lesson, formats);
   const standing = t(`standing.${standingOf(lesson, now)}`);
   const narrow = width < NARROW;
-  const room = Math.max(1, Math.floor((height - 2 * PADDING) / typography.tiny.lineHeight));
-  const lines = narrow ? label.name.split(' ') : [label.name, times, label.detail];
+  const lineHeight = typography.tiny.lineHeight * Math.min(useTextScale(), largeText.pinned);
+  const room = Math.max(1, Math.floor((height - 2 * PADDING) / lineHeight));
+  const lines = narrow ? label.name.split(' ', 2) : [label.name, times, label.detail];
 
   return (
     <Touchable
@@ -50,7 +60,7 @@ export function LessonBlock({ lesson, label, now, width, height, onLongPress }: 
           variant="tiny"
           color={ink}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={largeText.pinned}
           style={[row > 0 && styles.quiet, lesson.state === 'cancelled' && styles.struck]}
         >
           {line}

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useNow, useToday } from '@/components/useNow';
-import { Card, Row, space, Stack, Text, useWideWindow } from '@/design-system';
+import {
+  Card,
+  largeText,
+  Row,
+  space,
+  Stack,
+  Text,
+  TextScaleLimit,
+  useCell,
+  useWideWindow,
+} from '@/design-system';
 import { daysOfWeek } from '@/domain/lessons/period';
 import { monthOfDate } from '@/domain/time';
 import { useMayScheduleFor } from '../hooks/useMayScheduleFor';
@@ -44,21 +54,23 @@ export function MonthView(props: ViewProps) {
   return (
     <ScrollView tabIndex={0} style={styles.scroller}>
       <Row wrap gap="lg" align="flex-start" style={styles.content}>
-        <Card gap="none" style={styles.month} {...swipe}>
-          <Row gap="none" aria-hidden>
-            {daysOfWeek(weeks[0] ?? period.date).map((date) => (
-              <Text key={date} variant="tiny" color="muted" align="center" style={styles.weekday}>
-                {weekdayOf(date)}
-              </Text>
-            ))}
-          </Row>
-          {weeks.map((week) => (
-            <Row key={week} gap="none" align="stretch">
-              {daysOfWeek(week).map(cellOf)}
+        <TextScaleLimit value={largeText.pinned}>
+          <Card gap="none" style={styles.month} {...swipe}>
+            <Row gap="none" aria-hidden>
+              {daysOfWeek(weeks[0] ?? period.date).map((date) => (
+                <Text key={date} variant="tiny" color="muted" align="center" style={styles.weekday}>
+                  {weekdayOf(date)}
+                </Text>
+              ))}
             </Row>
-          ))}
-        </Card>
-        <Stack style={styles.agenda}>
+            {weeks.map((week) => (
+              <Row key={week} gap="none" align="stretch">
+                {daysOfWeek(week).map(cellOf)}
+              </Row>
+            ))}
+          </Card>
+        </TextScaleLimit>
+        <Stack style={useCell(300)}>
           <DayAgenda {...props} />
         </Stack>
       </Row>
@@ -72,5 +84,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   month: { flexGrow: 100, flexShrink: 1, flexBasis: 600, padding: space.sm, userSelect: 'none' },
   weekday: { flex: 1, paddingVertical: space.sm },
-  agenda: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '@/components/useNow';
-import { Avatar, Button, Card, Heading, Row, Stack, Text } from '@/design-system';
+import { Avatar, Button, Card, Heading, Row, Stack, Text, useCell } from '@/design-system';
 import { isAhead, type Lesson } from '@/domain/lessons/lesson';
 import type { Contact } from '@/domain/people/contact';
 import { LessonRow } from '@/features/lessons';
@@ -16,11 +16,13 @@ export function ChildCard({ child, lessons }: { child: Contact; lessons: Lesson[
   const now = useNow();
   const next = lessons.filter((one) => one.studentIds.includes(studentId) && isAhead(one, now));
   return (
-    <Card style={styles.card}>
+    <Card style={useCell(320)}>
       <Row gap="md">
         <Avatar name={name} />
         <Stack grow>
-          <Heading level={3}>{name}</Heading>
+          <Heading level={3} numberOfLines={3}>
+            {name}
+          </Heading>
         </Stack>
       </Row>
       <Stack gap="none" style={styles.lessons}>
@@ -48,6 +50,5 @@ export function ChildCard({ child, lessons }: { child: Contact; lessons: Lesson[
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   lessons: { flexGrow: 1 },
 });

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNow, useToday } from '@/components/useNow';
-import { Badge, Button, Card, Heading, Row, Stack, Text, themedStyles } from '@/design-system';
+import {
+  Badge,
+  Button,
+  Card,
+  Heading,
+  Row,
+  Stack,
+  Text,
+  themedStyles,
+  useCell,
+} from '@/design-system';
 import type { Lesson } from '@/domain/lessons/lesson';
 import { MINUTE_MS } from '@/domain/time';
 import { EnterButton, timesOf, useLessonLabels } from '@/features/lessons';
@@ -30,7 +40,7 @@ export function NextLesson({ lesson }: { lesson: Lesson }) {
   return (
     <Card style={styles.card}>
       <Row wrap gap="lg" align="flex-end">
-        <Stack gap="xs" align="flex-start" style={styles.words}>
+        <Stack gap="xs" align="flex-start" style={useCell(260, 100)}>
           <Badge tone="live" label={nearness} />
           <Heading variant="title" numberOfLines={2}>
             {name}
@@ -40,8 +50,8 @@ export function NextLesson({ lesson }: { lesson: Lesson }) {
             {dotted(detail, t(lesson.withCall ? 'withCall' : 'inPerson'))}
           </Text>
         </Stack>
-        <Row style={styles.buttons}>
-          <Stack grow>
+        <Row wrap justify="center" style={useCell(220)}>
+          <Stack style={useCell(110)}>
             <EnterButton lesson={lesson} />
           </Stack>
           <Button
@@ -57,6 +67,4 @@ export function NextLesson({ lesson }: { lesson: Lesson }) {
 
 const useStyles = themedStyles((colors) => ({
   card: { backgroundColor: colors.accentTint },
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: 260 },
-  buttons: { flexGrow: 1, flexBasis: 220 },
 }));

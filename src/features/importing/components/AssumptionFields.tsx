@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Select } from '@/components';
-import { Field, Row, Segmented, Stack } from '@/design-system';
+import { Field, Row, Segmented, Stack, useCell } from '@/design-system';
 import { basisSchema } from '@/domain/billing/ratePackage';
 import type { Assumptions } from '@/domain/importing/readRow';
 import { CURRENCY_CHOICES } from '@/features/billing';
@@ -13,9 +12,10 @@ interface AssumptionFieldsProps {
 
 export function AssumptionFields({ assumed, onChange }: AssumptionFieldsProps) {
   const { t } = useTranslation(['importing', 'billing']);
+  const cell = useCell(260);
   return (
     <Row wrap gap="lg" align="flex-start">
-      <Stack style={styles.field}>
+      <Stack style={cell}>
         <Select
           label={t('assumed.currency')}
           choices={CURRENCY_CHOICES}
@@ -23,7 +23,7 @@ export function AssumptionFields({ assumed, onChange }: AssumptionFieldsProps) {
           onChange={(currency) => onChange({ ...assumed, currency })}
         />
       </Stack>
-      <Stack style={styles.field}>
+      <Stack style={cell}>
         <Field label={t('assumed.basis')}>
           <Segmented
             label={t('assumed.basis')}
@@ -39,5 +39,3 @@ export function AssumptionFields({ assumed, onChange }: AssumptionFieldsProps) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 260 } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner, Screen, useDiscardGuard } from '@/components';
-import { Card, Row, Stack, useWideWindow } from '@/design-system';
+import { Card, Row, Stack, useCell, useWideWindow } from '@/design-system';
 import { AppError } from '@/domain/errors';
 import type { BookingForm } from '../bookingForm';
 import type { Plan } from '../hooks/useClashes';
@@ -42,13 +42,12 @@ export function BookingScreen({ title, form, plan, buttons, children }: BookingS
 
 export function FieldCard({ children }: { children: ReactNode }) {
   return (
-    <Card gap="lg" style={styles.card}>
+    <Card gap="lg" style={useCell(300)}>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   wideButtons: { alignSelf: 'flex-end', minWidth: 400 },
 });

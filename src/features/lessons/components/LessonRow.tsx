@@ -62,6 +62,7 @@ export function LessonRow({ lesson, hideDay, byTitle, note, action }: LessonRowP
     <ListRow
       title={name}
       subtitle={note ?? dotted(when, detail)}
+      brief={!note}
       leading={hideDay ? <Hour lesson={lesson} /> : <DateTile lesson={lesson} />}
       trailing={action ? undefined : badge}
       action={action}

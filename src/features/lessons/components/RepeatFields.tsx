@@ -2,9 +2,8 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import X from 'lucide-react-native/icons/x';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { FormDateTime } from '@/components';
-import { Button, Field, IconButton, Row, Segmented, Stack } from '@/design-system';
+import { Button, Field, IconButton, Row, Segmented, Stack, useCell } from '@/design-system';
 import { lessonDate, MOST_HOLIDAYS, type Repeat } from '@/domain/lessons/series';
 import { shiftDate } from '@/domain/time';
 import { useDateFormats } from '@/state/session';
@@ -16,6 +15,7 @@ const TERM_DAYS = 11 * 7;
 
 function TermFields({ form }: { form: BookingForm }) {
   const { t } = useTranslation('lessons', { keyPrefix: 'form' });
+  const day = useCell(150);
   const formats = useDateFormats();
   const holidays = useFieldArray({ control: form.control, name: 'repeat.holidays' });
   const starts = draftStarts(form.watch());
@@ -29,7 +29,7 @@ function TermFields({ form }: { form: BookingForm }) {
         <Row key={id} gap="xs" align="flex-end">
           <Row wrap grow gap="md" align="flex-start">
             {(['from', 'to'] as const).map((end) => (
-              <Stack key={end} style={styles.day}>
+              <Stack key={end} style={day}>
                 <FormDateTime
                   form={form}
                   name={`repeat.holidays.${index}.${end}`}
@@ -86,5 +86,3 @@ export function RepeatFields({ form, lastTerm }: { form: BookingForm; lastTerm: 
     </>
   );
 }
-
-const styles = StyleSheet.create({ day: { flexGrow: 1, flexBasis: 150 } });

@@ -1,10 +1,9 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { FormDateTime, FormSelect, FormText } from '@/components';
 import { useToday } from '@/components/useNow';
 import { useStudents } from '@/components/useStudents';
-import { Banner, Row, Stack } from '@/design-system';
+import { Banner, Row, Stack, useCell } from '@/design-system';
 import { placeOf } from '@/domain/time';
 import { useDateFormats } from '@/state/session';
 import { draftStarts, type BookingForm } from '../bookingForm';
@@ -40,7 +39,7 @@ export function WhenFields({ form }: { form: BookingForm }) {
   return (
     <>
       <Row wrap gap="md" align="flex-start">
-        <Stack style={styles.date}>
+        <Stack style={useCell(160)}>
           <FormDateTime
             form={form}
             name="date"
@@ -49,11 +48,11 @@ export function WhenFields({ form }: { form: BookingForm }) {
             hint={isPast ? t('past') : undefined}
           />
         </Stack>
-        <Row gap="md" align="flex-start" style={styles.hours}>
-          <Stack grow style={styles.time}>
+        <Row wrap gap="md" align="flex-start" style={useCell(250)}>
+          <Stack style={useCell(135, 1.5)}>
             <FormDateTime form={form} name="time" mode="time" label={t('time')} />
           </Stack>
-          <Stack grow>
+          <Stack style={useCell(80)}>
             <FormText
               form={form}
               name="plannedMinutes"
@@ -84,9 +83,3 @@ export function WhenFields({ form }: { form: BookingForm }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 160 },
-  time: { flex: 1.5 },
-  hours: { flexGrow: 1, flexBasis: 250 },
-});

@@ -7,13 +7,14 @@ import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, ListCard, ListRow, Row, Section } from '@/design-system';
+import { Avatar, ListCard, ListRow, Row, Section, useCell } from '@/design-system';
 import { useOpenTab } from '@/navigation';
 
 export function TeamTools() {
   const { t } = useTranslation('organisation');
   const { navigate } = useNavigation();
   const openTab = useOpenTab();
+  const cell = useCell(300);
   const tools = [
     { name: 'Team', icon: Users, open: () => navigate('Team') },
     { name: 'Calendar', icon: CalendarDays, open: () => openTab('Calendar') },
@@ -27,7 +28,7 @@ export function TeamTools() {
     <Section title={t('tools.title')}>
       <Row wrap gap="md" align="stretch">
         {tools.map(({ name, icon, open }) => (
-          <ListCard key={name} style={styles.tool}>
+          <ListCard key={name} style={[styles.tool, cell]}>
             <ListRow
               title={t(`tools.${name}.title`)}
               subtitle={t(`tools.${name}.about`)}
@@ -42,5 +43,5 @@ export function TeamTools() {
 }
 
 const styles = StyleSheet.create({
-  tool: { flexGrow: 1, flexShrink: 1, flexBasis: 300, justifyContent: 'center' },
+  tool: { justifyContent: 'center' },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ShowMore, usePagedRows } from '@/components';
-import { ListCard, ListRow, Row, Stack, Text } from '@/design-system';
+import { ListCard, ListRow, Row, Stack, Text, useRoomFor } from '@/design-system';
 import { payerOf } from '@/domain/people/contact';
 import type { DirectoryEntry } from '@/domain/people/directory';
 import { BalanceBadge } from '@/features/billing';
@@ -19,7 +19,7 @@ function ContactRow(props: DirectoryEntry & Assignment) {
   const { contact, relatives, packageName, teacherNames } = props;
   const { t } = useTranslation('people');
   const navigation = useNavigation();
-  const inColumns = useWindowDimensions().width >= COLUMNS_FROM;
+  const inColumns = useRoomFor(COLUMNS_FROM);
   const balance = (
     <BalanceBadge
       payer={{ id: payerOf(contact), practiceId: contact.practiceId }}
@@ -37,6 +37,7 @@ function ContactRow(props: DirectoryEntry & Assignment) {
         family || contact.email,
         !inColumns && teacherNames,
       )}
+      brief
       leading={<ContactAvatar contact={contact} />}
       trailing={
         inColumns ? (

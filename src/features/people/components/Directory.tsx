@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, SearchField } from '@/components';
-import { Row, Segmented, Stack, useWideWindow } from '@/design-system';
+import { Row, Segmented, size, Stack, useRoomFor } from '@/design-system';
 import type { ContactKind } from '@/domain/people/contact';
 import { lookUp, SHELVES, type DirectoryEntry, type Shelf } from '@/domain/people/directory';
 import { ContactList } from './ContactList';
@@ -16,7 +16,7 @@ interface DirectoryProps {
 
 export function Directory({ directory, onAdd }: DirectoryProps) {
   const { t } = useTranslation('people');
-  const wide = useWideWindow();
+  const wide = useRoomFor(size.wideWindow);
   const [shelf, setShelf] = useState<Shelf>('student');
   const [search, setSearch] = useState('');
   const found = lookUp(directory, shelf, search);

@@ -1,6 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, Heading, radius, Row, space, Text, themedStyles } from '@/design-system';
+import {
+  Card,
+  Heading,
+  largeText,
+  radius,
+  Row,
+  space,
+  Text,
+  TextScaleLimit,
+  themedStyles,
+  useScaledWidth,
+} from '@/design-system';
 import { ledgerDate } from '@/features/billing';
 
 const FEWEST_BARS = 6;
@@ -27,43 +38,46 @@ export function MonthChart(props: { title: string; bars: readonly Bar[] }) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const tallest = bars.reduce((best, bar) => (bar.value > best.value ? bar : best));
+  const character = useScaledWidth(CHARACTER);
   const room = width / bars.length;
-  const showsValues = room >= tallest.text.length * CHARACTER;
-  const labelEvery = Math.ceil((4 * CHARACTER) / Math.max(1, room));
+  const showsValues = room >= tallest.text.length * character;
+  const labelEvery = Math.ceil((4 * character) / Math.max(1, room));
 
   return (
     <Card>
       <Heading>{props.title}</Heading>
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {!showsValues && (
-          <View aria-hidden style={styles.scale}>
-            <Text variant="tiny" color="muted">
-              {tallest.text}
-            </Text>
-          </View>
-        )}
-        <Row gap="none" align="flex-start">
-          {bars.map(({ month, value, text }, index) => (
-            <View
-              key={month}
-              accessible
-              role="img"
-              aria-label={`${ledgerDate(month, 'month')}: ${text}`}
-              style={styles.column}
-            >
-              <View style={styles.plot}>
-                {showsValues && value > 0 && <Text variant="tiny">{text}</Text>}
-                <View style={[styles.bar, { height: (HEIGHT * value) / (tallest.value || 1) }]} />
-              </View>
-              {(bars.length - 1 - index) % labelEvery === 0 && (
-                <Text variant="tiny" color="muted" align="center" style={styles.month}>
-                  {ledgerDate(month, 'shortMonth')}
-                </Text>
-              )}
+      <TextScaleLimit value={largeText.pinned}>
+        <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          {!showsValues && (
+            <View aria-hidden style={styles.scale}>
+              <Text variant="tiny" color="muted">
+                {tallest.text}
+              </Text>
             </View>
-          ))}
-        </Row>
-      </View>
+          )}
+          <Row gap="none" align="flex-start">
+            {bars.map(({ month, value, text }, index) => (
+              <View
+                key={month}
+                accessible
+                role="img"
+                aria-label={`${ledgerDate(month, 'month')}: ${text}`}
+                style={styles.column}
+              >
+                <View style={styles.plot}>
+                  {showsValues && value > 0 && <Text variant="tiny">{text}</Text>}
+                  <View style={[styles.bar, { height: (HEIGHT * value) / (tallest.value || 1) }]} />
+                </View>
+                {(bars.length - 1 - index) % labelEvery === 0 && (
+                  <Text variant="tiny" color="muted" align="center" style={styles.month}>
+                    {ledgerDate(month, 'shortMonth')}
+                  </Text>
+                )}
+              </View>
+            ))}
+          </Row>
+        </View>
+      </TextScaleLimit>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ListCard, Row, space, Stack, Text } from '@/design-system';
+import { ListCard, Row, space, Stack, Text, useCell } from '@/design-system';
 import { isVoid, type LessonRecord } from '@/domain/billing/record';
 import { describeRate } from '@/services/i18n/money';
 import { useDateFormats } from '@/state/session';
@@ -15,6 +15,7 @@ export function RecordFacts({ record, teacherName, payerName }: RecordFactsProps
   const { basis, rateMinor, currency, outcome } = record;
   const { t } = useTranslation(['reports', 'billing']);
   const formats = useDateFormats();
+  const cell = useCell(140);
   const moment = (at: Date) => `${formats.date(at)}, ${formats.time(at)}`;
 
   const facts = [
@@ -33,9 +34,9 @@ export function RecordFacts({ record, teacherName, payerName }: RecordFactsProps
         {facts.map(
           ([label, value]) =>
             value && (
-              <Row key={label} gap="lg" align="flex-start" style={styles.fact}>
+              <Row key={label} wrap gap="none" align="flex-start" style={styles.fact}>
                 <Text color="muted">{label}</Text>
-                <Stack grow>
+                <Stack style={cell}>
                   <Text variant="strong" align="right">
                     {value}
                   </Text>
@@ -52,6 +53,6 @@ export function RecordFacts({ record, teacherName, payerName }: RecordFactsProps
 }
 
 const styles = StyleSheet.create({
-  fact: { paddingVertical: space.md },
+  fact: { columnGap: space.lg, paddingVertical: space.md },
   note: { paddingHorizontal: space.lg },
 });

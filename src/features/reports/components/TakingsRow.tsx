@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row, size, space, Text, Touchable, useWideWindow } from '@/design-system';
+import { Row, size, space, Text, Touchable, useRoomFor } from '@/design-system';
 import type { Takings } from '@/domain/billing/summaries';
 import { FIGURES, figureText } from '../figures';
 
 export function TakingsHeader() {
   const { t } = useTranslation('reports');
-  if (!useWideWindow()) return null;
+  if (!useRoomFor(size.wideWindow)) return null;
   return (
     <Row aria-hidden gap="none" justify="flex-end" style={styles.header}>
       {FIGURES.map((figure) => (
@@ -31,7 +31,7 @@ interface TakingsRowProps {
 /** A row of a table where there is room; elsewhere the figures go below, each with its label. */
 export function TakingsRow({ name, takings, currency, onOpen, children }: TakingsRowProps) {
   const { t } = useTranslation('reports');
-  const table = useWideWindow();
+  const table = useRoomFor(size.wideWindow);
 
   const cells = FIGURES.map((figure) => {
     const [label, value] = [t(`figures.${figure}`), figureText(takings, figure, currency)];

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Screen } from '@/components';
-import { Row, Section, Stack } from '@/design-system';
+import { Row, Section, Stack, useCell } from '@/design-system';
 import { ConfirmAddressBanner } from '@/features/auth';
 import { PracticeSwitcher } from '@/features/organisation';
 import { AccountCard } from '../components/AccountCard';
@@ -10,17 +9,18 @@ import { ProfileCard } from '../components/ProfileCard';
 
 export default function SettingsScreen() {
   const { t } = useTranslation('accounts', { keyPrefix: 'settings' });
+  const column = useCell(360);
   return (
     <Screen title={t('title')} width="wideColumn">
       <ConfirmAddressBanner />
       <Row wrap gap="xl" align="flex-start">
-        <Stack gap="xl" style={styles.column}>
+        <Stack gap="xl" style={column}>
           <Section title={t('profile')}>
             <ProfileCard />
           </Section>
           <PracticeSwitcher />
         </Stack>
-        <Stack gap="xl" style={styles.column}>
+        <Stack gap="xl" style={column}>
           <Section title={t('device')}>
             <DeviceCard />
           </Section>
@@ -32,5 +32,3 @@ export default function SettingsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ column: { flexGrow: 1, flexShrink: 1, flexBasis: 360 } });

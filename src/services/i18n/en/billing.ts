@@ -147,7 +147,7 @@ export const billing = {
     payment: 'Reverse payment',
     adjustment: 'Reverse adjustment',
     of: '{{action}} of {{amount}}, {{date}}',
-    effect: 'The original stays on the statement, and an adjustment of {{amount}} cancels it.',
+    effect: 'The original stays on the statement, and an adjustment of the same amount cancels it.',
     usualReason: 'Entered by mistake',
     done: 'Reversed',
   },

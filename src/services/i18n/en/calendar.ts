@@ -23,7 +23,7 @@ export const calendar = {
     hint: 'Cancels the lessons between two days.',
     from: 'First day',
     to: 'Last day',
-    whose: 'Whose lessons',
+    whose: 'Student',
     allStudents: 'All students',
     effect_zero: 'Nothing is scheduled on these days.',
     effect_one: 'This cancels 1 lesson. Its series carries on afterwards.',
