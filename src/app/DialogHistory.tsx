@@ -13,11 +13,11 @@ function unrecorded(state: NavigationState) {
 export function DialogHistory({ state }: { state: NavigationState }) {
   const navigation = useNavigation();
   const dialogs = useOpenDialogs((store) => store.dialogs);
-  const depth = useRef(0);
+  const expectedDepth = useRef(0);
 
   useEffect(() => {
-    const wentBack = stepsOf(state).length < depth.current;
-    depth.current = stepsOf(state).length;
+    const wentBack = stepsOf(state).length < expectedDepth.current;
+    expectedDepth.current = stepsOf(state).length;
     if (wentBack && unrecorded(state) > 0) useOpenDialogs.getState().dialogs.at(-1)?.close();
   }, [state]);
 
@@ -26,7 +26,9 @@ export function DialogHistory({ state }: { state: NavigationState }) {
   const settled = useDeferredValue(state) === state;
   useEffect(() => {
     const missing = settled ? unrecorded(state) : 0;
-    if (missing !== 0) navigation.dispatch(missing > 0 ? DIALOG_OPENED : DIALOG_CLOSED);
+    if (missing === 0) return;
+    expectedDepth.current += Math.sign(missing);
+    navigation.dispatch(missing > 0 ? DIALOG_OPENED : DIALOG_CLOSED);
   }, [navigation, state, settled, dialogs]);
 
   return null;
