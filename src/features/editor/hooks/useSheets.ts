@@ -8,6 +8,9 @@ import type { Painter } from '../tiles/grid';
 import type { Sheet } from '../tiles/mosaic';
 import { Tiler } from '../tiles/tiler';
 
+/** A frame that starts just before the camera's next move holds that move back a whole frame. */
+const LULL_MS = 30;
+
 /** Something to be shown in tiles. */
 export interface TileSource {
   paint: Painter;
@@ -27,6 +30,7 @@ export function useSheets(source: TileSource, view: Viewport, density: number): 
   useLayoutEffect(() => {
     const tiler = new Tiler(source.paint, { density, budget: Platform.select(BUDGETS) });
     let frame: number | null = null;
+    let lull: ReturnType<typeof setTimeout> | undefined;
     const schedule = () => void (frame ??= requestAnimationFrame(advance));
     function advance() {
       frame = null;
@@ -37,7 +41,10 @@ export function useSheets(source: TileSource, view: Viewport, density: number): 
       });
       if (sheets) shown.setState(sheets, true);
       if (isWhole) source.onWhole?.();
-      if (!isFinished) schedule();
+      clearTimeout(lull);
+      if (isFinished) return;
+      if (isWhole && !view.isResting) lull = setTimeout(schedule, LULL_MS);
+      else schedule();
     }
     const stops = [
       view.camera.subscribe(schedule),
@@ -50,6 +57,7 @@ export function useSheets(source: TileSource, view: Viewport, density: number): 
     schedule();
     return () => {
       stops.forEach((stop) => stop?.());
+      clearTimeout(lull);
       if (frame !== null) cancelAnimationFrame(frame);
     };
   }, [source, view, density, shown]);

@@ -7,6 +7,8 @@ export interface BoardLayerProps {
   /** The children are laid out as this camera would see them. */
   anchor: Camera;
   density: number;
+  /** Stops a browser from drawing it ahead of time, at a scale that will never be seen. */
+  isPremature?: (camera: Camera) => boolean;
   children: ReactNode;
 }
 

@@ -2,9 +2,10 @@ import { memo } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
 import { DrawnShapes } from '@/components/DrawnShapes';
+import { overlaps, type Camera } from '@/domain/board';
 import { useSheets, type TileSource } from '../../hooks/useSheets';
 import type { Viewport } from '../../model/viewport';
-import type { Tile } from '../../tiles/mosaic';
+import type { Sheet, Tile } from '../../tiles/mosaic';
 import { BoardLayer } from './BoardLayer';
 import { layers } from './layers';
 
@@ -35,11 +36,22 @@ const TileView = memo(function TileView({ tile, density }: { tile: Tile; density
   );
 });
 
+/** Laid for a zoom out that has yet to reach it. */
+const isPremature = ({ anchor, tiles }: Sheet, camera: Camera, view: Viewport) =>
+  camera.zoom > 2 * anchor.zoom &&
+  !tiles.some(({ cell }) => overlaps(cell, view.visibleFrom(camera)));
+
 export function Tiles({ source, view }: { source: TileSource; view: Viewport }) {
   const density = useWindowDimensions().scale;
-  return useSheets(source, view, density).map(({ anchor, tiles }) => (
-    <BoardLayer key={anchor.key} view={view} anchor={anchor} density={density}>
-      {tiles.map((tile) => (
+  return useSheets(source, view, density).map((sheet) => (
+    <BoardLayer
+      key={sheet.anchor.key}
+      view={view}
+      anchor={sheet.anchor}
+      density={density}
+      isPremature={(camera) => isPremature(sheet, camera, view)}
+    >
+      {sheet.tiles.map((tile) => (
         <TileView key={tile.cell.key} tile={tile} density={density} />
       ))}
     </BoardLayer>
