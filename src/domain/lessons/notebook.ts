@@ -1,4 +1,4 @@
-import { boundsOf, boundsOfAll, moveBy, transformElement, type Draft } from '../board';
+import { boundsOf, boundsOfAll, lineWidth, moveBy, transformElement, type Draft } from '../board';
 import { SECTION_WIDTH } from './sections';
 
 /** Room under a lesson's work for homework, which may still be on a device that is offline. */
@@ -22,12 +22,14 @@ export function nextSectionTop(elements: readonly Draft[], lastTop = 0): number 
 /** A section's heading, then its rule, then the template placed under them. */
 export function sectionAt(y: number, text: string, template: readonly Draft[]): Draft[] {
   const fixed = { color: HEADING.color, width: 2, locked: true };
+  // A long heading is set smaller, so that it ends with its rule.
+  const size = Math.min(HEADING.size, Math.floor(SECTION_WIDTH / lineWidth(text, 1)));
   const ruleY = y + HEADING.ruleAt;
   const rule = { from: { x: 0, y: ruleY }, to: { x: SECTION_WIDTH, y: ruleY } };
   const { minX = 0, minY = 0 } = boundsOfAll(template) ?? {};
   const underHeading = moveBy(-minX, y + HEADING.height - minY);
   return [
-    { ...fixed, kind: 'text', data: { x: 0, y, text, size: HEADING.size } },
+    { ...fixed, kind: 'text', data: { x: 0, y, text, size } },
     { ...fixed, kind: 'shape', data: { shape: 'line', ...rule } },
     ...template.map((element) => transformElement(element, underHeading)),
   ];

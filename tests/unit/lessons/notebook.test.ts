@@ -19,6 +19,12 @@ test('a template lands under the heading, wherever it was drawn', () => {
   expect(placed.minY).toBeLessThan(3200);
 });
 
+test('a long heading ends with its rule', () => {
+  const [heading, rule] = sectionAt(0, 'Quadratic inequalities '.repeat(4), []).map(boundsOf);
+  expect(heading.maxX).toBeLessThanOrEqual(rule.maxX);
+  expect(heading.maxX).toBeGreaterThan(0.9 * rule.maxX);
+});
+
 test('the contents are the headings that stand, in their order on the board', () => {
   const text = (y, fields?) => elementOf({ ...sectionAt(y, `At ${y}`, [])[0], ...fields });
   const elements = [
