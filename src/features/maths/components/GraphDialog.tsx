@@ -4,6 +4,7 @@ import { Row, Stack, useShortWindow, useWideWindow } from '@/design-system';
 import { graphSchema, type GraphSource } from '@/domain/maths/source';
 import { AS_TYPED, useMathsForm, type MathsDialogProps } from '../hooks/useMathsForm';
 import { FigurePreview } from './FigurePreview';
+import { Halves } from './Halves';
 
 const PREVIEW_HEIGHT = { large: 380, small: 200 };
 const AXES = [
@@ -18,15 +19,13 @@ export function GraphDialog({ initial, color, onSave, ...dialog }: MathsDialogPr
   const { form, preview } = useMathsForm(graphSchema, initial, onSave);
   return (
     <FormDialog title={t('title')} width="column" form={form} {...dialog}>
-      <Stack gap="lg" style={wide && { flexDirection: 'row-reverse' }}>
-        <Stack grow={wide}>
-          <FigurePreview
-            preview={preview}
-            color={color}
-            height={PREVIEW_HEIGHT[wide && !short ? 'large' : 'small']}
-          />
-        </Stack>
-        <Stack grow={wide}>
+      <Halves reversed>
+        <FigurePreview
+          preview={preview}
+          color={color}
+          height={PREVIEW_HEIGHT[wide && !short ? 'large' : 'small']}
+        />
+        <Stack>
           <FormText
             form={form}
             name="formulas"
@@ -52,7 +51,7 @@ export function GraphDialog({ initial, color, onSave, ...dialog }: MathsDialogPr
             </Row>
           ))}
         </Stack>
-      </Stack>
+      </Halves>
     </FormDialog>
   );
 }
