@@ -5,6 +5,16 @@ import { describeError } from '@/services/i18n';
 import { openSettings } from '../device';
 import type { ImportFailure } from '../importer';
 
+/** The same file would fail in the same way again. */
+const FAULTS_OF_THE_FILE = [
+  'notPdfOrImage',
+  'pdfDamaged',
+  'pdfTooLarge',
+  'pdfTooLong',
+  'imageDamaged',
+  'imageTooLarge',
+] as const;
+
 export function FailureBanner({ name, error, retry, dismiss }: Omit<ImportFailure, 'id'>) {
   const { t } = useTranslation(['documents', 'common']);
   const reason = describeError(error);
@@ -14,7 +24,9 @@ export function FailureBanner({ name, error, retry, dismiss }: Omit<ImportFailur
       {wasRefused && openSettings && (
         <Button variant="quietDanger" label={t('openSettings')} onPress={openSettings} />
       )}
-      <Button variant="quietDanger" label={t('common:retry')} onPress={retry} />
+      {!hasCode(error, ...FAULTS_OF_THE_FILE) && (
+        <Button variant="quietDanger" label={t('common:retry')} onPress={retry} />
+      )}
       <Button variant="quietDanger" label={t('dismiss')} onPress={dismiss} />
     </Banner>
   );

@@ -2,12 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, space, Stack, Text, useWideWindow } from '@/design-system';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton, Row, space, Stack, Text } from '@/design-system';
 import { allPages } from '@/domain/documents/pageChoice';
+import { clamp } from '@/domain/numbers';
 import { PageThumbnail, type PageThumbnailProps } from './PageThumbnail';
 
 const ROWS = 2;
+const SIX_ACROSS_WIDTH = 600;
 
 interface PageGridProps extends Pick<PageThumbnailProps, 'role' | 'preview' | 'onPress'> {
   count: number;
@@ -17,7 +19,7 @@ interface PageGridProps extends Pick<PageThumbnailProps, 'role' | 'preview' | 'o
 /** Small pictures of a document's pages, two rows at a time, starting where a page is marked. */
 export function PageGrid({ count, marked, ...thumbnail }: PageGridProps) {
   const { t } = useTranslation('documents', { keyPrefix: 'grid' });
-  const columns = useWideWindow() && count > 3 ? Math.min(count, 6) : 3;
+  const columns = useWindowDimensions().width >= SIX_ACROSS_WIDTH ? clamp(count, 3, 6) : 3;
   const atOnce = columns * ROWS;
   const [anchor, setAnchor] = useState((marked[0] ?? 1) - 1);
   const skipped = anchor - (anchor % atOnce);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, radius, shadow, size, Text, themedStyles, Touchable } from '@/design-system';
 import type { ExtensionProps } from '@/features/editor';
-import { usePageInView } from '../hooks/usePageInView';
+import { usePageInView, type PageInView } from '../hooks/usePageInView';
 import { showPage } from '../showPage';
 import { PagesDialog } from './PagesDialog';
 
@@ -13,8 +13,9 @@ import { PagesDialog } from './PagesDialog';
 export function PageNavigator({ board, editor }: Pick<ExtensionProps, 'board' | 'editor'>) {
   const { t } = useTranslation('documents', { keyPrefix: 'navigator' });
   const styles = useStyles();
-  const [listing, setListing] = useState(false);
-  const inView = usePageInView(board.scene, editor);
+  const [listed, setListed] = useState<PageInView | null>(null);
+  // The list stays open if the view moves off the PDF, as when the device is turned.
+  const inView = usePageInView(board.scene, editor) ?? listed;
   if (!inView) return null;
   const { pages, index } = inView;
 
@@ -33,7 +34,7 @@ export function PageNavigator({ board, editor }: Pick<ExtensionProps, 'board' | 
       />
       <Touchable
         aria-label={t('position', { page: index + 1, total: pages.length })}
-        onPress={() => setListing(true)}
+        onPress={() => setListed(inView)}
         style={styles.position}
       >
         <Text variant="label">{`${index + 1} / ${pages.length}`}</Text>
@@ -44,8 +45,8 @@ export function PageNavigator({ board, editor }: Pick<ExtensionProps, 'board' | 
         disabled={index === pages.length - 1}
         onPress={() => goTo(index + 1)}
       />
-      {listing && (
-        <PagesDialog {...{ board, editor, pages, index, goTo }} onClose={() => setListing(false)} />
+      {listed && (
+        <PagesDialog {...{ board, editor, pages, index, goTo }} onClose={() => setListed(null)} />
       )}
     </View>
   );
