@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { Dialog, ErrorBanner, LoadFailure, Loading } from '@/components';
+import { ButtonGroup, Dialog, ErrorBanner, LoadFailure, Loading } from '@/components';
 import { confirmDiscard } from '@/components/forms/discardGuard';
 import { Banner, Button, Divider, Section, Stack } from '@/design-system';
 import type { Quote } from '@/domain/billing/contracts';
@@ -33,20 +33,22 @@ function EndForm(props: EndLessonDialogProps & { title: string; quote: Quote }) 
   const footer = (
     <Stack gap="xs">
       <ErrorBanner error={finish.error} />
-      <Button
-        label={finish.recorded ? t('end.saveWrapUp') : label}
-        disabled={ending.fault !== null}
-        busy={finish.busy}
-        onPress={() => finish.as(outcome)}
-      />
-      {outcome === 'ended' && !finish.recorded && (
+      <ButtonGroup>
         <Button
-          variant="quiet"
-          label={t('end.mistake')}
-          disabled={finish.busy}
-          onPress={finish.asMistake}
+          label={finish.recorded ? t('end.saveWrapUp') : label}
+          disabled={ending.fault !== null}
+          busy={finish.busy}
+          onPress={() => finish.as(outcome)}
         />
-      )}
+        {outcome === 'ended' && !finish.recorded && (
+          <Button
+            variant="quiet"
+            label={t('end.mistake')}
+            disabled={finish.busy}
+            onPress={finish.asMistake}
+          />
+        )}
+      </ButtonGroup>
     </Stack>
   );
 

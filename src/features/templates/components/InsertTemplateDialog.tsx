@@ -1,7 +1,7 @@
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useTranslation } from 'react-i18next';
-import { Dialog, ErrorBanner, Loading } from '@/components';
+import { Dialog, EmptyState, ErrorBanner, Loading } from '@/components';
 import { useJob } from '@/components/useJob';
-import { Text } from '@/design-system';
 import { AppError, hasCode } from '@/domain/errors';
 import { assetIdsOf } from '@/domain/library/assetIds';
 import { BoardCard, BoardResults } from '@/features/boards';
@@ -42,7 +42,13 @@ export function InsertTemplateDialog(props: ExtensionProps & { onClose: () => vo
       ) : (
         <BoardResults
           list={templates}
-          empty={<Text color="muted">{t('templates.noneToInsert')}</Text>}
+          empty={
+            <EmptyState
+              icon={LayoutTemplate}
+              title={t('templates.emptyTitle')}
+              message={t('templates.noneToInsert')}
+            />
+          }
         >
           {(template) => (
             <BoardCard

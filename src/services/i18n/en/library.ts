@@ -94,7 +94,7 @@ export const library = {
     deleteMessage: 'Lessons already made from it keep their own copies.',
     insert: 'Template',
     insertTitle: 'Insert a template',
-    noneToInsert: 'You have no templates yet. Create one under Templates.',
+    noneToInsert: 'Create one under Templates, and you can drop it on any board from here.',
   },
   export: {
     title: 'Export',
