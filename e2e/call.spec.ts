@@ -19,6 +19,7 @@ import {
   tile,
 } from './support/call';
 import { startCoturn } from './support/coturn';
+import { inDialog } from './support/library';
 import { button, expect, shown, test } from './support/test';
 
 const BOTH = { video: 1, sound: 1 };
@@ -54,6 +55,33 @@ test('acceptance 9: refused permissions join listen-only, with a settings banner
   await expectPicture(leo, 'Maya Torres');
   await expect(leo.locator('audio')).toHaveJSProperty('paused', false);
   await expect(tile(maya, 'Leo, muted')).toBeVisible();
+
+  await test.step('on a phone turned on its side, nothing is closed, covered or squeezed', async () => {
+    await leo.setViewportSize({ width: 360, height: 740 });
+    await button(leo, 'Insert').click();
+    await leo.setViewportSize({ width: 740, height: 360 });
+    await expect.poll(async () => (await callPanel(leo).boundingBox()).x).toBeGreaterThan(400);
+    const choosing = leo.waitForEvent('filechooser');
+    await inDialog(leo, 'PDF or image').click();
+    await (await choosing).setFiles({ name: 'a.pdf', mimeType: '', buffer: Buffer.from('No PDF') });
+    await expect(leo.getByRole('alert')).toContainText('wasn’t inserted');
+    await expect(button(leo, 'Retry')).toBeHidden();
+    await button(leo.getByRole('alert'), 'Dismiss').click();
+
+    const { height } = await tile(leo, 'Maya Torres').boundingBox();
+    await button(maya, 'Chat').click();
+    await maya.getByLabel('Message').fill('Can you hear me? '.repeat(5));
+    await maya.keyboard.press('Enter');
+    await expect(button(leo, 'Chat, 1 unread')).toBeVisible();
+    expect(await tile(leo, 'Maya Torres').boundingBox()).toMatchObject({ height });
+
+    await drawLine(maya, { x: 200, y: 300 }, { x: 300, y: 300 });
+    for (const page of [maya, leo]) {
+      await page.mouse.move(200, 340);
+      await page.mouse.wheel(0, 9000);
+      await button(page, 'Back to content').click();
+    }
+  });
 
   await test.step('allowing them later needs no rejoin', async () => {
     await button(leo, 'Open settings').click();

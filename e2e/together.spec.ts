@@ -60,6 +60,12 @@ test('together: follow, bring to my view, point, limit and remove', async ({ dev
     await boardAction(maya, 'Participants');
     await maya.getByRole('radio', { name: 'View only' }).click();
     await expect(button(leo, 'Pen')).toBeHidden();
+    await pickTool(leo, 'Laser pointer');
+    const pen = await penOf(leo);
+    await pen.down({ x: 600, y: 400 });
+    await expect(maya.getByTestId('laser')).toBeVisible();
+    await pen.up({ x: 600, y: 400 });
+
     await button(maya, 'More actions for Leo').click();
     await maya.getByRole('button', { name: /^Everything/ }).click();
     await expect(shown(maya, 'Guest · Everything')).toBeVisible();

@@ -68,6 +68,7 @@ export interface Drag {
   cancel(): void;
 }
 
+/** It changes nothing on the board, so those who may only view have it too. */
 export interface PointerTool {
   name: string;
   label: string;
@@ -92,6 +93,9 @@ export interface BoardAction extends MenuItem {
 
 /** Falsy entries are left out, so that one can be written as `condition && entry`. */
 export type Entries<Entry> = readonly (Entry | false | null | undefined)[];
+
+/** On a phone on its side, banners leave this much at the right for an overlay. */
+export const SIDE_PANEL_WIDTH = 272;
 
 export interface BoardParts {
   /** Always in the top bar, where a phone has room for two small buttons in all. */

@@ -1,4 +1,5 @@
 export { BoardEditor } from './components/BoardEditor';
+export { SIDE_PANEL_WIDTH } from './extension';
 export type {
   BoardExtension,
   BoardParts,
@@ -7,3 +8,4 @@ export type {
   ExtensionProps,
   PictureProps,
 } from './extension';
+export { useSideways } from './hooks/useSideways';

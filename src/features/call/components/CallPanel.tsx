@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, IconButton, Row, space, Stack } from '@/design-system';
+import { Card, IconButton, Row, size, space, Stack } from '@/design-system';
 import type { Call } from '../hooks/useCall';
 import { useChat, type Chat } from '../hooks/useChat';
 import { usePanelShape } from '../hooks/usePanelShape';
@@ -51,7 +51,7 @@ function Collapsed(props: ShapeProps) {
 function Expanded(props: ShapeProps) {
   const { board, session, call, onToggle } = props;
   const { t } = useTranslation('call');
-  const { compact, width } = usePanelShape();
+  const { width } = usePanelShape();
   const leave = () => call.send({ type: 'leave' });
   return (
     <Card floating gap="none" style={[styles.panel, { width }]}>
@@ -60,7 +60,7 @@ function Expanded(props: ShapeProps) {
           <CallStatus call={call} />
           <IconButton icon={ChevronUp} label={t('collapse')} onPress={onToggle} />
         </Row>
-        <Tiles board={board} session={session} compact={compact} />
+        <Tiles board={board} session={session} />
       </DragHandle>
       <Row gap="none" justify="space-between" style={styles.controls}>
         <Essentials {...props} />
@@ -77,12 +77,18 @@ export function CallPanel(props: CallPanelProps) {
   const { t } = useTranslation('call');
   const chat = useChat(board);
   const Shape = collapsed ? Collapsed : Expanded;
+  // With no height to spare, an unread message under the tiles would squeeze them.
+  const isFullHeight = usePanelShape().sideways && !collapsed;
   return (
     <Row role="region" aria-label={t('title')} align="stretch" style={styles.frame}>
       {chat.isOpen && <ChatPanel board={board} chat={chat} />}
-      <Stack gap="sm" align="flex-end" style={styles.frame}>
+      <Stack
+        gap="sm"
+        align={isFullHeight ? 'stretch' : 'flex-end'}
+        style={[styles.frame, isFullHeight && styles.beside]}
+      >
         <Shape {...props} chat={chat} />
-        <UnreadMessage board={board} chat={chat} />
+        <UnreadMessage board={board} chat={chat} style={isFullHeight && styles.besideTiles} />
       </Stack>
     </Row>
   );
@@ -90,6 +96,8 @@ export function CallPanel(props: CallPanelProps) {
 
 const styles = StyleSheet.create({
   frame: { flexShrink: 1, pointerEvents: 'box-none' },
+  beside: { flexDirection: 'row-reverse' },
+  besideTiles: { alignSelf: 'flex-end', marginBottom: size.target },
   panel: { flexShrink: 1, maxWidth: '100%' },
   pill: { flexDirection: 'row', maxWidth: '100%' },
   controls: { padding: space.xs },

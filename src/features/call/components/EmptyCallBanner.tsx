@@ -1,7 +1,8 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNow } from '@/components/useNow';
-import { Banner, Button, Row } from '@/design-system';
+import { Banner, Button, Row, space } from '@/design-system';
 import { carryOnWithoutCall } from '@/domain/call/contracts';
 import { emptyDeadline, LONGEST_EMPTY_MS } from '@/domain/call/liveLesson';
 import { lastHeartbeatOf } from '@/services/api/call.api';
@@ -34,15 +35,21 @@ export function EmptyCallBanner({ board, lessonId, previewing }: EmptyCallBanner
   const outcomes = { onSuccess: () => showToast(t('countdown.carried')), onError: showError };
   return (
     <Banner icon={Hourglass} message={t('countdown.message')}>
-      <Row>
+      <Row style={styles.actions}>
         <Clock read={timeLeft} />
         <Button
           variant="quiet"
           label={t('countdown.carryOn')}
           busy={carryOn.isPending}
           onPress={() => carryOn.mutate({ lessonId }, outcomes)}
+          style={styles.button}
         />
       </Row>
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexShrink: 1, paddingLeft: space.md },
+  button: { flexShrink: 1 },
+});

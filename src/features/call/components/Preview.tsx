@@ -28,7 +28,7 @@ export function Preview({ board, session, call, callers }: PreviewProps) {
           <OwnTile board={board} session={session} />
         </View>
         <Stack gap="none" grow={compact} style={styles.words}>
-          <Heading>{t('preview.title')}</Heading>
+          <Heading numberOfLines={1}>{t('preview.title')}</Heading>
           <Text variant="caption" color="muted" numberOfLines={2}>
             {situation}
           </Text>
@@ -58,11 +58,11 @@ export function Preview({ board, session, call, callers }: PreviewProps) {
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1, maxWidth: '100%', padding: space.sm },
-  beside: { flexDirection: 'row', height: 84, gap: space.xs },
+  beside: { flexDirection: 'row', height: 84 },
   above: { gap: space.md },
-  smallTile: { width: 112 },
+  smallTile: { width: '34%' },
   largeTile: { height: 160 },
-  words: { justifyContent: 'center', paddingHorizontal: space.sm },
+  words: { justifyContent: 'center', paddingLeft: space.sm },
   level: { paddingRight: space.sm },
   join: { flex: 1 },
 });

@@ -4,31 +4,39 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { space, Text } from '@/design-system';
 import { useNames } from '../hooks/useMembers';
+import { usePanelShape, type PanelShape } from '../hooks/usePanelShape';
 import { useWatching } from '../hooks/useWatching';
 import type { CallProps } from './callProps';
 import { OwnTile } from './OwnTile';
 import { PeerTile } from './PeerTile';
 
 /** A strip across a small window, and a column down the side of a large one. */
-function gridFor(tiles: number, compact: boolean) {
-  const columns = compact ? Math.min(tiles, 4) : Math.min(Math.ceil(tiles / 2), 2);
+function columnsFor(tiles: number, { compact, sideways }: PanelShape): number {
+  const half = Math.ceil(tiles / 2);
+  if (!compact) return Math.min(half, 2);
+  return sideways && tiles > 3 ? half : Math.min(tiles, 4);
+}
+
+function gridFor(tiles: number, shape: PanelShape) {
+  const columns = columnsFor(tiles, shape);
   const rows = Math.ceil(tiles / columns);
-  const rowHeight = compact ? (columns <= 2 ? 104 : 76) : columns === 1 ? 160 : 100;
+  const rowHeight = shape.compact ? (columns <= 2 ? 104 : 76) : columns === 1 ? 160 : 100;
   return {
     height: rows * rowHeight,
     share: { width: `${100 / columns}%`, height: `${100 / rows}%` },
   } as const;
 }
 
-export function Tiles({ compact, ...call }: CallProps & { compact: boolean }) {
+export function Tiles(call: CallProps) {
   const { t } = useTranslation('call');
+  const shape = usePanelShape();
   const nameOf = useNames(call.board);
   const inView = useWatching(call.session);
   const outOfView = useStore(
     call.session.company,
     useShallow(({ peers }) => peers.map(({ uid }) => uid).filter((uid) => !inView.includes(uid))),
   );
-  const { height, share } = gridFor(inView.length + 1, compact);
+  const { height, share } = gridFor(inView.length + 1, shape);
   const cell = [styles.cell, share];
 
   return (
@@ -44,7 +52,12 @@ export function Tiles({ compact, ...call }: CallProps & { compact: boolean }) {
         </View>
       </View>
       {outOfView.length > 0 && (
-        <Text variant="tiny" color="muted" numberOfLines={compact ? 1 : 3} style={styles.others}>
+        <Text
+          variant="tiny"
+          color="muted"
+          numberOfLines={shape.compact ? 1 : 3}
+          style={styles.others}
+        >
           {t('alsoHere', { names: outOfView.map(nameOf).join(', ') })}
         </Text>
       )}

@@ -19,8 +19,10 @@ export function InputSurface() {
   const { media } = useServices();
   const surface = useRef<HTMLDivElement>(null);
   const [spaceHeld, setSpaceHeld] = useState(false);
-  const cursor = useEditorState(({ tool, guestTool }) => (guestTool ? undefined : CURSORS[tool]));
-  const onlyPans = !useCanEdit() || spaceHeld;
+  const canEdit = useCanEdit();
+  const cursor = useEditorState(({ tool, guestTool }) =>
+    guestTool ? undefined : CURSORS[canEdit ? tool : 'hand'],
+  );
 
   useEffect(() => {
     if (!surface.current) return;
@@ -39,7 +41,7 @@ export function InputSurface() {
       ref={surface}
       role="img"
       aria-label={t('canvas')}
-      style={{ ...SURFACE, cursor: onlyPans ? 'grab' : (cursor ?? 'crosshair') }}
+      style={{ ...SURFACE, cursor: spaceHeld ? 'grab' : (cursor ?? 'crosshair') }}
     />
   );
 }

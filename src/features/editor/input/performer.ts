@@ -15,7 +15,7 @@ export class Performer {
   circumstances(): Omit<Circumstances, 'camera'> {
     const { tool, guestTool, stylusSeen } = this.editor.state.getState();
     return {
-      hasTool: this.editor.canEdit && (guestTool !== null || tool !== 'hand'),
+      hasTool: guestTool !== null || (this.editor.canEdit && tool !== 'hand'),
       stylusOnly: usePreferences.getState().stylusOnly ?? stylusSeen,
     };
   }

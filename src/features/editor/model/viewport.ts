@@ -41,7 +41,8 @@ export class Viewport implements EditorView {
   readonly camera = createStore<Camera>(() => HOME);
   /** The camera as it was when it last stopped. */
   readonly rested = createStore<Camera>(() => HOME);
-  private clear: Box | null = null;
+  /** The part of the window that no toolbar covers, once they have been laid out. */
+  readonly clear = createStore<Box | null>(() => null);
   private readonly userListeners = new Set<() => void>();
   private restTimer: ReturnType<typeof setTimeout> | undefined;
   private glideTarget: Camera | null = null;
@@ -59,13 +60,8 @@ export class Viewport implements EditorView {
   /** In the window's own coordinates. */
   get clearArea(): Box {
     const { width, height } = this.size;
-    return (
-      this.clear ?? { minX: 0, minY: TOOLBAR_GUESS, maxX: width, maxY: height - TOOLBAR_GUESS }
-    );
-  }
-
-  set clearArea(area: Box) {
-    this.clear = area;
+    const guess = { minX: 0, minY: TOOLBAR_GUESS, maxX: width, maxY: height - TOOLBAR_GUESS };
+    return this.clear.getState() ?? guess;
   }
 
   resize({ width, height }: Size): void {

@@ -5,13 +5,16 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, shadow } from '@/design-system';
 import { useEditor, useShownScene } from '../../hooks/useEditor';
+import { useSideways } from '../../hooks/useSideways';
 import { latestWork } from '../../model/opening';
 
 /** The way back for someone who has panned into empty space. */
 export function BackToWork() {
   const { t } = useTranslation('editor');
-  const { view } = useEditor();
+  const { view, board } = useEditor();
   const scene = useShownScene();
+  // The call starts at the top right, and a replay's controls are at the foot.
+  const place = [scene === board.scene ? styles.low : styles.high, useSideways() && styles.aside];
   const visible = view.visibleFrom(useStore(view.rested));
   const isLost = useSyncExternalStore(
     scene.subscribe,
@@ -23,11 +26,19 @@ export function BackToWork() {
   };
   return (
     isLost && (
-      <Button label={t('backToWork')} icon={LocateFixed} onPress={goBack} style={styles.button} />
+      <Button
+        label={t('backToWork')}
+        icon={LocateFixed}
+        onPress={goBack}
+        style={[styles.button, place]}
+      />
     )
   );
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', top: '12%', alignSelf: 'center', boxShadow: shadow.floating },
+  button: { position: 'absolute', alignSelf: 'center', boxShadow: shadow.floating },
+  low: { bottom: 0 },
+  high: { top: '12%' },
+  aside: { alignSelf: 'flex-start' },
 });

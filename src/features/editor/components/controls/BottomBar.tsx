@@ -1,12 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, IconButton, size, space, Text } from '@/design-system';
+import { Icon, IconButton, Row, size, space, Text } from '@/design-system';
 import { useCanEdit, useEditor, useEditorState } from '../../hooks/useEditor';
 import { useRoomyToolbar } from '../../hooks/useRoomyToolbar';
+import { InsertMenu } from './InsertMenu';
 import { Pill } from './Pill';
 import { GuestTools, Toolbar } from './Toolbar';
 import { ZoomControls } from './ZoomControls';
@@ -33,11 +34,14 @@ function ViewOnly() {
   const { t } = useTranslation('editor');
   if (useEditorState(({ shownScene }) => shownScene)) return null;
   return (
-    <Pill role="status" style={styles.notice}>
-      <Icon glyph={Eye} color="muted" size={size.smallIcon} />
-      <Text variant="label" color="muted">
-        {t('viewOnly')}
-      </Text>
+    <Pill>
+      <Row role="status" style={styles.notice}>
+        <Icon glyph={Eye} color="muted" size={size.smallIcon} />
+        <Text variant="label" color="muted">
+          {t('viewOnly')}
+        </Text>
+      </Row>
+      <GuestTools />
     </Pill>
   );
 }
@@ -46,16 +50,21 @@ export const BottomBar = memo(function BottomBar() {
   const { width } = useWindowDimensions();
   const canEdit = useCanEdit();
   const inOneRow = width >= ONE_ROW_WIDTH[useRoomyToolbar() ? 'roomy' : 'compact'];
+  // Held here, since turning the device moves the toolbar to another row and so mounts it anew.
+  const [inserting, setInserting] = useState(false);
+  if (inserting && !canEdit) setInserting(false);
+  const toolbar = canEdit && <Toolbar onInsert={() => setInserting(true)} />;
   return (
     <>
       <View style={styles.row}>
         <View style={styles.side}>{canEdit ? <UndoControls /> : <ViewOnly />}</View>
-        {canEdit && inOneRow && <Toolbar />}
+        {inOneRow && toolbar}
         <View style={[styles.side, styles.end]}>
           <ZoomControls withSteps={width >= ZOOM_STEPS_WIDTH} />
         </View>
       </View>
-      {canEdit && !inOneRow && <Toolbar />}
+      {!inOneRow && toolbar}
+      {inserting && <InsertMenu onClose={() => setInserting(false)} />}
     </>
   );
 });
@@ -64,5 +73,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm, pointerEvents: 'box-none' },
   side: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   end: { justifyContent: 'flex-end' },
-  notice: { gap: space.sm, paddingHorizontal: space.lg },
+  notice: { paddingHorizontal: space.md },
 });

@@ -1,9 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Dialog } from '@/components';
 import { DrawnShapes } from '@/components/DrawnShapes';
-import { fixedColors, radius, Row, space, Text, themedStyles, Touchable } from '@/design-system';
+import {
+  fixedColors,
+  radius,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  useTextScale,
+} from '@/design-system';
 import { PAPER_SPACING, PAPERS, rulingOf, type Paper } from '@/domain/board';
 import { useEditor, usePaper } from '../../hooks/useEditor';
 import { setPaper } from '../../model/commands';
@@ -12,26 +21,28 @@ const START = PAPER_SPACING / 2;
 const SIDE = 4 * PAPER_SPACING;
 const SAMPLE = { minX: START, minY: START, maxX: START + SIDE, maxY: START + SIDE };
 const FROM = { x: START, y: START, scale: 0.5 };
+const FOUR_ACROSS_WIDTH = 320;
 
 export function PaperDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const editor = useEditor();
   const current = usePaper(editor.board.scene);
+  const inPairs = useWindowDimensions().width < FOUR_ACROSS_WIDTH * useTextScale();
   const choose = (paper: Paper) => {
     if (paper !== current) setPaper(editor, paper);
     onClose();
   };
   return (
     <Dialog title={t('paper.title')} onClose={onClose}>
-      <Row role="radiogroup" aria-label={t('paper.title')} gap="md" align="flex-start">
+      <Row wrap role="radiogroup" aria-label={t('paper.title')} gap="md" align="flex-start">
         {PAPERS.map((paper) => (
           <Touchable
             key={paper}
             role="radio"
             aria-checked={paper === current}
             onPress={() => choose(paper)}
-            style={styles.choice}
+            style={[styles.choice, inPairs && styles.paired]}
           >
             <View style={[styles.sample, paper === current && styles.chosen]}>
               <Svg width="100%" height="100%" viewBox={`0 0 ${SIDE} ${SIDE}`}>
@@ -49,7 +60,8 @@ export function PaperDialog({ onClose }: { onClose: () => void }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  choice: { flex: 1, gap: space.sm, borderRadius: radius.field },
+  choice: { flexGrow: 1, flexBasis: 0, gap: space.sm, borderRadius: radius.field },
+  paired: { flexBasis: '40%' },
   sample: {
     aspectRatio: 1,
     overflow: 'hidden',

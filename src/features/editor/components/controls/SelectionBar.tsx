@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { MenuItem } from '@/components';
 import { IconButton, shadow, space } from '@/design-system';
-import { centreOf, isPicture, toScreen, widthOf, type Box } from '@/domain/board';
+import { centreOf, isPicture, overlaps, toScreen, widthOf, type Box } from '@/domain/board';
 import { clamp } from '@/domain/numbers';
 import { showToast } from '@/state/toast';
 import { useCamera, useEditor, useEditorState, useParts } from '../../hooks/useEditor';
@@ -80,9 +80,12 @@ function Buttons() {
 /** Above the selection if there is room, else below, and always clear of the toolbars. */
 function Beside({ box, children }: { box: Box; children: ReactNode }) {
   const { t } = useTranslation('editor');
-  const { clearArea: area } = useEditor().view;
+  const { view } = useEditor();
+  const area = useStore(view.clear);
   const camera = useCamera();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  // Delete must not be on offer for something that cannot be seen.
+  if (!area || !overlaps(box, view.visibleFrom(camera))) return null;
   const { x } = centreOf(box);
   const above = toScreen(camera, { x, y: box.minY });
   const fitsAbove = above.y - GAP - height >= area.minY;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Dialog } from '@/components';
 import { Badge, Row, space, Text } from '@/design-system';
 import { PASTE_KEYS, SHORTCUTS } from '../../input/shortcuts';
@@ -18,14 +18,14 @@ export function ShortcutsDialog({ onClose }: { onClose: () => void }) {
   ];
   return (
     <Dialog title={t('shortcuts.title')} width="column" onClose={onClose}>
-      <Row wrap role="list" tabIndex={0} style={styles.list}>
+      <View role="list" tabIndex={0} style={styles.list}>
         {rows.map(({ label, keys }) => (
           <Row key={label} role="listitem" justify="space-between" style={styles.row}>
             <Text variant="caption">{label}</Text>
             <Badge label={keys} />
           </Row>
         ))}
-      </Row>
+      </View>
       <Text variant="caption" color="muted">
         {t('shortcuts.hint')}
       </Text>
@@ -34,6 +34,6 @@ export function ShortcutsDialog({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  list: { justifyContent: 'space-between', rowGap: space.sm },
-  row: { width: '47%' },
+  list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: space.huge },
+  row: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

@@ -23,7 +23,7 @@ export function SyncState() {
   return (
     <Row gap="xs" testID="sync-state">
       <Icon glyph={icon} color={color} size={13} />
-      <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="tiny" color={color} numberOfLines={1}>
         {t(`sync.${state}`)}
       </Text>
     </Row>

@@ -5,11 +5,12 @@ import Square from 'lucide-react-native/icons/square';
 import Triangle from 'lucide-react-native/icons/triangle';
 import Type from 'lucide-react-native/icons/type';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import {
   Divider,
   Icon,
   radius,
+  Row,
   Segmented,
   shadow,
   space,
@@ -18,10 +19,11 @@ import {
 } from '@/design-system';
 import { SHAPES, type ShapeName } from '@/domain/board';
 import { useEditorState } from '../../hooks/useEditor';
+import { useSideways } from '../../hooks/useSideways';
 import { drawsInColor, restyle, SIZES, usePreferences } from '../../model/preferences';
 import type { StyledTool } from '../../model/preferences';
 import { Option, OptionRow } from './Option';
-import { Pill } from './Pill';
+import { Pill, PillDivider } from './Pill';
 import { Swatches } from './Swatches';
 
 const SIZE_NAMES = ['small', 'medium', 'large', 'largest'] as const;
@@ -34,12 +36,12 @@ const SHAPE_ICONS: Record<ShapeName, Glyph> = {
   triangle: Triangle,
 };
 
-function Sizes({ tool }: { tool: StyledTool }) {
+function Sizes({ tool, style }: { tool: StyledTool; style?: ViewStyle }) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const current = usePreferences((preferences) => preferences[tool].size);
   return (
-    <OptionRow label={t('size')} style={styles.fourAcross}>
+    <OptionRow label={t('size')} style={style}>
       {SIZE_NAMES.map((name, rank) => {
         const size = SIZES[tool][rank] ?? current;
         const across = 4 + rank * (rank + 3);
@@ -113,9 +115,10 @@ export function ToolOptions() {
   const styles = useStyles();
   const tool = useEditorState((state) => state.tool);
   const hasSelection = useEditorState(({ selected }) => selected.length > 0);
+  const inStrip = useSideways() && drawsInColor(tool);
   if (!useEditorState(({ optionsOpen }) => optionsOpen)) return null;
   return (
-    <Pill role="group" aria-label={t('options')} style={styles.panel}>
+    <Pill role="group" aria-label={t('options')} style={[styles.panel, !inStrip && styles.block]}>
       {tool === 'select' && !hasSelection && <Selecting />}
       {tool === 'eraser' && <Erasing />}
       {tool === 'shape' && (
@@ -124,9 +127,21 @@ export function ToolOptions() {
           <Divider />
         </>
       )}
-      {(drawsInColor(tool) || hasSelection) && <Swatches style={styles.fourAcross} />}
-      {drawsInColor(tool) && <Divider />}
-      {(drawsInColor(tool) || tool === 'eraser') && <Sizes tool={tool} />}
+      {inStrip ? (
+        <Row gap="none">
+          <Swatches />
+          <PillDivider />
+          <Sizes tool={tool} />
+        </Row>
+      ) : (
+        <>
+          {(drawsInColor(tool) || hasSelection) && <Swatches style={styles.fourAcross} />}
+          {drawsInColor(tool) && <Divider />}
+          {(drawsInColor(tool) || tool === 'eraser') && (
+            <Sizes tool={tool} style={styles.fourAcross} />
+          )}
+        </>
+      )}
     </Pill>
   );
 }
@@ -136,13 +151,11 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     bottom: 0,
     alignSelf: 'center',
-    width: 248,
-    padding: space.md,
-    gap: space.sm,
     flexDirection: 'column',
     alignItems: 'stretch',
     boxShadow: shadow.floating,
   },
+  block: { width: 248, padding: space.md, gap: space.sm },
   fourAcross: { columnGap: space.md },
   nib: { borderRadius: radius.pill, backgroundColor: colors.text },
 }));

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,6 @@ import { gather } from '../../model/parts';
 import { drawsInColor, usePreferences } from '../../model/preferences';
 import { TOOLS } from '../../tools';
 import { TOOL_NAMES, type ToolName } from '../../tools/names';
-import { InsertButton } from './InsertButton';
 import { Pill, PillDivider } from './Pill';
 import { Swatches } from './Swatches';
 import { ToolButton } from './ToolButton';
@@ -66,7 +66,7 @@ function OptionsButton() {
 }
 
 /** Seven buttons fit a small phone. A wide window adds the hand, and colours a single tap away. */
-export function Toolbar() {
+export function Toolbar({ onInsert }: { onInsert: () => void }) {
   const { t } = useTranslation('editor');
   const wide = useRoomyToolbar();
   return (
@@ -75,7 +75,7 @@ export function Toolbar() {
         <OwnTool key={name} name={name} showsInk={!wide} />
       ))}
       {wide && <GuestTools />}
-      <InsertButton />
+      <IconButton icon={Plus} label={t('insert')} onPress={onInsert} />
       {wide && (
         <>
           <PillDivider />

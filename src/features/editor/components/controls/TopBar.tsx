@@ -35,7 +35,7 @@ export function TopBar({ title }: { title: string }) {
       <Pill style={styles.about}>
         <IconButton icon={ArrowLeft} label={t('back')} onPress={useGoBack()} />
         <View style={styles.titles}>
-          <Heading level={1} variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Heading level={1} variant="strong" numberOfLines={1}>
             {title}
           </Heading>
           <SyncState />

@@ -20,7 +20,7 @@ function ZoomLevel() {
       onPress={() => zoomToActualSize(editor)}
       style={styles.level}
     >
-      <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" align="center">
         {t('zoom.percent', { percent })}
       </Text>
     </Touchable>

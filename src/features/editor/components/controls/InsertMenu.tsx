@@ -1,15 +1,12 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Menu } from '@/components';
-import { IconButton } from '@/design-system';
 import { useServices } from '@/services/context';
 import { useEditor, useParts } from '../../hooks/useEditor';
 import { paste, useClipboard } from '../../model/clipboard';
 import { gather } from '../../model/parts';
 
-function InsertMenu({ onClose }: { onClose: () => void }) {
+export function InsertMenu({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('editor');
   const editor = useEditor();
   const { media } = useServices();
@@ -20,15 +17,4 @@ function InsertMenu({ onClose }: { onClose: () => void }) {
     onPress: () => paste(editor, media),
   };
   return <Menu title={t('insert')} items={[pasting, ...offered]} onClose={onClose} />;
-}
-
-export function InsertButton() {
-  const { t } = useTranslation('editor');
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <IconButton icon={Plus} label={t('insert')} onPress={() => setOpen(true)} />
-      {open && <InsertMenu onClose={() => setOpen(false)} />}
-    </>
-  );
 }
