@@ -40,7 +40,7 @@ const anyElement = z.discriminatedUnion('kind', [
 
 /** Never changed in place: an edit makes a new object with the same id. */
 export type BoardElement = z.infer<typeof anyElement>;
-export type ElementKind = BoardElement['kind'];
+type ElementKind = BoardElement['kind'];
 export type ElementOf<Name extends ElementKind> = Extract<BoardElement, { kind: Name }>;
 export type PictureElement = ElementOf<'image' | 'pdfPage'>;
 

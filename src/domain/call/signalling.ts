@@ -18,7 +18,7 @@ export const callerSchema = z.object({
 export const MOST_CANDIDATES = 60;
 
 /** All that one end has to say of a link so far, so a reader that missed some needs only the last. */
-export const signalSchema = z.object({
+const signalSchema = z.object({
   /** The sessions of both ends. */
   pair: z.string(),
   /** Chosen by the end that offers. */

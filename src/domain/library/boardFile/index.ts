@@ -16,7 +16,7 @@ import {
 import { openZip, zipOf, type ZipEntry } from './zip';
 
 /** What a `.chalkhour` file holds. docs/board-file.md describes the format. */
-export interface BoardFile {
+interface BoardFile {
   title: string;
   elements: BoardElement[];
   assets: (ListedAsset & { bytes: Uint8Array })[];
