@@ -2,11 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as imagePicker from 'expo-image-picker';
 import { useSyncExternalStore } from 'react';
-import { Image, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { createStore } from 'zustand';
 import { Button } from '@/design-system';
 import { Scene } from '@/domain/board';
 import { documentsExtension } from '@/features/documents';
+import { Bitmap } from '@/features/documents/components/Bitmap';
 import { mathsExtension } from '@/features/maths';
 import { EngineViews } from '@/services/engine/EngineViews';
 import { useMountedPages } from '@/services/engine/openPage';
@@ -113,8 +114,8 @@ test('a PDF crosses to the WebView whole, and Retry gets past that being killed'
   await press('Retry');
   await press('Insert all 2 pages');
 
-  const shown = () => screen.getByRole('img', { name: 'Page 1' }).findByType(Image).props.source;
-  await waitFor(() => expect(shown()).toEqual({ uri: 'data:page-1' }), PATIENT);
+  const shown = () => screen.getByRole('img', { name: 'Page 1' }).findByType(Bitmap).props.uri;
+  await waitFor(() => expect(shown()).toBe('data:page-1'), PATIENT);
   const [{ assetId, bytes }] = mockEngine.open.mock.calls[1];
   expect(await assetIdOf(bytes)).toBe(assetId);
   expect(scene.all()).toMatchObject(

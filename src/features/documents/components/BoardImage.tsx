@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ElementOf } from '@/domain/board';
 import { useServices } from '@/services/context';
 import type { MediaPlace } from '@/services/media';
 import { useStoredPicture } from '../hooks/useStoredPicture';
+import { Bitmap } from './Bitmap';
 import { PicturePlaceholder } from './PicturePlaceholder';
 
 export function BoardImage({ element, place }: { element: ElementOf<'image'>; place: MediaPlace }) {
@@ -16,14 +17,7 @@ export function BoardImage({ element, place }: { element: ElementOf<'image'>; pl
   if (!uri) return <PicturePlaceholder name={t('image')} error={error} />;
   return (
     <View accessible role="img" aria-label={t('image')} style={StyleSheet.absoluteFill}>
-      <Image
-        source={{ uri }}
-        resizeMode="stretch"
-        // Android would otherwise decode it at the size of the view, and blur it when zoomed.
-        resizeMethod="none"
-        fadeDuration={0}
-        style={StyleSheet.absoluteFill}
-      />
+      <Bitmap uri={uri} />
     </View>
   );
 }
