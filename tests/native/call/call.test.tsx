@@ -138,6 +138,9 @@ test('a phone previews, joins, flips its camera, routes its sound, recovers and 
   await screen.findByText('Back camera');
   await press('Loudspeaker', 'switch');
   expect(inCall.setForceSpeakerphoneOn).toHaveBeenCalledWith(-1);
+  expect(inCall.chooseAudioRoute.mock.calls.flat()).toEqual(
+    Platform.OS === 'android' ? ['WIRED_HEADSET', 'BLUETOOTH'] : [],
+  );
   await press('Close');
 
   await act(async () =>

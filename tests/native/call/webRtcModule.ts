@@ -70,7 +70,12 @@ export const webRtc = new Proxy(
   {},
   { get: (made, name) => (made[name] ??= jest.fn(methods[name])) },
 );
-export const inCall = { start: jest.fn(), stop: jest.fn(), setForceSpeakerphoneOn: jest.fn() };
+export const inCall = {
+  start: jest.fn(),
+  stop: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+  chooseAudioRoute: jest.fn(),
+};
 export const backgroundService = { start: jest.fn(), addListener() {}, removeListeners() {} };
 
 Object.assign(NativeModules, {

@@ -1,4 +1,5 @@
 import { Camera } from 'expo-camera';
+import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { renewScreenAwake } from '../../device/screenAwake';
 import { i18n } from '../../i18n';
@@ -12,6 +13,7 @@ const SIDES = [
   { facing: 'front', value: 'user' },
   { facing: 'environment', value: 'environment' },
 ] as const;
+const HEADSETS = ['WIRED_HEADSET', 'BLUETOOTH'];
 
 /** A phone lists every lens, under names such as "0"; people think of a front and a back camera. */
 async function listCameras() {
@@ -33,6 +35,13 @@ async function holdCall(untilEnded: Promise<void>) {
   InCallManager.stop();
   // That also lets the screen sleep, although the board may still be open.
   setTimeout(renewScreenAwake, STOPPING_MS);
+}
+
+function setLoudspeaker(on: boolean) {
+  InCallManager.setForceSpeakerphoneOn(on);
+  if (on || Platform.OS !== 'android') return;
+  // Android takes "off" to mean the earpiece, even with a headset. It ignores one that is not there.
+  for (const headset of HEADSETS) void InCallManager.chooseAudioRoute(headset);
 }
 
 export const platform: RtcPlatform = {
@@ -57,6 +66,6 @@ export const platform: RtcPlatform = {
   // A phone plays remote sound by itself, until its connection closes.
   play: () => () => {},
   holdCall,
-  setLoudspeaker: (on) => InCallManager.setForceSpeakerphoneOn(on),
+  setLoudspeaker,
   TrackView,
 };
