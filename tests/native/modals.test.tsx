@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { Dialog, MenuButton } from '@/components';
 import { confirm } from '@/state/confirm';
 import { renderInApp } from './render';
@@ -28,6 +28,13 @@ test('on iOS a menu has gone before its item opens a picker', async () => {
   expect(onPress).toHaveBeenCalledTimes(waits ? 0 : 1);
   await finishClosing();
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('on Android a dialog starts with the keyboard down, so that it hears it come up', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  renderInApp(() => <Dialog title="New student" />);
+  await finishClosing();
+  expect(dismiss).toHaveBeenCalledTimes(waits ? 0 : 1);
 });
 
 test('on iOS a dialog waits until the one beside it has gone', async () => {

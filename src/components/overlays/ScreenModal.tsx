@@ -1,5 +1,5 @@
 import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { TextScaleLimit } from '@/design-system';
 import { afterModalCloses } from '@/services/device/afterModalCloses';
 
@@ -36,6 +36,10 @@ function useHasTurn(): boolean {
 /** A clear layer over the whole screen, which holds the focus and answers Escape and Back. */
 export function ScreenModal({ title, onClose, children }: ScreenModalProps) {
   const [innerQueue] = useState(createQueue);
+  useLayoutEffect(() => {
+    // Android says nothing of a keyboard that is up already, so no room would be made for it.
+    if (Platform.OS === 'android') Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       visible={useHasTurn()}
