@@ -20,6 +20,14 @@ test('both phones have an identifier and an icon, and open the link scheme', () 
   expect(JSON.stringify(android.manifest)).toContain(`"android:scheme":"${config.scheme}"`);
 });
 
+test('a phone in a right-to-left language does not mirror the board', () => {
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(android.strings.resources.string).toContainEqual({
+    $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+    _: 'false',
+  });
+});
+
 test('iOS asks only for what the app uses, and says why', () => {
   const plist = ios.infoPlist;
   const texts = Object.entries(plist).filter(([key]) => key.endsWith('UsageDescription'));
