@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { recordIdOf } from '@/domain/billing/ids';
 import { DAY_MS } from '@/domain/time';
 import { drawWorksheet, PYTHAGORAS } from '../dev/seed/worksheets';
@@ -66,6 +66,23 @@ async function centreWithLongNames() {
   };
 }
 
+/** Runs in the page: waits for a frame that changes nothing, so a new size and theme are in place. */
+async function settle() {
+  let before;
+  while (before !== document.body.innerHTML) {
+    before = document.body.innerHTML;
+    await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+  }
+}
+
+/** Runs in the page, once axe is there. */
+async function seriousViolations() {
+  const { violations } = await window.axe.run({ iframes: false, resultTypes: ['violations'] });
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
 /** Runs in the page: text and controls that stick out past the window's side. */
 const spillingOver = () =>
   [...document.querySelectorAll('[role=main] [dir=auto], [role=main] button')]
@@ -79,6 +96,7 @@ async function faultsOf(page) {
   ).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await expect(button(page, 'Retry')).toBeHidden();
+  await page.evaluate(axe.source);
   const faults = [];
   for (const [viewport, colorScheme] of [
     [SMALL_PHONE, 'dark'],
@@ -86,14 +104,10 @@ async function faultsOf(page) {
   ]) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ iframes: false })
-      .analyze();
-    for (const { id, impact, nodes } of violations) {
-      if (['serious', 'critical'].includes(impact)) faults.push(`${id}: ${nodes[0].html}`);
+    await page.evaluate(settle);
+    for (const check of [seriousViolations, spillingOver]) {
+      faults.push(...(await page.evaluate(check)));
     }
-    faults.push(...(await page.evaluate(spillingOver)));
   }
   return faults.map((fault) => `${new URL(page.url()).pathname} ${fault}`);
 }

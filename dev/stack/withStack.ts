@@ -1,8 +1,8 @@
 // Usage: withStack [--web] <command…>
 // Runs a command against fresh emulators and the mail inbox, all on loopback. With --web it also
-// exports the dev entry and serves it. It fails if a query ran that has no declared index.
+// serves what `npm run build:dev-web` exports. It fails if a query ran that has no declared index.
 import { createServer } from 'node:http';
-import sirv from 'sirv';
+import sirv, { type RequestHandler } from 'sirv';
 import { LOOPBACK, PORTS, WEB_EXPORT } from '../addresses';
 import { startEmulators } from './emulators';
 import { startInbox } from './inbox';
@@ -10,18 +10,24 @@ import { missingIndexes } from './indexes';
 import { checkPrerequisites } from './prerequisites';
 import { run, runOrExit } from './run';
 
+/** The folder is read at the first request, so the command itself can make the export. */
+function serveWebExport() {
+  let serve: RequestHandler | undefined;
+  createServer((request, response) => {
+    serve ??= sirv(WEB_EXPORT, { single: true });
+    serve(request, response);
+  }).listen(PORTS.app, LOOPBACK);
+}
+
 async function main(args: string[]) {
   const withWeb = args[0] === '--web';
   await checkPrerequisites(Object.values(PORTS).filter((port) => withWeb || port !== PORTS.app));
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(130));
 
   await runOrExit(['npm', 'run', '--silent', 'build:functions']);
-  const [stopEmulators] = await Promise.all([
-    startEmulators({ host: LOOPBACK }),
-    withWeb && runOrExit(['tsx', 'scripts/exportWeb.ts', 'dev', WEB_EXPORT], { EXPO_OFFLINE: '1' }),
-  ]);
+  const stopEmulators = await startEmulators({ host: LOOPBACK });
   startInbox();
-  if (withWeb) createServer(sirv(WEB_EXPORT, { single: true })).listen(PORTS.app, LOOPBACK);
+  if (withWeb) serveWebExport();
 
   const code = await run(args.slice(withWeb ? 1 : 0));
   const missing = await missingIndexes();
