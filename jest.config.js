@@ -6,24 +6,25 @@ const shared = {
   roots: ['<rootDir>/tests'],
 };
 
+const esbuild = '<rootDir>/tests/support/esbuildTransform.js';
+
 const node = {
   ...shared,
   testEnvironment: 'node',
-  transform: { '\\.(tsx?|m?js)$': '<rootDir>/tests/support/esbuildTransform.js' },
+  transform: { '\\.(tsx?|m?js)$': esbuild },
   transformIgnorePatterns: ['node_modules/(?!(rbush|quickselect)/)'],
 };
 
-const publishedAsSource = [
-  '(jest-)?react-native',
-  '@react-native',
-  '@?expo',
+const publishedAsSource = ['(jest-)?react-native', '@react-native', '@?expo'].join('|');
+
+const publishedAsModules = [
   '@react-navigation',
   'standard-navigation',
   'lucide-react-native',
   '@?firebase',
   'rbush',
   'quickselect',
-];
+].join('|');
 
 const phone = (platform) => ({
   ...shared,
@@ -31,17 +32,19 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: {
+    [`node_modules/(${publishedAsModules})/.*\\.js$`]: esbuild,
     '\\.mjs$': 'babel-jest',
-    // As in the preset, but with `import()` made into the `require` that Jest can follow.
+    // As in the preset, but for Hermes, as on a phone, and with `import()` made into the `require`
+    // that Jest can follow.
     '\\.[jt]sx?$': [
       'babel-jest',
       {
-        caller: { name: 'metro', bundler: 'jest', platform },
+        caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
         plugins: ['@babel/plugin-transform-dynamic-import'],
       },
     ],
   },
-  transformIgnorePatterns: [`node_modules/(?!(${publishedAsSource.join('|')}))`],
+  transformIgnorePatterns: [`node_modules/(?!(${publishedAsSource}|${publishedAsModules}))`],
   setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
   testMatch: ['<rootDir>/tests/native/**/*.test.{ts,tsx}'],
 });

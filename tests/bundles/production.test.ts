@@ -7,9 +7,10 @@ import { before, test } from 'node:test';
 const OUTPUT = 'build/production';
 
 before(() => {
-  // Hermes' compiler does not run on every processor, and adds no check of ours.
-  const flags = ['--platform', 'all', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT];
-  execFileSync('expo', ['export', ...flags], {
+  // Hermes' compiler does not run on every processor, and adds no check of ours. Phone builds are
+  // never minified, and the browser tests run the minified web app.
+  const flags = ['--platform', 'all', '--no-bytecode', '--no-minify', '--source-maps'];
+  execFileSync('expo', ['export', ...flags, '--output-dir', OUTPUT], {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });

@@ -1,6 +1,6 @@
 const { transformSync } = require('esbuild');
 
-// Tests that run in plain Node need none of Babel's React Native work, and start far sooner.
+// Far faster than Babel, for code that needs none of its React Native work.
 module.exports = {
   process: (source, sourcefile) =>
     transformSync(source, {
