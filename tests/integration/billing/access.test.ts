@@ -47,7 +47,9 @@ beforeAll(async () => {
 const outcomeOf = (attempt) => attempt.then(() => 'allowed').catch(({ code }) => code);
 
 async function whoCan(attempt) {
-  const outcomes = await Promise.all(Object.values(people).map((one) => outcomeOf(attempt(one))));
+  const outcomes = [];
+  // In turn, since the emulator starts a process for each call that overlaps another.
+  for (const one of Object.values(people)) outcomes.push(await outcomeOf(attempt(one)));
   const known = ['allowed', 'notAllowed', 'signInRequired', 'planInactive'];
   expect(known).toEqual(expect.arrayContaining(outcomes));
   return Object.keys(people).filter((_, index) => outcomes[index] === 'allowed');
