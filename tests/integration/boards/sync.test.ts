@@ -1,3 +1,4 @@
+import { PIECE_BYTES } from '@/domain/storedBytes';
 import { adminDb } from '../../../dev/node/admin';
 import { createPerson } from '../../../dev/node/client';
 import { handwriting, strokeElement } from '../../support/board';
@@ -50,6 +51,10 @@ test('a new device opens a board of 10,000 strokes in at most 50 reads', async (
   const reader = countingReads(guest);
   expect(await on(reader, (board) => board.scene.size)).toBe(10_001);
   expect(reader.reads).toBeLessThanOrEqual(25);
+
+  const { docs } = await adminDb.collection(`boards/${place.id}/checkpoints`).get();
+  const pieces = docs.flatMap((part) => part.get('versions'));
+  expect(Math.max(...pieces.map(({ length }) => length))).toBe(PIECE_BYTES);
 });
 
 test('a checkpoint keeps tombstones, replaces the last one, and lists the board', async () => {
