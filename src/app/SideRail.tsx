@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Logo, Row, space, Stack, Text, themedStyles } from '@/design-system';
+import { largeText, Logo, Row, space, Stack, Text, themedStyles } from '@/design-system';
 import { TabItem } from './TabItem';
 import { useTabs } from './useTabs';
 
@@ -22,7 +22,11 @@ export function SideRail({ current }: { current: string | undefined }) {
       <ScrollView contentContainerStyle={roomy ? styles.roomy : styles.narrow}>
         <Row justify={roomy ? 'flex-start' : 'center'} gap="md" style={styles.brand}>
           <Logo size={36} />
-          {roomy && <Text variant="heading">{t('appName')}</Text>}
+          {roomy && (
+            <Text variant="heading" maxFontSizeMultiplier={largeText.pinned}>
+              {t('appName')}
+            </Text>
+          )}
         </Row>
         <Stack role="tablist" gap="xs">
           {tabs.map((tab) => (

@@ -89,7 +89,7 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
             <Stack grow justify="center" style={styles.title}>
               <Heading
                 numberOfLines={short ? 1 : 3}
-                maxFontSizeMultiplier={largeText.byVariant.title}
+                maxFontSizeMultiplier={short ? largeText.pinned : largeText.byVariant.heading}
               >
                 {title}
               </Heading>
@@ -102,7 +102,7 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
           ) : (
             <ScrollingBody {...props} />
           )}
-          <TextScaleLimit value={largeText.pinned}>
+          <TextScaleLimit value={short ? largeText.pinned : largeText.dialogButtons}>
             {footer && <Stack style={styles.band}>{footer}</Stack>}
           </TextScaleLimit>
         </Animated.View>

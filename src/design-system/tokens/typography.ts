@@ -28,5 +28,6 @@ export const largeText = {
   most: 2,
   /** In what cannot scroll out of the way: headers, footers, bars and grids. */
   pinned: 1.3,
+  dialogButtons: 1.6,
   byVariant: { display: 1.3, title: 1.5, heading: 1.8 } as Partial<Record<TextVariant, number>>,
 };

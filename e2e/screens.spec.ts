@@ -1,0 +1,44 @@
+import { createPerson } from '../dev/node/client';
+import { addPackage, teachLesson } from '../tests/support/billing';
+import { addStudent } from '../tests/support/people';
+import { devTools } from './support/board';
+import { button, expect, field, shown, test } from './support/test';
+
+/** Runs in the page: the words and amounts that are split between two lines. */
+function brokenWords() {
+  const broken = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    for (const { 0: word, index } of texts.currentNode.data.matchAll(/[\w€.,]+/g)) {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+    }
+  }
+  return broken;
+}
+
+test('text follows the browser’s font size, and at twice its size splits no word on a small phone', async ({
+  device,
+}) => {
+  const teacher = await createPerson('teacher');
+  const leo = await addStudent(teacher, { packageId: await addPackage(teacher) });
+  await teachLesson(teacher, { studentIds: [leo.id] });
+  const viewport = { width: 360, height: 720 };
+  const page = await device({ as: teacher, path: '/reports', viewport });
+  await (await devTools(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  await expect(shown(page, leo.name)).toHaveCSS('font-size', '32px');
+  await expect(page.getByRole('group', { name: 'Charged' })).toBeVisible();
+  expect(await page.evaluate(brokenWords)).toEqual([]);
+});
+
+test('Enter in a date submits its form', async ({ device }) => {
+  const teacher = await createPerson('teacher');
+  const page = await device({ as: teacher, path: `/balance/${(await addStudent(teacher)).id}` });
+  await button(page, 'Record payment').click();
+  await field(page, 'Amount').fill('30');
+  await field(page, 'Date').press('Enter');
+  await expect(page.getByText(/30\.00 recorded/)).toBeVisible();
+});
