@@ -12,7 +12,8 @@ const folder = resolve(output);
 const run = (command: string, args: string[]) =>
   execFileSync(command, args, {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+    // Live bindings make a getter of every export, which costs 24 kB of Welcome and 1.5 MB of heap.
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_LIVE_BINDINGS: 'false' },
   });
 
 function exportApp() {
@@ -34,11 +35,21 @@ function addWebManifest() {
   };
   writeFileSync(join(folder, 'manifest.json'), JSON.stringify(manifest));
   copyFileSync(expo.icon, join(folder, 'icon.png'));
+}
 
+function finishPage() {
   const page = join(folder, 'index.html');
-  const links =
-    '<link rel="manifest" href="/manifest.json"><link rel="apple-touch-icon" href="/icon.png">';
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links}</head>`));
+  const additions = [
+    '<link rel="manifest" href="/manifest.json">',
+    '<link rel="apple-touch-icon" href="/icon.png">',
+    '<!-- The scripts include the Firebase SDK, Copyright Google LLC, licensed under the Apache',
+    'License, Version 2.0: https://www.apache.org/licenses/LICENSE-2.0 -->',
+  ];
+  const html = readFileSync(page, 'utf8')
+    // Otherwise the keyboard of Chrome on Android covers a dialog's buttons.
+    .replace('shrink-to-fit=no', 'interactive-widget=resizes-content')
+    .replace('</head>', `${additions.join('\n')}</head>`);
+  writeFileSync(page, html);
 }
 
 /** Keeps the whole app, the PDF engine included, so that all of it works with no network. */
@@ -62,4 +73,5 @@ async function addServiceWorker() {
 
 exportApp();
 addWebManifest();
+finishPage();
 void addServiceWorker();

@@ -16,5 +16,7 @@ exports.metroConfigFor = (folder) => {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
   });
+  // Firebase repeats its licence notice some 400 times. exportWeb.ts gives it once.
+  config.transformer.minifierConfig.output.comments = '/^(?!.*Google LLC)(!|.*@license)/s';
   return config;
 };
