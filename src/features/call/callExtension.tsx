@@ -5,12 +5,7 @@ import { isTeacher } from '@/domain/sharing/member';
 import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import { hideToast, showToast, useToastStore } from '@/state/toast';
 import { CallButton } from './components/CallButton';
-import { CallPanel } from './components/CallPanel';
-import { DeviceBanner } from './components/DeviceBanner';
 import { EmptyCallBanner } from './components/EmptyCallBanner';
-import { Movable } from './components/Movable';
-import { NoRouteBanner } from './components/NoRouteBanner';
-import { Preview } from './components/Preview';
 import { useBackGuard } from './hooks/useBackGuard';
 import { useCall } from './hooks/useCall';
 import { useCallers } from './hooks/useCallers';
@@ -19,7 +14,7 @@ import { useLessonCall } from './hooks/useLessonCall';
 function useParts({ board }: ExtensionProps): BoardParts {
   const { t } = useTranslation('call');
   const call = useCall(board);
-  const { stage, session, send } = call;
+  const { stage, session, views, send } = call;
   const lessonId = useLessonCall(board, send);
   const callers = useCallers(board);
   const teaching = useStore(board.status, isTeacher);
@@ -44,21 +39,14 @@ function useParts({ board }: ExtensionProps): BoardParts {
     topBar: <CallButton {...{ call, othersInCall, onToggle }} />,
     banner: (
       <>
-        {session && <DeviceBanner session={session} />}
-        {session && <NoRouteBanner board={board} session={session} />}
+        {session && views && <views.Banners board={board} session={session} />}
         {teaching && lessonId && !joined && !othersInCall && (
           <EmptyCallBanner board={board} lessonId={lessonId} previewing={stage !== 'idle'} />
         )}
       </>
     ),
-    overlay: session && (
-      <Movable>
-        {joined ? (
-          <CallPanel {...{ board, session, call, collapsed, onToggle }} />
-        ) : (
-          <Preview {...{ board, session, call, callers }} />
-        )}
-      </Movable>
+    overlay: session && views && (
+      <views.Overlay {...{ board, session, call, callers, collapsed, onToggle }} />
     ),
   };
 }

@@ -1,10 +1,18 @@
-import { assign, fromCallback, fromPromise, setup } from 'xstate';
+import {
+  assign,
+  createActor,
+  fromCallback,
+  fromPromise,
+  setup,
+  type Actor,
+  type SnapshotFrom,
+} from 'xstate';
 import { healthOf, type CallHealth } from '@/domain/call/peers';
 import type { CallNotice, CallSession, Company } from '@/services/call/transport';
 import { i18n } from '@/services/i18n';
 import { showError, showToast } from '../toast';
 
-interface CallInput {
+export interface CallInput {
   open(notify: (notice: CallNotice) => void): Promise<CallSession>;
   /** Records that we are in the call, until the function that it returns is called. */
   attend(session: CallSession): () => void;
@@ -15,7 +23,7 @@ interface CallContext extends CallInput {
   joinedAt: number;
 }
 
-type CallEvent =
+export type CallEvent =
   | { type: 'open' | 'join' | 'lessonEnded' | CallHealth }
   | { type: 'opened'; session: CallSession }
   | CallNotice;
@@ -123,3 +131,16 @@ export const callMachine = setup({
     },
   },
 });
+
+export type CallActor = Actor<typeof callMachine>;
+
+export interface CallState {
+  value: SnapshotFrom<typeof callMachine>['value'];
+  context: Pick<CallContext, 'session' | 'joinedAt'>;
+}
+
+export function startCall(input: CallInput, onChange: (state: CallState) => void): CallActor {
+  const actor = createActor(callMachine, { input }).start();
+  actor.subscribe(onChange);
+  return actor;
+}

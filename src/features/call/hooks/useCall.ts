@@ -1,4 +1,3 @@
-import { useActor } from '@xstate/react';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { isTeacher } from '@/domain/sharing/member';
@@ -6,7 +5,7 @@ import { sendHeartbeats } from '@/services/call/heartbeats';
 import type { CallSession } from '@/services/call/transport';
 import { useServices } from '@/services/context';
 import type { OpenBoard } from '@/services/sync';
-import { callMachine } from '@/state/machines/call';
+import { useCallMachine } from './useCallMachine';
 
 export type Call = ReturnType<typeof useCall>;
 
@@ -24,11 +23,9 @@ function admitMembers({ members }: OpenBoard, session: CallSession) {
 export function useCall(board: OpenBoard) {
   const { callTransport, database } = useServices();
   const place = { boardId: board.place.id, uid: board.authorId };
-  const [{ value, context }, send] = useActor(callMachine, {
-    input: {
-      open: (notify) => callTransport.open(place, notify),
-      attend: ({ company }) => sendHeartbeats(database, place, company),
-    },
+  const [{ value, context, views }, send] = useCallMachine({
+    open: (notify) => callTransport.open(place, notify),
+    attend: ({ company }) => sendHeartbeats(database, place, company),
   });
   const { session, joinedAt } = context;
   const barred = useStore(board.status, (status) => status.barred !== null);
@@ -42,5 +39,5 @@ export function useCall(board: OpenBoard) {
   const step = value === 'idle' ? value : value.active;
   const [stage, health] =
     typeof step === 'string' ? [step, null] : ['joined' as const, step.joined];
-  return { stage, health, session, joinedAt, offline, send };
+  return { stage, health, session, joinedAt, offline, views, send };
 }
