@@ -3,10 +3,9 @@ import { Platform } from 'react-native';
 import { browserSteps, viewerOf, type RootParams } from '@/navigation';
 import { useSession } from '@/state/session';
 import { DialogHistory } from './DialogHistory';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen, LazyTabs } from './lazyScreen';
 import { RailLayout } from './RailLayout';
 import { stackRoutesFor, tabRoutesFor } from './routeList';
-import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParams>();
 const inBrowser = Platform.OS === 'web';
@@ -28,7 +27,7 @@ export function RootNavigator() {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >
       {tabRoutesFor(viewer).length > 0 && (
-        <Stack.Screen name="Tabs" navigationKey={session.uid ?? ''} component={TabNavigator} />
+        <Stack.Screen name="Tabs" navigationKey={session.uid ?? ''} component={LazyTabs} />
       )}
       {stackRoutesFor(viewer).map((route) => (
         <Stack.Screen

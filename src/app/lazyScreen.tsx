@@ -5,8 +5,7 @@ import type { StackRoute, TabRoute } from '@/navigation';
 type AnyScreen = ComponentType<object>;
 
 // Not `React.lazy`: Suspense holds its spinner for 300 ms, and a failed download is never retried.
-function createScreen(route: StackRoute | TabRoute): AnyScreen {
-  const load = route.load as () => Promise<{ default: AnyScreen }>;
+function createScreen(load: () => Promise<AnyScreen>): AnyScreen {
   let known: { Content?: AnyScreen; failure?: unknown } = {};
 
   function Download(props: object) {
@@ -14,7 +13,7 @@ function createScreen(route: StackRoute | TabRoute): AnyScreen {
     useEffect(() => {
       if (Content) return;
       load().then(
-        (module) => setOutcome((known = { Content: module.default })),
+        (screen) => setOutcome((known = { Content: screen })),
         (error: unknown) => setOutcome({ failure: error }),
       );
     }, [Content]);
@@ -31,11 +30,22 @@ function createScreen(route: StackRoute | TabRoute): AnyScreen {
   };
 }
 
+async function loadScreen(route: StackRoute | TabRoute) {
+  const screen =
+    'load' in route
+      ? (await route.load()).default
+      : (await import('./innerScreens')).INNER_SCREENS[route.name];
+  return screen as AnyScreen;
+}
+
+/** Visitors and guests have no tabs. */
+export const LazyTabs = createScreen(async () => (await import('./TabNavigator')).TabNavigator);
+
 const screens = new Map<StackRoute | TabRoute, AnyScreen>();
 
 /** A route's component, whose code is fetched when it is first shown. */
 export function lazyScreen(route: StackRoute | TabRoute): AnyScreen {
-  const screen = screens.get(route) ?? createScreen(route);
+  const screen = screens.get(route) ?? createScreen(() => loadScreen(route));
   screens.set(route, screen);
   return screen;
 }

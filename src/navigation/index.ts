@@ -6,6 +6,7 @@ export {
   EVERYONE,
   viewerOf,
   type FeatureRoutes,
+  type InnerScreens,
   type ScreenProps,
   type StackRoute,
   type TabRoute,

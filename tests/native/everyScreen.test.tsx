@@ -1,6 +1,7 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '@/App';
+import { lazyScreen } from '@/app/lazyScreen';
 import { STACK_ROUTES, TAB_ROUTES } from '@/app/routeList';
 import { MissingSettings } from '@/app/MissingSettings';
 import { readSettings } from '@/services/settings';
@@ -23,7 +24,6 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => act(() => useSessionStore.setState({ session: null })));
 
 const ROUTES = [...TAB_ROUTES, ...STACK_ROUTES];
-ROUTES.forEach((route) => jest.spyOn(route, 'load'));
 
 test.each(ROUTES)('$name opens from its link', async (route) => {
   const viewer = ['teacher', 'parent', 'visitor'].find((each) => route.viewers.includes(each));
@@ -36,7 +36,7 @@ test.each(ROUTES)('$name opens from its link', async (route) => {
   const isBoard = ['Board', 'Project'].includes(route.name);
   await (isBoard ? screen.findByLabelText('Board menu') : screen.findAllByRole('heading'));
   await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
-  expect(route.load).toHaveBeenCalled();
+  expect(screen.UNSAFE_queryByType(lazyScreen(route))).not.toBeNull();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 

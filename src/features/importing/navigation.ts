@@ -1,11 +1,5 @@
 import type { FeatureRoutes } from '@/navigation';
 
 export const importingRoutes: FeatureRoutes = [
-  {
-    name: 'ImportStudents',
-    path: 'import',
-    under: 'People',
-    viewers: ['teacher'],
-    load: () => import('./screens/ImportScreen'),
-  },
+  { name: 'ImportStudents', path: 'import', under: 'People', viewers: ['teacher'] },
 ];

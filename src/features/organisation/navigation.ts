@@ -4,25 +4,7 @@ import type { FeatureRoutes } from '@/navigation';
 const viewers = ['teacher'] as const;
 
 export const organisationRoutes: FeatureRoutes = [
-  {
-    name: 'Admin',
-    path: 'admin',
-    viewers,
-    tabIcon: Building,
-    load: () => import('./screens/AdminScreen'),
-  },
-  {
-    name: 'Team',
-    path: 'admin/team',
-    under: 'Admin',
-    viewers,
-    load: () => import('./screens/TeamScreen'),
-  },
-  {
-    name: 'Plan',
-    path: 'admin/plan',
-    under: 'Admin',
-    viewers,
-    load: () => import('./screens/PlanScreen'),
-  },
+  { name: 'Admin', path: 'admin', viewers, tabIcon: Building },
+  { name: 'Team', path: 'admin/team', under: 'Admin', viewers },
+  { name: 'Plan', path: 'admin/plan', under: 'Admin', viewers },
 ];

@@ -2,18 +2,6 @@ import Users from 'lucide-react-native/icons/users';
 import type { FeatureRoutes } from '@/navigation';
 
 export const peopleRoutes: FeatureRoutes = [
-  {
-    name: 'People',
-    path: 'students',
-    viewers: ['teacher'],
-    tabIcon: Users,
-    load: () => import('./screens/PeopleScreen'),
-  },
-  {
-    name: 'Contact',
-    path: 'contacts/:contactId',
-    under: 'People',
-    viewers: ['teacher'],
-    load: () => import('./screens/ContactScreen'),
-  },
+  { name: 'People', path: 'students', viewers: ['teacher'], tabIcon: Users },
+  { name: 'Contact', path: 'contacts/:contactId', under: 'People', viewers: ['teacher'] },
 ];

@@ -1,11 +1,5 @@
 import { EVERYONE, type FeatureRoutes } from '@/navigation';
 
 export const projectsRoutes: FeatureRoutes = [
-  {
-    name: 'LocalProjects',
-    path: 'projects',
-    under: 'Boards',
-    viewers: EVERYONE,
-    load: () => import('./screens/LocalProjectsScreen'),
-  },
+  { name: 'LocalProjects', path: 'projects', under: 'Boards', viewers: EVERYONE },
 ];

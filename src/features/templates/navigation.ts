@@ -2,11 +2,5 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import type { FeatureRoutes } from '@/navigation';
 
 export const templatesRoutes: FeatureRoutes = [
-  {
-    name: 'Templates',
-    path: 'templates',
-    viewers: ['teacher'],
-    tabIcon: LayoutTemplate,
-    load: () => import('./screens/TemplatesScreen'),
-  },
+  { name: 'Templates', path: 'templates', viewers: ['teacher'], tabIcon: LayoutTemplate },
 ];

@@ -14,7 +14,6 @@ function LocalProject({ id }: { id: string }) {
   return <Classroom place={{ kind: 'project', id }} title={project.name} extensions={EXTENSIONS} />;
 }
 
-/** One module serves both routes, so that the editor is one download of its own. */
 export default function ClassroomScreen({ route }: ScreenProps<'Board'> | ScreenProps<'Project'>) {
   if (route.name === 'Project') return <LocalProject id={route.params.projectId} />;
   const { boardId: id, lessonId } = route.params;

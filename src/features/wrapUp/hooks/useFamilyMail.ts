@@ -4,6 +4,7 @@ import type { Lesson } from '@/domain/lessons/lesson';
 import { mailWrapUp } from '@/domain/wrapUp/contracts';
 import { useServices } from '@/services/context';
 import { withTimeout } from '@/services/withTimeout';
+import { lessonPages } from '../lessonPages';
 
 const PAGES_PATIENCE_MS = 45_000;
 
@@ -22,9 +23,7 @@ export function useFamilyMail(lesson: Lesson) {
 
   /** Sends the saved wrap-up, with the lesson's pages if they can be made, and says what went. */
   async function send(): Promise<string> {
-    const making = import('../lessonPages').then(({ lessonPages }) =>
-      lessonPages(services, lesson),
-    );
+    const making = lessonPages(services, lesson);
     const pages = await withTimeout(making, PAGES_PATIENCE_MS).catch(() => undefined);
     await services.server.call(mailWrapUp, { lessonId: lesson.id, pages: pages ?? null });
     return t(pages === undefined ? 'mail.sentWithoutPages' : 'mail.sent', { names });
