@@ -26,6 +26,7 @@ export { themedStyles } from './theme/themedStyles';
 export { useEntrance } from './theme/useEntrance';
 export { useTheme } from './theme/useTheme';
 export { useShortWindow } from './theme/useShortWindow';
+export { useSideways } from './theme/useSideways';
 export { useWideWindow } from './theme/useWideWindow';
 export { fixedColors, type ColorName } from './tokens/colors';
 export { radius, shadow, size, space } from './tokens/metrics';

@@ -9,6 +9,8 @@ export const size = {
   field: 48,
   icon: 22,
   smallIcon: 18,
+  /** On a phone on its side, a board's banners leave this much at the right for an overlay. */
+  sidePanel: 272,
   formColumn: 520,
   column: 800,
   wideColumn: 1200,

@@ -94,9 +94,6 @@ export interface BoardAction extends MenuItem {
 /** Falsy entries are left out, so that one can be written as `condition && entry`. */
 export type Entries<Entry> = readonly (Entry | false | null | undefined)[];
 
-/** On a phone on its side, banners leave this much at the right for an overlay. */
-export const SIDE_PANEL_WIDTH = 272;
-
 export interface BoardParts {
   /** Always in the top bar, where a phone has room for two small buttons in all. */
   topBar?: ReactNode;

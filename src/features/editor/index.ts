@@ -1,5 +1,4 @@
 export { BoardEditor } from './components/BoardEditor';
-export { SIDE_PANEL_WIDTH } from './extension';
 export type {
   BoardExtension,
   BoardParts,
@@ -8,4 +7,3 @@ export type {
   ExtensionProps,
   PictureProps,
 } from './extension';
-export { useSideways } from './hooks/useSideways';

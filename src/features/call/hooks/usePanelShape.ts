@@ -1,6 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { size } from '@/design-system';
-import { SIDE_PANEL_WIDTH, useSideways } from '@/features/editor';
+import { size, useSideways } from '@/design-system';
 
 /** Room for four rows of tiles between the toolbars. */
 const TALL_WINDOW = 700;
@@ -13,5 +12,5 @@ export function usePanelShape() {
   const { width, height } = useWindowDimensions();
   const compact = width < size.wideWindow || height < TALL_WINDOW;
   const sideways = useSideways();
-  return { compact, sideways, width: compact && !sideways ? STRIP_WIDTH : SIDE_PANEL_WIDTH };
+  return { compact, sideways, width: compact && !sideways ? STRIP_WIDTH : size.sidePanel };
 }

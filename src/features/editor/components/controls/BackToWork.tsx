@@ -3,9 +3,8 @@ import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, shadow } from '@/design-system';
+import { Button, shadow, useSideways } from '@/design-system';
 import { useEditor, useShownScene } from '../../hooks/useEditor';
-import { useSideways } from '../../hooks/useSideways';
 import { latestWork } from '../../model/opening';
 
 /** The way back for someone who has panned into empty space. */

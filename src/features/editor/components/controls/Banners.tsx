@@ -1,10 +1,8 @@
 import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import { radius, size, space } from '@/design-system';
+import { radius, size, space, useSideways } from '@/design-system';
 import { heightOf, widthOf, type Box } from '@/domain/board';
-import { SIDE_PANEL_WIDTH } from '../../extension';
 import { useEditor } from '../../hooks/useEditor';
-import { useSideways } from '../../hooks/useSideways';
 import { Slot } from '../Extensions';
 
 /** Beside the call, and above the row where the page navigator is. */
@@ -12,7 +10,7 @@ const cornerOf = (area: Box): ViewStyle => ({
   position: 'absolute',
   left: area.minX,
   top: area.minY,
-  width: widthOf(area) - SIDE_PANEL_WIDTH - space.sm,
+  width: widthOf(area) - size.sidePanel - space.sm,
   maxHeight: heightOf(area) - size.target - space.sm,
 });
 

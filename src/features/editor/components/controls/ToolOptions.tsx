@@ -15,11 +15,11 @@ import {
   shadow,
   space,
   themedStyles,
+  useSideways,
   type Glyph,
 } from '@/design-system';
 import { SHAPES, type ShapeName } from '@/domain/board';
 import { useEditorState } from '../../hooks/useEditor';
-import { useSideways } from '../../hooks/useSideways';
 import { drawsInColor, restyle, SIZES, usePreferences } from '../../model/preferences';
 import type { StyledTool } from '../../model/preferences';
 import { Option, OptionRow } from './Option';

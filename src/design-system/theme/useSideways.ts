@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useShortWindow } from '@/design-system';
+import { useShortWindow } from './useShortWindow';
 
 /** An upright phone is short too while its keyboard is open, but narrower than this. */
 const SIDEWAYS_WIDTH = 560;
