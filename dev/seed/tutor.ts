@@ -4,7 +4,7 @@ import { addPackage } from '../../tests/support/billing';
 import { addParent, addStudent, linkLogin } from '../../tests/support/people';
 import { createPerson } from '../node/client';
 import { inDays, settle, teachWeekly, timezone } from './timetable';
-import { drawWorksheet, PYTHAGORAS, QUADRATICS } from './worksheets';
+import { drawWithThumbnail, drawWorksheet, EQUATIONS, PYTHAGORAS, QUADRATICS } from './worksheets';
 
 /** An independent maths tutor, some weeks into a term. */
 export async function seedTutor(logins) {
@@ -33,13 +33,14 @@ export async function seedTutor(logins) {
   const michal = await addStudent(teacher, { name: 'Michał Kowalski', parentId: anna.id });
   const sofia = await addStudent(teacher, { name: 'Sofía Marín', packageId: exam });
 
-  const templateId = await drawWorksheet(teacher, PYTHAGORAS, 'template');
-  const boardId = await drawWorksheet(teacher, QUADRATICS, 'board');
+  const templateId = await drawWorksheet(teacher, PYTHAGORAS, 'template', drawWithThumbnail);
+  const boardId = await drawWorksheet(teacher, QUADRATICS, 'board', drawWithThumbnail);
   const weekly = (title, { id }, slot) =>
     teachWeekly(teacher, { title, studentIds: [id], ...slot });
   const { last, next } = await weekly('Geometry', leo, { day: 0, time: '17:00', templateId });
   await weekly('Times tables', ada, { day: 0, time: '16:00', plannedMinutes: 45 });
-  await weekly('Algebra', michal, { day: 1, time: '15:30', inNotebook: true });
+  const algebra = await weekly('Algebra', michal, { day: 1, time: '15:30', inNotebook: true });
+  await drawWithThumbnail(teacher, algebra.next.boardId, EQUATIONS);
   await weekly('Calculus', sofia, { day: 5, time: '18:00', plannedMinutes: 90 });
 
   await settle(teacher, grace, -6500);

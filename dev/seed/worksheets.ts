@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { createBoard } from '@/domain/library/contracts';
 import { drawnBy, enter, writeElements } from '../../tests/support/boards';
+import { mediaStoreOf } from '../../tests/support/media';
 
 const [INK, BLUE, RED] = ['#1f2b2a', '#2457c5', '#c92a2a'];
 
@@ -26,6 +29,7 @@ const squared = { kind: 'paper', color: INK, data: { pattern: 'squared' } };
 
 export const PYTHAGORAS = {
   title: 'Pythagoras’ theorem',
+  thumbnail: 'pythagoras.png',
   drafts: [
     squared,
     text(120, 110, 'Pythagoras’ theorem', 36),
@@ -47,6 +51,7 @@ export const PYTHAGORAS = {
 
 export const QUADRATICS = {
   title: 'Sketching quadratics',
+  thumbnail: 'quadratics.png',
   drafts: [
     squared,
     text(120, 110, 'Sketching quadratics', 36),
@@ -58,9 +63,20 @@ export const QUADRATICS = {
   ],
 };
 
-export async function drawWorksheet(teacher, { title, drafts }, kind) {
-  const boardId = randomUUID();
-  await teacher.call(createBoard, { boardId, title, kind, practiceId: teacher.practiceId });
+export const EQUATIONS = {
+  title: 'Solving equations',
+  thumbnail: 'equations.png',
+  drafts: [
+    squared,
+    text(120, 110, 'Solving equations', 36),
+    text(160, 200, '3(x − 2) = x + 8', 30),
+    text(160, 250, '3x − 6 = x + 8\n2x = 14\nx = 7', 30, BLUE),
+    shape('line', [260, 345, 272, 360], RED),
+    shape('line', [272, 360, 298, 325], RED),
+  ],
+};
+
+async function draw(teacher, boardId, { drafts }) {
   await enter(teacher, boardId);
   const elements = drafts.map((draft, z) => ({
     ...draft,
@@ -70,5 +86,20 @@ export async function drawWorksheet(teacher, { title, drafts }, kind) {
     locked: false,
   }));
   await writeElements(teacher, boardId, drawnBy(teacher, elements));
+}
+
+/** Only the app can draw a thumbnail, so each worksheet's is a file that it once drew. */
+export async function drawWithThumbnail(teacher, boardId, worksheet) {
+  await draw(teacher, boardId, worksheet);
+  const bytes = new Uint8Array(readFileSync(join(__dirname, worksheet.thumbnail)));
+  const picture = { bytes, mimeType: 'image/png', pageCount: null };
+  await mediaStoreOf(teacher).putThumbnail(boardId, picture);
+}
+
+/** The id of a new board or template. */
+export async function drawWorksheet(teacher, worksheet, kind, fill = draw) {
+  const [boardId, { title }] = [randomUUID(), worksheet];
+  await teacher.call(createBoard, { boardId, title, kind, practiceId: teacher.practiceId });
+  await fill(teacher, boardId, worksheet);
   return boardId;
 }
