@@ -1,12 +1,9 @@
-import { createStore } from 'zustand/vanilla';
 import { inTurn } from '../../inTurn';
 import { platform } from '../platform';
-import { DEVICE_KINDS, type Device, type DeviceKind, type Devices } from '../transport';
+import { DEVICE_KINDS, type DeviceKind } from '../transport';
 import { capture, type Captured, type Wishes } from './capture';
-import { watchVoice } from './voice';
+import { createSources, type Source } from './sources';
 
-type Source = Device & { track: MediaStreamTrack | null };
-export type LocalState = Devices & Record<DeviceKind, Source>;
 export type LocalMedia = ReturnType<typeof openLocalMedia>;
 
 /** What the person last chose. It outlives a session, so someone who rejoins stays muted. */
@@ -14,8 +11,6 @@ export interface Preferences {
   on: Record<DeviceKind, boolean>;
   wishes: Wishes;
 }
-
-const UNUSED: Source = { status: 'off', track: null, choices: [], chosen: null };
 
 const exactly = (deviceId: string) => ({ [platform.deviceKey]: { exact: deviceId } });
 
@@ -29,39 +24,9 @@ function otherCamera({ track, choices, chosen }: Source): MediaTrackConstraints 
 
 /** This device's camera and microphone, from the preview until the call is left. */
 export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unknown) => void) {
-  const store = createStore<LocalState>(() => ({
-    microphone: UNUSED,
-    camera: UNUSED,
-    level: 0,
-    speaking: false,
-    loudspeaker: platform.setLoudspeaker && true,
-  }));
+  const { store, change, free, applySwitch } = createSources();
   const enqueue = inTurn();
-  let stopWatchingVoice: (() => void) | null = null;
   let closed = false;
-
-  const change = (kind: DeviceKind, changes: Partial<Source>) =>
-    store.setState((state) => ({ [kind]: { ...state[kind], ...changes } }));
-
-  function listenTo(microphone: MediaStreamTrack | null) {
-    stopWatchingVoice?.();
-    stopWatchingVoice = microphone && watchVoice(microphone, store.setState);
-  }
-
-  function free(kind: DeviceKind, status: Device['status']) {
-    const { track } = store.getState()[kind];
-    if (kind === 'microphone') listenTo(null);
-    change(kind, { track: null, status });
-    if (track) platform.release(track);
-  }
-
-  /** A camera that is off is freed, so that its light goes out; a microphone is kept at the ready. */
-  function applySwitch(kind: DeviceKind, track: MediaStreamTrack) {
-    if (closed || (kind === 'camera' && !on.camera)) return free(kind, 'off');
-    track.enabled = on[kind];
-    change(kind, { status: on[kind] ? 'on' : 'off' });
-    if (kind === 'microphone') listenTo(on.microphone ? track : null);
-  }
 
   async function adopt(kind: DeviceKind, captured: Captured) {
     if (typeof captured === 'string') {
@@ -71,7 +36,8 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
       // It was unplugged, or another app took it.
       captured.onended = () => restart(kind, {});
       change(kind, { track: captured, chosen: captured.getSettings()[platform.deviceKey] ?? null });
-      applySwitch(kind, captured);
+      if (closed) free(kind, 'off');
+      else applySwitch(kind, captured, on[kind]);
     }
     change(kind, { choices: await platform.listDevices(kind).catch(() => []) });
   }
@@ -98,7 +64,7 @@ export function openLocalMedia({ on, wishes }: Preferences, onError: (error: unk
     turn(kind: DeviceKind, wanted: boolean) {
       on[kind] = wanted;
       const { track } = store.getState()[kind];
-      if (track) applySwitch(kind, track);
+      if (track) applySwitch(kind, track, wanted);
       else if (wanted) start([kind]);
       else change(kind, { status: 'off' });
     },

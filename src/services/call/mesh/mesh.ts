@@ -4,9 +4,10 @@ import { videoQualityFor } from '@/domain/call/videoQuality';
 import type { Company, DeviceKind } from '../transport';
 import type { FarEnd } from './link';
 import { openLinks } from './links';
-import type { LocalMedia, LocalState } from './localMedia';
+import type { LocalMedia } from './localMedia';
 import type { Roster } from './roster';
 import type { Signals } from './signals';
+import type { LocalState } from './sources';
 
 interface MeshParts {
   uid: string;
