@@ -17,6 +17,7 @@ import { DropHint } from './components/DropHint';
 import { ImportBanners } from './components/ImportBanners';
 import { ImportQuestion } from './components/ImportQuestion';
 import { PageNavigator } from './components/PageNavigator';
+import { PasteBanner } from './components/PasteBanner';
 import { UploadBanners } from './components/UploadBanners';
 import { hasCamera } from './device';
 import { createImporter } from './importer';
@@ -72,6 +73,7 @@ function useParts({ board, editor }: ExtensionProps): BoardParts {
     banner: (
       <>
         <ImportBanners importer={importer} />
+        <PasteBanner placeId={place.id} />
         <UploadBanners board={board} />
       </>
     ),

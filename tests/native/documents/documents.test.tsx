@@ -9,10 +9,12 @@ import { Scene } from '@/domain/board';
 import { documentsExtension } from '@/features/documents';
 import { Bitmap } from '@/features/documents/components/Bitmap';
 import { mathsExtension } from '@/features/maths';
+import { carryFiles } from '@/services/documents/carryFiles';
 import { EngineViews } from '@/services/engine/EngineViews';
 import { useMountedPages } from '@/services/engine/openPage';
 import { assetIdOf } from '@/services/media/assetIdOf';
 import { createFakeMediaStore } from '../../../dev/standIns/mediaStore';
+import { pictureElement } from '../../support/library';
 import { renderInApp } from '../render';
 
 const mockFiles = {
@@ -139,6 +141,26 @@ test('a refused camera leads to Settings, and a photo is stored as the engine cl
   await press('Retry');
   await screen.findByLabelText('Image', {}, PATIENT);
   expect(await media.read(scene.all()[0].data.assetId, PLACE)).toMatchObject(cleaned);
+});
+
+test('a paste from another board shows its progress, and adds nothing once cancelled', async () => {
+  openBoard(documentsExtension);
+  const image = pictureElement({ id: 'photo', pageCount: null }, 0, 0);
+  let finish, pasting;
+  const copy = jest.fn((_ids, _from, _to, { onProgress }) => {
+    onProgress(0.25);
+    return new Promise((resolve) => (finish = resolve));
+  });
+  const journey = { media: { copy }, from: { kind: 'board', id: 'other' }, to: PLACE };
+  await screen.findByRole('button', { name: 'PDF or image' }, PATIENT);
+  await act(async () => void (pasting = carryFiles([image], journey)));
+  expect(screen.getByLabelText('Pasting…')).toHaveAccessibilityValue({ now: 25 });
+
+  await press('Cancel');
+  expect(screen.queryByText('Pasting…')).toBeNull();
+  expect(copy.mock.calls[0][3].signal.aborted).toBe(true);
+  await act(async () => finish());
+  expect(await pasting).toEqual([]);
 });
 
 test('an equation from the palette is previewed and placed with its paths', async () => {

@@ -12,6 +12,7 @@ export const documents = {
   opening: 'Opening {{name}}…',
   sending_one: 'Sending {{name}}…',
   sending_other: 'Sending {{count}} files…',
+  pasting: 'Pasting…',
   waiting_one: '{{name}} will be sent when you’re back online.',
   waiting_other: '{{count}} files will be sent when you’re back online.',
   notInserted: '{{name}} wasn’t inserted. {{reason}}',
