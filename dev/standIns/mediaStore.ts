@@ -12,6 +12,7 @@ export function createMemoryDevice(): ByteStore {
     [...values.keys()].filter((key) => key.startsWith(`${folder}/`));
   return {
     read: async (key) => values.get(key) ?? null,
+    readPart: async (key, start, end) => values.get(key)?.subarray(start, end) ?? null,
     has: async (key) => values.has(key),
     write: async (key, bytes) => void values.set(key, bytes),
     remove: async (key) => void values.delete(key),
@@ -39,8 +40,10 @@ export function createMemoryCloud(): MediaCloud {
   return {
     async upload({ boardId, assetId, file }, { signal, onProgress } = {}) {
       onProgress?.(0.5);
+      const { mimeType, pageCount } = file;
+      const bytes = await file.readPart(0, file.size);
       stopIfCancelled(signal);
-      hold(boardId, assetId, file);
+      hold(boardId, assetId, { bytes, mimeType, pageCount });
       onProgress?.(1);
     },
     async download(assetId, boardId) {

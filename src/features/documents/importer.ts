@@ -53,22 +53,23 @@ export function createImporter(insert: (name: string, insertable: Insertable) =>
     }));
   }
 
-  /** Null if the person cancels. */
-  const prepare = (file: PickedFile) =>
-    new Promise<Insertable | null>((resolve, reject) => {
+  /** Resolves with nothing, since React keeps `cancel`, and through it would keep the whole file. */
+  const bringIn = (file: PickedFile) =>
+    new Promise<void>((resolve, reject) => {
       let cancelled = false;
       const cancel = () => {
         cancelled = true;
-        resolve(null);
+        resolve();
       };
       const show = (step: ImportStep) => {
         if (!cancelled) state.setState({ current: { ...step, name: file.name, cancel } });
       };
       show({ step: 'reading' });
-      prepareFile(file, questionsAskedBy(show)).then((insertable) => {
+      const store = async (insertable: Insertable) => {
         show({ step: 'storing' });
-        resolve(insertable);
-      }, reject);
+        if (!cancelled) await insert(file.name, insertable);
+      };
+      prepareFile(file, questionsAskedBy(show)).then(store).then(resolve, reject);
     });
 
   async function take(files: readonly PickedFile[]) {
@@ -76,9 +77,7 @@ export function createImporter(insert: (name: string, insertable: Insertable) =>
     if (state.getState().current) return;
     for (let next = queue.shift(); next; next = queue.shift()) {
       const file = next;
-      await prepare(file)
-        .then((insertable) => insertable && insert(file.name, insertable))
-        .catch((error: unknown) => fail(file.name, error, () => take([file])));
+      await bringIn(file).catch((error: unknown) => fail(file.name, error, () => take([file])));
     }
     state.setState({ current: null });
   }

@@ -32,8 +32,13 @@ function claimedKind({ name, mimeType }: PickedFile): AssetKind | null {
   return mimeType === 'application/pdf' || /\.pdf$/i.test(name) ? 'pdf' : null;
 }
 
-async function openPdf(assetId: string, bytes: Uint8Array, password?: string) {
-  const load = async () => ({ bytes, password });
+/** React keeps a dialog's props after it closes, so they reach the bytes only through this. */
+interface Lent {
+  bytes: Uint8Array;
+}
+
+async function openPdf(assetId: string, lent: Lent, password?: string) {
+  const load = async () => ({ bytes: lent.bytes, password });
   const using = <Result>(work: () => Promise<Result>) => withFiles([assetId], load, work);
   const { sizes } = await using(() => askEngine('measure', { assetId }));
   return {
@@ -41,18 +46,18 @@ async function openPdf(assetId: string, bytes: Uint8Array, password?: string) {
     preview: previewOf(load, assetId),
     /** The other pages may be the mark scheme, and nobody else is to be asked for the password. */
     async only(pages: number[]) {
-      if (pages.length === sizes.length && !password) return bytes;
+      if (pages.length === sizes.length && !password) return lent.bytes;
       return (await using(() => askEngine('extractPages', { assetId, pages }))).bytes;
     },
   };
 }
 
-async function preparePdf(bytes: Uint8Array, ask: ImportQuestions): Promise<Insertable> {
-  const assetId = await assetIdOf(bytes);
-  const pdf = await openPdf(assetId, bytes).catch((error: unknown) => {
+async function preparePdf(lent: Lent, ask: ImportQuestions): Promise<Insertable> {
+  const assetId = await assetIdOf(lent.bytes);
+  const pdf = await openPdf(assetId, lent).catch((error: unknown) => {
     if (!hasCode(error, 'pdfPasswordNeeded')) throw error;
     // Under a name of its own, so that the unlocked file serves nobody without the password.
-    return ask.password((password) => openPdf(`${assetId}/${password}`, bytes, password));
+    return ask.password((password) => openPdf(`${assetId}/${password}`, lent, password));
   });
   const pages = pdf.sizes.length > 1 ? await ask.pages(pdf) : [1];
   return {
@@ -72,7 +77,10 @@ export async function prepareFile(picked: PickedFile, ask: ImportQuestions): Pro
   const claimed = claimedKind(picked);
   assertWithinSizeLimit(claimed ?? 'pdf', picked.size);
   const bytes = await picked.bytes();
-  if (isPdf(bytes)) return preparePdf(bytes, ask);
+  if (isPdf(bytes)) {
+    const lent = { bytes };
+    return preparePdf(lent, ask).finally(() => (lent.bytes = new Uint8Array()));
+  }
   return prepareImage(bytes).catch((error: unknown) => {
     const mislabelled = claimed !== 'image' && hasCode(error, 'imageDamaged', 'imageTooLarge');
     throw mislabelled ? new AppError('notPdfOrImage') : error;

@@ -1,4 +1,5 @@
 import { assertWithinPageLimit, assertWithinSizeLimit, kindOf } from '@/domain/documents/asset';
+import { inParts } from './mediaCloud';
 import type { MediaFile, MediaPlace, MediaStore, Transfer } from './mediaStore';
 import { createReader } from './reader';
 import { openShelves, type ShelfParts } from './shelves';
@@ -26,7 +27,10 @@ export function assembleStore(parts: StoreParts): MediaStore {
     stopIfCancelled(transfer?.signal);
     if (place.kind === 'project') await shelf.keep(assetId, file);
     else {
-      await cloud.upload({ boardId: place.id, assetId, file, asThumbnail }, transfer);
+      await cloud.upload(
+        { boardId: place.id, assetId, file: inParts(file), asThumbnail },
+        transfer,
+      );
       // The server has it, so a full device costs only a download.
       await shelf.keep(assetId, file).catch(() => undefined);
     }
@@ -70,7 +74,7 @@ export function assembleStore(parts: StoreParts): MediaStore {
         const { shelf, outbox } = signedIn();
         const assetId = await identify(file);
         await shelf.keep(assetId, file);
-        return outbox.add({ ...about, boardId, assetId, id: `${Date.now()}-${assetId}` }, file);
+        return outbox.add({ ...about, boardId, assetId, id: `${Date.now()}-${assetId}` });
       },
       retry: (upload) => signedIn().outbox.add(upload),
       discard: (upload) => signedIn().outbox.discard(upload),

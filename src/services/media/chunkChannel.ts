@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { FirebaseError, type FirebaseApp } from 'firebase/app';
 import { Bytes, doc, getDoc, initializeFirestore, setDoc } from 'firebase/firestore/lite';
 import { AppError } from '@/domain/errors';
@@ -6,6 +5,7 @@ import { convertEach, joinBytes, storedBytes } from '@/domain/storedBytes';
 import type { Fields } from '../firebase/database';
 import { toAppError } from '../firebase/errors';
 import type { FirestoreAddress } from '../settings';
+import { base64Of } from './base64Of';
 
 /** The codes for a request, or the refresh of its token, that got no answer. */
 const UNANSWERED = ['unknown', 'auth/network-request-failed'];
@@ -16,7 +16,7 @@ function explain(cause: unknown): never {
 }
 
 /** `Bytes.fromUint8Array` builds its string a letter at a time, and leaves far more garbage. */
-const toBytes = (piece: Uint8Array) => Bytes.fromBase64String(fromByteArray(piece));
+const toBytes = async (piece: Uint8Array) => Bytes.fromBase64String(await base64Of(piece));
 
 /**
  * Firestore by plain requests. On the live channel a file would queue ahead of every stroke, and
@@ -29,8 +29,10 @@ export function openChunkChannel(app: FirebaseApp, address?: FirestoreAddress) {
   return {
     read,
     write,
-    writeChunk: (path: string, data: Uint8Array) =>
-      write(path, { data: convertEach(storedBytes(data), toBytes) }),
+    async writeChunk(path: string, chunk: Uint8Array) {
+      const data = convertEach(storedBytes(chunk), toBytes);
+      return write(path, { data: await (Array.isArray(data) ? Promise.all(data) : data) });
+    },
     async readChunk(path: string): Promise<Uint8Array> {
       const data: Bytes | Bytes[] | undefined = (await read(path))?.data;
       if (!data) throw new AppError('mediaMissing');

@@ -35,17 +35,17 @@ export function createFirestoreCloud(backend: Backend): MediaCloud {
 
   return {
     async upload({ boardId, assetId, file, asThumbnail = false }, { signal, onProgress } = {}) {
-      const { bytes, mimeType, pageCount } = file;
-      const facts = { kind: kindOf(mimeType), bytes: bytes.length };
+      const { size, mimeType, pageCount } = file;
+      const facts = { kind: kindOf(mimeType), bytes: size };
       const [channel, { mediaId, missingChunks, complete }] = await Promise.all([
         openChannel(),
         server.call(reserveMedia, { ...facts, boardId, assetId }),
       ]);
-      const chunkCount = chunkIndexes(bytes.length).length;
+      const chunkCount = chunkIndexes(size).length;
       let sent = chunkCount - missingChunks.length;
       await twoAtATime(missingChunks, async (index) => {
         stopIfCancelled(signal);
-        const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
+        const chunk = await file.readPart(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
         await channel.writeChunk(`${chunksPath(mediaPath(mediaId))}/${index}`, chunk);
         onProgress?.(++sent / (chunkCount + 1));
       });

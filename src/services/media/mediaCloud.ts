@@ -1,9 +1,21 @@
 import type { MediaFile, MediaStore, Transfer } from './mediaStore';
 
+/** A file that is read a part at a time, so that sending it needs no copy in memory. */
+export interface FileInParts extends Omit<MediaFile, 'bytes'> {
+  size: number;
+  readPart(start: number, end: number): Promise<Uint8Array>;
+}
+
+export const inParts = ({ bytes, ...facts }: MediaFile): FileInParts => ({
+  ...facts,
+  size: bytes.length,
+  readPart: async (start, end) => bytes.subarray(start, end),
+});
+
 export interface OutgoingMedia {
   boardId: string;
   assetId: string;
-  file: MediaFile;
+  file: FileInParts;
   asThumbnail?: boolean;
 }
 

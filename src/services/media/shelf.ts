@@ -1,5 +1,7 @@
+import { AppError } from '@/domain/errors';
 import type { ByteStore } from '../storage/byteStore';
 import { recordsIn } from '../storage/records';
+import type { FileInParts } from './mediaCloud';
 import type { MediaFile } from './mediaStore';
 
 interface Facts extends Omit<MediaFile, 'bytes'> {
@@ -29,6 +31,15 @@ export function shelfAt(device: ByteStore, folder: string) {
       const known = await facts.read(assetId);
       const bytes = known && (await device.read(keyOf(assetId)));
       return known && bytes && { bytes, mimeType: known.mimeType, pageCount: known.pageCount };
+    },
+    async inParts(assetId: string): Promise<FileInParts | null> {
+      const known = await facts.read(assetId);
+      async function readPart(start: number, end: number) {
+        const part = await device.readPart(keyOf(assetId), start, end);
+        if (!part) throw new AppError('mediaIncomplete');
+        return part;
+      }
+      return known && { ...known, readPart };
     },
     async addressOf(assetId: string) {
       const known = await facts.read(assetId);

@@ -4,6 +4,8 @@
  */
 export interface ByteStore {
   read(key: string): Promise<Uint8Array | null>;
+  /** From `start`, which lies within the value, up to `end`, without loading the rest. */
+  readPart(key: string, start: number, end: number): Promise<Uint8Array | null>;
   has(key: string): Promise<boolean>;
   /** A write that is interrupted never leaves part of a value. Fails with `storageFull`. */
   write(key: string, bytes: Uint8Array): Promise<void>;

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { AppError } from '@/domain/errors';
 import type { ByteStore } from './byteStore';
 
@@ -19,6 +19,17 @@ function deleteIfThere(entry: File | Directory): void {
 export const deviceStore: ByteStore = {
   read: async (key) => filesOf(key)[0]?.bytes() ?? null,
   has: async (key) => filesOf(key).length > 0,
+
+  async readPart(key, start, end) {
+    const handle = filesOf(key)[0]?.open(FileMode.ReadOnly);
+    if (!handle) return null;
+    try {
+      handle.offset = start;
+      return handle.readBytes(end - start);
+    } finally {
+      handle.close();
+    }
+  },
 
   async write(key, bytes) {
     try {

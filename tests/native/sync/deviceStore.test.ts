@@ -22,6 +22,14 @@ test('keeps values as files in folders', async () => {
   expect(await deviceStore.has('log/deeper/c.png')).toBe(false);
 });
 
+test('reads a part of a value, which ends where the value does', async () => {
+  await deviceStore.write('parts/value', Uint8Array.of(1, 2, 3, 4, 5));
+
+  expect([...(await deviceStore.readPart('parts/value', 1, 3))]).toEqual([2, 3]);
+  expect([...(await deviceStore.readPart('parts/value', 3, 9))]).toEqual([4, 5]);
+  expect(await deviceStore.readPart('parts/other', 0, 1)).toBeNull();
+});
+
 test('keeps the old value when the disk fills part-way through the new one', async () => {
   await deviceStore.write('full/value', Uint8Array.of(1));
   const { write } = File.prototype;
