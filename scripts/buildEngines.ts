@@ -51,7 +51,7 @@ mkdirSync(OUTPUT, { recursive: true });
 writePage(
   'documents',
   'src/services/documents/page/main.ts',
-  `${PDFJS}/legacy/build/pdf.worker.mjs`,
+  'src/services/documents/page/worker.ts',
   ['cmaps', 'standard_fonts', 'wasm'].flatMap(pdfjsFiles),
 );
 writePage('maths', 'src/services/maths/page/main.ts', 'src/services/maths/page/worker.ts');

@@ -29,6 +29,7 @@ export async function readPdf(data: Uint8Array, password?: string): Promise<PDFD
     worker,
     verbosity,
     isEvalSupported: false,
+    isImageDecoderSupported: true,
     CMapReaderFactory: EmbeddedCharacterMaps,
     StandardFontDataFactory: EmbeddedFiles,
     WasmFactory: EmbeddedFiles,
