@@ -1,3 +1,1 @@
-import { fromByteArray } from 'base64-js';
-
-export const base64Of = async (bytes: Uint8Array) => fromByteArray(bytes);
+export { fromByteArray as base64Of } from 'base64-js';

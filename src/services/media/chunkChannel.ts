@@ -16,7 +16,7 @@ function explain(cause: unknown): never {
 }
 
 /** `Bytes.fromUint8Array` builds its string a letter at a time, and leaves far more garbage. */
-const toBytes = async (piece: Uint8Array) => Bytes.fromBase64String(await base64Of(piece));
+const toBytes = (piece: Uint8Array) => Bytes.fromBase64String(base64Of(piece));
 
 /**
  * Firestore by plain requests. On the live channel a file would queue ahead of every stroke, and
@@ -29,10 +29,8 @@ export function openChunkChannel(app: FirebaseApp, address?: FirestoreAddress) {
   return {
     read,
     write,
-    async writeChunk(path: string, chunk: Uint8Array) {
-      const data = convertEach(storedBytes(chunk), toBytes);
-      return write(path, { data: await (Array.isArray(data) ? Promise.all(data) : data) });
-    },
+    writeChunk: (path: string, data: Uint8Array) =>
+      write(path, { data: convertEach(storedBytes(data), toBytes) }),
     async readChunk(path: string): Promise<Uint8Array> {
       const data: Bytes | Bytes[] | undefined = (await read(path))?.data;
       if (!data) throw new AppError('mediaMissing');
