@@ -30,5 +30,11 @@ test('a browser keeps a long value in several records, and reads it whole or in 
     return { whole, parts, names, shortened, left: await store.list('a/b') };
   }, CHUNK_BYTES);
 
-  expect(found).toEqual({ whole: true, parts: [true, true], names: ['b'], shortened: true, left: [] });
+  expect(found).toEqual({
+    whole: true,
+    parts: [true, true],
+    names: ['b'],
+    shortened: true,
+    left: [],
+  });
 });
