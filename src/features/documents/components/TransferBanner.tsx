@@ -5,7 +5,6 @@ import {
   ProgressBar,
   radius,
   Row,
-  shadow,
   space,
   Stack,
   Text,
@@ -46,7 +45,8 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
     borderRadius: radius.field,
     backgroundColor: colors.surface,
-    boxShadow: shadow.floating,
+    borderWidth: 1,
+    borderColor: colors.divider,
   },
   status: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
 }));
