@@ -36,3 +36,21 @@ for (const platform of ['ios', 'android', 'web']) {
     assert.ok(!/demo-chalkhour|chalkhour\.test/.test(filesOf(platform, '.js').join('')));
   });
 }
+
+// Expo moves whatever two lazy chunks share into `__common`, which Welcome waits for.
+test('the first download of the web app holds no inner screen and no heavy library', () => {
+  const pageScripts = readFileSync(join(OUTPUT, 'index.html'), 'utf8').match(/_expo[^"]+\.js/g);
+  const sources = pageScripts.flatMap(
+    (script) => JSON.parse(readFileSync(join(OUTPUT, `${script}.map`), 'utf8')).sources,
+  );
+  const unwanted = [
+    /src\/features\/(billing|boards|documents|editor|lessons)\/components\//,
+    /node_modules\/(@firebase\/firestore|xstate|jszip|papaparse)\//,
+  ];
+
+  assert.ok(sources.some((source) => source.endsWith('src/App.tsx')));
+  assert.deepEqual(
+    sources.filter((source) => unwanted.some((pattern) => pattern.test(source))),
+    [],
+  );
+});
