@@ -1,5 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 
+// On iOS it would otherwise call a Google address every minute, for an answer that we never read.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** Only a prompt to retry: whether we are online is taken from the connection to Firestore. */
 export function onNetworkRegained(listener: () => void): () => void {
   let wasConnected = true;
