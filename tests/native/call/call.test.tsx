@@ -14,6 +14,8 @@ jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: 'VideoVi
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   Camera: {
+    getCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    getMicrophonePermissionsAsync: jest.fn(async () => ({ granted: false })),
     requestCameraPermissionsAsync: jest.fn(),
     requestMicrophonePermissionsAsync: jest.fn(),
   },
@@ -109,6 +111,15 @@ test('a phone with no permissions joins listen-only, and links to its settings',
   );
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a phone asks only for the permission that it lacks', async () => {
+  allowDevices(true);
+  Camera.getCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  await openPreview();
+  await waitFor(() => expect(views('RTCVideoView')).toHaveLength(1));
+  expect(Camera.requestMicrophonePermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('a phone previews, joins, flips its camera, routes its sound, recovers and leaves', async () => {

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { renewScreenAwake } from '../../device/screenAwake';
 import { i18n } from '../../i18n';
+import type { DeviceKind } from '../transport';
 import { prepareSystem } from './background';
 import { meter } from './nativeMeter';
 import { connect, mediaDevices, release } from './nativeRtc';
@@ -21,6 +22,23 @@ async function listCameras() {
   return SIDES.filter((side) => devices.some(({ facing }) => facing === side.facing)).map(
     ({ value }) => ({ value, label: i18n.t(`call:cameras.${value}`) }),
   );
+}
+
+const PERMISSIONS = {
+  camera: { check: Camera.getCameraPermissionsAsync, ask: Camera.requestCameraPermissionsAsync },
+  microphone: {
+    check: Camera.getMicrophonePermissionsAsync,
+    ask: Camera.requestMicrophonePermissionsAsync,
+  },
+};
+
+/**
+ * Expo asks Android even for a permission that the app has. That pauses the app, and the answer
+ * never comes if Join asks for Bluetooth meanwhile, since an activity keeps only one listener.
+ */
+async function mayUse(kind: DeviceKind) {
+  const { check, ask } = PERMISSIONS[kind];
+  return (await check()).granted || (await ask()).granted;
 }
 
 /** incall-manager stops on a thread of its own, and does not say when it has. */
@@ -46,12 +64,7 @@ function setLoudspeaker(on: boolean) {
 
 export const platform: RtcPlatform = {
   connect,
-  async mayUse(kind) {
-    const { granted } = await (kind === 'camera'
-      ? Camera.requestCameraPermissionsAsync()
-      : Camera.requestMicrophonePermissionsAsync());
-    return granted;
-  },
+  mayUse,
   async capture(constraints) {
     const stream = await mediaDevices.getUserMedia(constraints);
     const tracks = stream.getTracks();
