@@ -2,6 +2,7 @@ import UPNG from '@pdf-lib/upng';
 import { buf as crc32 } from 'crc-32';
 import { Deflate } from 'pako';
 import { joinBytes } from '../storedBytes';
+import { finish, type Steps } from '../sync/steps';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const EIGHT_BIT_RGBA = [8, 6];
@@ -41,19 +42,20 @@ function hasSize(png: Uint8Array, { width, height }: PixelSize): boolean {
 }
 
 /** A capture can be a pixel out, as points are rounded to pixels, so it is cut or padded to fit. */
-function scanlinesOf(png: Uint8Array, { width, height }: PixelSize): Uint8Array {
+function* deflateRows(png: Uint8Array, { width, height }: PixelSize, deflate: Deflate): Steps {
   const strip = UPNG.decode(png.slice().buffer);
+  yield;
   const [frame] = UPNG.toRGBA8(strip);
   const pixels = new Uint8Array(frame ?? new ArrayBuffer(0));
-  const lineLength = 1 + width * CHANNELS;
   const kept = Math.min(width, strip.width) * CHANNELS;
-  const lines = new Uint8Array(lineLength * height).fill(WHITE);
   for (let row = 0; row < height; row++) {
+    yield;
     const start = row * strip.width * CHANNELS;
-    lines[row * lineLength] = UNFILTERED;
-    lines.set(pixels.subarray(start, start + kept), row * lineLength + 1);
+    const line = new Uint8Array(1 + width * CHANNELS).fill(WHITE);
+    line[0] = UNFILTERED;
+    line.set(pixels.subarray(start, start + kept), 1);
+    deflate.push(line);
   }
-  return lines;
 }
 
 type CaptureStrip = (top: number, height: number) => Promise<Uint8Array>;
@@ -63,6 +65,7 @@ export async function pngFromStrips(
   size: PixelSize,
   pixelsPerStrip: number,
   capture: CaptureStrip,
+  run: (steps: Steps) => void | Promise<void> = finish,
 ): Promise<Uint8Array> {
   const stripHeight = Math.max(1, Math.floor(pixelsPerStrip / size.width));
   const parts = [SIGNATURE, header(size)];
@@ -73,7 +76,8 @@ export async function pngFromStrips(
     const height = Math.min(stripHeight, size.height - top);
     const strip = await capture(top, height);
     if (height === size.height && hasSize(strip, size)) return strip;
-    deflate.push(scanlinesOf(strip, { width: size.width, height }), top + height === size.height);
+    await run(deflateRows(strip, { width: size.width, height }, deflate));
   }
+  deflate.push(new Uint8Array(), true);
   return joinBytes([...parts, chunk('IEND', new Uint8Array())]);
 }

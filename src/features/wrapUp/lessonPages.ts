@@ -1,8 +1,8 @@
-import { fromByteArray } from 'base64-js';
 import { AppError } from '@/domain/errors';
 import type { Lesson } from '@/domain/lessons/lesson';
 import { MOST_PAGES_BYTES } from '@/domain/wrapUp/contracts';
 import { workSince } from '@/domain/wrapUp/workSince';
+import { base64Of } from '@/services/base64Of';
 import type { Services } from '@/services/createServices';
 import { elementsAsPdf } from '@/services/documents';
 
@@ -17,5 +17,5 @@ export async function lessonPages({ boards, media }: Services, lesson: Lesson) {
   if (elements.length === 0) return null;
   const pdf = await elementsAsPdf({ media, place }, elements);
   if (pdf.length > MOST_PAGES_BYTES) throw new AppError('pagesTooLarge');
-  return fromByteArray(pdf);
+  return base64Of(pdf);
 }
