@@ -42,8 +42,11 @@ test('maths: equations and graphs are typed, corrected, shared and exported', as
 
   await test.step('bad and explosive LaTeX get a message, and the equation is still edited', async () => {
     await button(page, 'Edit equation').click();
+    await expect(picture(page, 'Preview')).toBeVisible();
+    const key = await button(page, 'Fraction').boundingBox();
     await latex.fill('\\frac{1}{');
     await expect(message).toContainText('Missing close brace');
+    expect(await button(page, 'Fraction').boundingBox()).toEqual(key);
     await latex.fill(`${'\\pmb{'.repeat(40)}x${'}'.repeat(40)}`);
     await expect(message).toContainText('too much to draw');
     await latex.fill('e^{i\\pi} = -1');

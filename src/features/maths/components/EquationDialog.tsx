@@ -44,7 +44,12 @@ export function EquationDialog({
     <FormDialog title={t('title')} width={width} form={form} {...dialog}>
       <Halves>
         <Stack gap="lg">
-          <FigurePreview preview={preview} color={color} height={previewHeight} />
+          <FigurePreview
+            preview={preview}
+            quiet={Boolean(form.failure)}
+            color={color}
+            height={previewHeight}
+          />
           <FormText
             form={form}
             name="latex"

@@ -22,6 +22,7 @@ export function GraphDialog({ initial, color, onSave, ...dialog }: MathsDialogPr
       <Halves reversed>
         <FigurePreview
           preview={preview}
+          quiet={Boolean(form.failure)}
           color={color}
           height={PREVIEW_HEIGHT[wide && !short ? 'large' : 'small']}
         />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  largeText,
   radius,
   Row,
   Segmented,
@@ -32,7 +33,7 @@ export function Palette({ onKey }: { onKey: (snippet: string) => void }) {
             onPress={() => onKey(snippet)}
             style={styles.key}
           >
-            <Text variant="strong" color="primary">
+            <Text variant="strong" color="primary" maxFontSizeMultiplier={largeText.pinned}>
               {face}
             </Text>
           </Touchable>

@@ -34,6 +34,6 @@ export function useMathsForm<Source extends MathsSource>(
   });
   const source = schema.safeParse(form.watch()).data;
   const preview = usePreview(source);
-  const failure = preview.error ?? (JSON.stringify(source) === submitted ? form.failure : null);
+  const failure = JSON.stringify(source) === submitted ? form.failure : null;
   return { form: { ...form, failure }, preview };
 }
