@@ -91,6 +91,12 @@ test('acceptance 9: refused permissions join listen-only, with a settings banner
     await expect(leo.getByText(/^Listen-only/)).toBeHidden();
   });
 
+  await test.step('Back asks before it hangs up', async () => {
+    await button(maya, 'Back').click();
+    await inDialog(maya, 'Stay').click();
+    await expect(callHealth(maya)).toHaveText('Connected');
+  });
+
   await test.step('an empty call counts down, unless the teacher carries on without it', async () => {
     await button(leo, 'Leave call').click();
     await button(maya, 'Leave call').click();

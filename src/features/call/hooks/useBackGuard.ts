@@ -1,27 +1,35 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { useGoBack } from '@/components';
 import { confirm } from '@/state/confirm';
 
-/** On Android a stroke begun at the screen's edge is the Back gesture, which would hang up. */
+/** Asks before Back hangs up, since a stroke begun at the screen's edge can be the Back gesture. */
 export function useBackGuard(inCall: boolean) {
   const { t } = useTranslation('call');
+  const navigation = useNavigation();
+  usePreventRemove(inCall, async ({ data }) => {
+    const leaving = await confirm({
+      title: t('goingBack.title'),
+      message: t('goingBack.message'),
+      confirmLabel: t('goingBack.confirm'),
+      cancelLabel: t('goingBack.stay'),
+      interruptsBack: true,
+    });
+    if (leaving) navigation.dispatch(data.action);
+  });
+
+  // With no screen behind the board, as after a link, Android's Back would leave the app unasked.
   const goBack = useGoBack();
   useFocusEffect(
     useCallback(() => {
       if (!inCall || Platform.OS !== 'android') return;
       const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        void confirm({
-          title: t('goingBack.title'),
-          message: t('goingBack.message'),
-          confirmLabel: t('goingBack.confirm'),
-          cancelLabel: t('goingBack.stay'),
-        }).then((leaving) => leaving && goBack());
+        goBack();
         return true;
       });
       return () => back.remove();
-    }, [inCall, t, goBack]),
+    }, [inCall, goBack]),
   );
 }
