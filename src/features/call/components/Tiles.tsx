@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { space, Text } from '@/design-system';
+import { clamp } from '@/domain/numbers';
 import { useNames } from '../hooks/useMembers';
 import { usePanelShape, type PanelShape } from '../hooks/usePanelShape';
 import { useWatching } from '../hooks/useWatching';
@@ -14,7 +15,9 @@ import { PeerTile } from './PeerTile';
 function columnsFor(tiles: number, { compact, sideways }: PanelShape): number {
   const half = Math.ceil(tiles / 2);
   if (!compact) return Math.min(half, 2);
-  return sideways && tiles > 3 ? half : Math.min(tiles, 4);
+  if (sideways) return tiles > 3 ? half : tiles;
+  // One tile across the whole strip would show only a slice of a face.
+  return clamp(tiles, 2, 4);
 }
 
 function gridFor(tiles: number, shape: PanelShape) {
