@@ -104,6 +104,8 @@ export interface BoardParts {
   banner?: ReactNode;
   /** Dialogs, and views placed absolutely in the area that the toolbars and banners leave free. */
   overlay?: ReactNode;
+  /** Takes the place of the tools, while `showScene` has put them away. */
+  dock?: ReactNode;
   /** Over the ink, filling the window, and never touched. Place things with `toScreen`. */
   layer?: ReactNode;
   tools?: Entries<PointerTool>;

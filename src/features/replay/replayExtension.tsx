@@ -28,7 +28,7 @@ function useParts(props: ExtensionProps): BoardParts {
   }
   const close = () => (asOf ? navigation.setParams({ asOf: undefined }) : setOpen(false));
   return {
-    overlay: (
+    dock: (
       <ReplayPanel
         {...props}
         asOf={asOf}

@@ -20,7 +20,7 @@ export function ExtensionHost({ extension, place, lessonId }: HostProps) {
 }
 
 /** What every extension offers for one place on the screen. */
-export function Slot({ name }: { name: 'topBar' | 'banner' | 'overlay' | 'layer' }) {
+export function Slot({ name }: { name: 'topBar' | 'banner' | 'overlay' | 'dock' | 'layer' }) {
   return Object.entries(useParts()).map(([place, parts]) => (
     <Fragment key={place}>{parts[name]}</Fragment>
   ));

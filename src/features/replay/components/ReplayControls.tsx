@@ -41,14 +41,14 @@ export function ReplayControls(props: ReplayControlsProps) {
     <>
       <ErrorBanner error={rewinding.error} />
       <Row wrap>
-        <Stack style={styles.half}>
+        <Stack style={styles.transport}>
           {player.steps.length > 0 ? (
             <Transport player={player} />
           ) : (
             <Text color="muted">{t('empty')}</Text>
           )}
         </Stack>
-        <Row wrap style={styles.half}>
+        <Row wrap style={styles.choices}>
           <Stack style={styles.field}>
             <Select
               hideLabel
@@ -86,7 +86,8 @@ export function ReplayControls(props: ReplayControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  transport: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  choices: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
   field: { flexGrow: 100, flexBasis: 120 },
   action: { flexGrow: 1 },
 });

@@ -12,7 +12,7 @@ import {
   space,
   Stack,
   Text,
-  useShortWindow,
+  useSideways,
 } from '@/design-system';
 import { Scene } from '@/domain/board';
 import type { ExtensionProps } from '@/features/editor';
@@ -36,8 +36,9 @@ export function ReplayPanel({ asOf, mayReplay, ...props }: ReplayPanelProps) {
   const { data: timeline, error, isFetching, refetch } = useTimeline(board, asOf);
   const title = asOf ? t('asItStood', { moment: formats.dayAndTime(new Date(asOf)) }) : t('title');
   const Player = mayReplay ? ReplayControls : PastBoard;
+  const sideways = useSideways();
   // On a phone on its side it is one strip, or it would cover all that it replays.
-  const isStrip = useShortWindow() && !asOf;
+  const isStrip = sideways && !asOf;
   const close = <IconButton icon={X} label={t(asOf ? 'toPresent' : 'close')} onPress={onClose} />;
 
   useLayoutEffect(() => {
@@ -52,7 +53,7 @@ export function ReplayPanel({ asOf, mayReplay, ...props }: ReplayPanelProps) {
       gap="sm"
       role="region"
       aria-label={t('title')}
-      style={[styles.panel, isStrip && styles.strip]}
+      style={[styles.panel, sideways && styles.across, isStrip && styles.strip]}
     >
       {isStrip ? (
         close
@@ -81,18 +82,15 @@ export function ReplayPanel({ asOf, mayReplay, ...props }: ReplayPanelProps) {
 
 const styles = StyleSheet.create({
   panel: {
-    position: 'absolute',
-    bottom: 0,
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.formColumn + 2 * space.huge,
     padding: space.lg,
   },
+  across: { maxWidth: '100%', paddingVertical: space.sm },
   strip: {
     flexDirection: 'row-reverse',
     alignItems: 'center',
-    maxWidth: '100%',
-    paddingVertical: space.sm,
     paddingRight: space.xs,
   },
   titleRow: { margin: -space.sm, marginLeft: 0 },

@@ -10,10 +10,10 @@ import { latestWork } from '../../model/opening';
 /** The way back for someone who has panned into empty space. */
 export function BackToWork() {
   const { t } = useTranslation('editor');
-  const { view, board } = useEditor();
+  const { view } = useEditor();
   const scene = useShownScene();
-  // The call starts at the top right, and a replay's controls are at the foot.
-  const place = [scene === board.scene ? styles.low : styles.high, useSideways() && styles.aside];
+  // On a phone on its side, the call reaches down the right to the tools.
+  const place = useSideways() && styles.aside;
   const visible = view.visibleFrom(useStore(view.rested));
   const isLost = useSyncExternalStore(
     scene.subscribe,
@@ -36,8 +36,6 @@ export function BackToWork() {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', alignSelf: 'center', boxShadow: shadow.floating },
-  low: { bottom: 0 },
-  high: { top: '12%' },
+  button: { position: 'absolute', bottom: 0, alignSelf: 'center', boxShadow: shadow.floating },
   aside: { alignSelf: 'flex-start' },
 });

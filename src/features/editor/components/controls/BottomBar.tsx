@@ -4,9 +4,11 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon, IconButton, Row, size, space, Text } from '@/design-system';
 import { useCanEdit, useEditor, useEditorState } from '../../hooks/useEditor';
 import { useRoomyToolbar } from '../../hooks/useRoomyToolbar';
+import { Slot } from '../Extensions';
 import { InsertMenu } from './InsertMenu';
 import { Pill } from './Pill';
 import { GuestTools, Toolbar } from './Toolbar';
@@ -14,7 +16,6 @@ import { ZoomControls } from './ZoomControls';
 
 /** From this width, undo and zoom fit on either side of the tools rather than above them. */
 const ONE_ROW_WIDTH = { roomy: 900, compact: 640 };
-const ZOOM_STEPS_WIDTH = 1080;
 
 function UndoControls() {
   const { t } = useTranslation('editor');
@@ -32,7 +33,6 @@ function UndoControls() {
 
 function ViewOnly() {
   const { t } = useTranslation('editor');
-  if (useEditorState(({ shownScene }) => shownScene)) return null;
   return (
     <Pill>
       <Row role="status" style={styles.notice}>
@@ -46,7 +46,7 @@ function ViewOnly() {
   );
 }
 
-export const BottomBar = memo(function BottomBar() {
+function Tools() {
   const { width } = useWindowDimensions();
   const canEdit = useCanEdit();
   const inOneRow = width >= ONE_ROW_WIDTH[useRoomyToolbar() ? 'roomy' : 'compact'];
@@ -60,18 +60,40 @@ export const BottomBar = memo(function BottomBar() {
         <View style={styles.side}>{canEdit ? <UndoControls /> : <ViewOnly />}</View>
         {inOneRow && toolbar}
         <View style={[styles.side, styles.end]}>
-          <ZoomControls withSteps={width >= ZOOM_STEPS_WIDTH} />
+          <ZoomControls />
         </View>
       </View>
       {!inOneRow && toolbar}
       {inserting && <InsertMenu onClose={() => setInserting(false)} />}
     </>
   );
+}
+
+/** A phone has no room left for the zoom, and has the pinch. */
+function Dock() {
+  return (
+    <>
+      {useRoomyToolbar() && (
+        <View style={[styles.row, styles.end, styles.overClearArea]}>
+          <ZoomControls />
+        </View>
+      )}
+      <Slot name="dock" />
+    </>
+  );
+}
+
+export const BottomBar = memo(function BottomBar() {
+  const hasDock = useStore(useEditor().parts, (parts) =>
+    Object.values(parts).some(({ dock }) => dock),
+  );
+  return hasDock ? <Dock /> : <Tools />;
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm, pointerEvents: 'box-none' },
   side: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  overClearArea: { marginTop: -size.target - 2 * space.sm },
   end: { justifyContent: 'flex-end' },
   notice: { paddingHorizontal: space.md },
 });

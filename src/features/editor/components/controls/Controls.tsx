@@ -1,6 +1,6 @@
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, TextScaleLimit, useWideWindow } from '@/design-system';
+import { largeText, space, TextScaleLimit, useWideWindow } from '@/design-system';
 import { useEditor } from '../../hooks/useEditor';
 import { Slot } from '../Extensions';
 import { BackToWork } from './BackToWork';
@@ -9,9 +9,6 @@ import { BottomBar } from './BottomBar';
 import { SelectionBar } from './SelectionBar';
 import { ToolOptions } from './ToolOptions';
 import { TopBar } from './TopBar';
-
-/** Larger text would leave little of the board in view. Dialogs have no such limit. */
-const LARGEST_TEXT_SCALE = 1.3;
 
 function useMargins() {
   const insets = useSafeAreaInsets();
@@ -34,7 +31,7 @@ export function Controls({ title }: { title: string }) {
   };
 
   return (
-    <TextScaleLimit value={LARGEST_TEXT_SCALE}>
+    <TextScaleLimit value={largeText.pinned}>
       <View style={[styles.controls, useMargins()]}>
         <TopBar title={title} />
         <Banners />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Dialog } from '@/components';
 import { DrawnShapes } from '@/components/DrawnShapes';
@@ -11,7 +11,7 @@ import {
   Text,
   themedStyles,
   Touchable,
-  useTextScale,
+  useRoomFor,
 } from '@/design-system';
 import { PAPER_SPACING, PAPERS, rulingOf, type Paper } from '@/domain/board';
 import { useEditor, usePaper } from '../../hooks/useEditor';
@@ -28,7 +28,7 @@ export function PaperDialog({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   const editor = useEditor();
   const current = usePaper(editor.board.scene);
-  const inPairs = useWindowDimensions().width < FOUR_ACROSS_WIDTH * useTextScale();
+  const inPairs = !useRoomFor(FOUR_ACROSS_WIDTH);
   const choose = (paper: Paper) => {
     if (paper !== current) setPaper(editor, paper);
     onClose();

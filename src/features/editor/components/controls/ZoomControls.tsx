@@ -2,12 +2,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, radius, size, space, Text, Touchable } from '@/design-system';
 import { useEditor } from '../../hooks/useEditor';
 import { zoomIn, zoomOut, zoomToActualSize, zoomToFit } from '../../model/commands';
 import { Pill } from './Pill';
+
+const STEPS_WIDTH = 1080;
 
 function ZoomLevel() {
   const { t } = useTranslation('editor');
@@ -27,8 +29,9 @@ function ZoomLevel() {
   );
 }
 
-export function ZoomControls({ withSteps }: { withSteps: boolean }) {
+export function ZoomControls() {
   const { t } = useTranslation('editor');
+  const withSteps = useWindowDimensions().width >= STEPS_WIDTH;
   const editor = useEditor();
   return (
     <Pill role="toolbar" aria-label={t('zoom.title')}>
