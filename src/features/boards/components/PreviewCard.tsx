@@ -29,12 +29,14 @@ export function PreviewCard(props: PreviewCardProps) {
         onPress={onPress}
         style={styles.body}
       >
-        <Thumbnail {...thumbnail} />
-        {badge && (
-          <View style={styles.badge}>
-            <Badge {...badge} />
-          </View>
-        )}
+        <View>
+          <Thumbnail {...thumbnail} />
+          {badge && (
+            <View style={styles.badge}>
+              <Badge {...badge} />
+            </View>
+          )}
+        </View>
         <Text variant="strong" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
@@ -60,10 +62,10 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, padding: space.sm, paddingBottom: space.md, borderRadius: radius.card },
   badge: {
     position: 'absolute',
-    top: space.md,
-    left: space.md,
-    right: space.md,
-    alignItems: 'flex-start',
+    bottom: space.xs,
+    left: space.xs,
+    right: space.xs,
+    alignItems: 'flex-end',
   },
   title: { flexGrow: 1, paddingHorizontal: space.sm, paddingTop: space.sm },
   date: { paddingHorizontal: space.sm },
