@@ -17,6 +17,7 @@ import {
   waitForSaved,
 } from './support/board';
 import { signInAs } from './support/devices';
+import { newProject } from './support/library';
 import { button, expect, test } from './support/test';
 
 const SERVERS = new RegExp(`:(${PORTS.firestore}|${PORTS.functions}|${PORTS.auth})/`);
@@ -151,4 +152,20 @@ test('faults: a full device shows a lasting warning, and saves once there is roo
   await page.evaluate(() => localStorage.removeItem('filler0'));
   await waitForSaved(page);
   await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('faults: a dot made the instant that a board shows is kept', async ({ device }) => {
+  const page = await device({ path: '/projects' });
+  await page.evaluate(() => {
+    const tap = { pointerId: 1, clientX: 500, clientY: 300 };
+    new MutationObserver((_changes, observer) => {
+      const surface = document.querySelector('[aria-label=Whiteboard]');
+      if (!surface) return;
+      observer.disconnect();
+      surface.dispatchEvent(new PointerEvent('pointerdown', tap));
+      surface.dispatchEvent(new PointerEvent('pointerup', tap));
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await newProject(page, 'Scratch');
+  await inkAt(page, 300);
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/services/context';
 import { useCanEdit, useEditor, useEditorState } from '../hooks/useEditor';
@@ -24,7 +24,8 @@ export function InputSurface() {
     guestTool ? undefined : CURSORS[canEdit ? tool : 'hand'],
   );
 
-  useEffect(() => {
+  // A later effect would lose a stroke begun as the board appears.
+  useLayoutEffect(() => {
     if (!surface.current) return;
     const listening = new AbortController();
     const target = { element: surface.current, signal: listening.signal };
