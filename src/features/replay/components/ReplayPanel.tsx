@@ -3,6 +3,7 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '@/components';
+import { lazyPanel } from '@/components/overlays/lazyPanel';
 import {
   Button,
   Card,
@@ -19,7 +20,8 @@ import type { ExtensionProps } from '@/features/editor';
 import { useDateFormats } from '@/state/session';
 import { useTimeline } from '../hooks/useTimeline';
 import { PastBoard } from './PastBoard';
-import { ReplayControls } from './ReplayControls';
+
+const ReplayControls = lazyPanel(async () => (await import('./ReplayControls')).ReplayControls);
 
 interface ReplayPanelProps extends ExtensionProps {
   /** Shows the board as it stood at this time, and nothing later. */
