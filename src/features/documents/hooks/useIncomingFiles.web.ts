@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { pickedFileOf, type PickedFile } from '@/services/files';
 
 const carriesFiles = (data: DataTransfer | null) => data?.types.includes('Files') ?? false;
@@ -18,7 +18,7 @@ export function useIncomingFiles(take: ((files: PickedFile[]) => void) | null) {
     take?.([...data.files].map((file) => pickedFileOf(file, file.name, file.type)));
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const listening = new AbortController();
     const options = { signal: listening.signal };
     const hover = (event: DragEvent) => {
