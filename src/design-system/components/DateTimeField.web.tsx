@@ -11,16 +11,26 @@ export function DateTimeField({ mode, value, onChange, onSubmit, ...field }: Dat
   return (
     <Field {...field}>
       <View style={box}>
-        <input
-          type={mode}
-          aria-label={field.label}
-          aria-invalid={Boolean(field.error)}
-          value={value}
-          max={mode === 'date' ? '9999-12-31' : undefined}
-          onChange={(event) => onChange(event.target.value)}
-          onKeyDown={({ key }) => key === 'Enter' && onSubmit?.()}
-          style={{ ...inputStyle, color: colors.text, colorScheme: dark ? 'dark' : 'light' }}
-        />
+        {/* A form can tell Enter in the field from Enter on its calendar button. */}
+        <form
+          noValidate
+          style={{ display: 'contents' }}
+          onSubmit={(event) => {
+            event.preventDefault();
+            onSubmit?.();
+          }}
+        >
+          <input
+            type={mode}
+            aria-label={field.label}
+            aria-invalid={Boolean(field.error)}
+            value={value}
+            max={mode === 'date' ? '9999-12-31' : undefined}
+            onChange={(event) => onChange(event.target.value)}
+            style={{ ...inputStyle, color: colors.text, colorScheme: dark ? 'dark' : 'light' }}
+          />
+          <input type="submit" hidden />
+        </form>
       </View>
     </Field>
   );
