@@ -8,7 +8,7 @@ import { waitForMail } from '../tests/support/mail';
 import { linkLogin } from '../tests/support/people';
 import { chooseCsv, confirmEnd } from './support/billing';
 import { PHONE } from './support/devices';
-import { button, choose, expect, shown, test } from './support/test';
+import { button, choose, expect, gotoAfterDialog, shown, test } from './support/test';
 
 const lastMonth = shiftMonth(monthOfDate(today()), -1);
 const on = (day) => new Date(`${lastMonth}-${day}T16:00Z`);
@@ -26,7 +26,7 @@ async function addPerLessonPackage(page) {
 }
 
 async function importFamily(page, { practiceId }) {
-  await page.goto('/import');
+  await gotoAfterDialog(page, '/import');
   await chooseCsv(page, [
     'Student;Parent;Rate;Basis',
     'Leo Okafor;Grace Okafor;40,00;hourly',
@@ -86,7 +86,7 @@ test('billing: a month for two children on different rates, as tutor and parent 
   const together = await bookLesson(teacher, { studentIds: [leo.id, mia.id], startAt: on('12') });
   await logWithMiaExcused(page, together);
 
-  await page.goto('/balances');
+  await gotoAfterDialog(page, '/balances');
   await page.getByRole('button', { name: /Grace Okafor.*€138\.33 owed/ }).click();
   await recordPayment(page);
   await page.getByRole('button', { name: /^Reverse charge of €40\.00/ }).click();

@@ -14,7 +14,7 @@ import {
 } from './support/board';
 import { signInAs } from './support/devices';
 import { card, cardAction, giveName, importBoard, inDialog, newProject } from './support/library';
-import { button, expect, shown, test } from './support/test';
+import { button, expect, gotoAfterDialog, shown, test } from './support/test';
 
 async function boardsOf({ uid }) {
   const { docs } = await adminDb.collection('boards').where('ownerId', '==', uid).get();
@@ -75,7 +75,7 @@ test('acceptance 2: an uploaded project is under Boards, and uploading again upd
   await cardAction(page, 'Decimals', 'Delete');
   await button(page, 'Delete').click();
   await expect(shown(page, 'No projects yet')).toBeVisible();
-  await page.goto('/boards');
+  await gotoAfterDialog(page, '/boards');
   await expect(card(page, 'Decimals')).toBeVisible();
   await expect(card(page, 'Fractions').locator('img')).toBeAttached();
 });

@@ -9,7 +9,7 @@ import { setMailOutage, waitForMail } from '../tests/support/mail';
 import { addParent, addStudent, linkLogin } from '../tests/support/people';
 import { openEnd } from './support/billing';
 import * as board from './support/board';
-import { button, expect, shown, test } from './support/test';
+import { button, expect, gotoAfterDialog, shown, test } from './support/test';
 
 const CLASSWORK = { x: 500, y: 300 };
 const HOMEWORK = { x: 500, y: 480 };
@@ -66,7 +66,7 @@ test('notebook: a lesson, its wrap-up, homework done offline, and the next lesso
     const mail = await waitForMail(parent.email, /^Lesson summary: Fractions/);
     expect(mail.text).toContain('Add three eighths to a half.');
     expect(mail.attachments).toMatchObject([{ contentType: 'application/pdf' }]);
-    await tutor.goto('/home');
+    await gotoAfterDialog(tutor, '/home');
   });
 
   await test.step('homework is done offline, and arrives later', async () => {

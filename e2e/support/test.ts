@@ -50,3 +50,10 @@ export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
 export const field = (scope, label) =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** A dialog steps back off its history entry as it closes, which would cancel a `goto` under way. */
+export async function gotoAfterDialog(page, path) {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.waitForFunction(() => navigation.canGoForward);
+  await page.goto(path);
+}
