@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Avatar, Button, ListRow } from '@/design-system';
+import { Avatar, Button, ListRow, Row } from '@/design-system';
 import { isPupil, type Member } from '@/domain/sharing/member';
 import { dotted } from '@/services/i18n/dotted';
 import type { OpenBoard } from '@/services/sync';
@@ -35,7 +35,7 @@ export function ParticipantRow(props: ParticipantRowProps) {
       subtitle={dotted(...facts)}
       leading={<Avatar name={name} tone={here ? 'positive' : 'neutral'} />}
       action={
-        <>
+        <Row gap="xs">
           {here && !isMe && (
             <Button
               variant="quiet"
@@ -45,7 +45,7 @@ export function ParticipantRow(props: ParticipantRowProps) {
             />
           )}
           {teaching && isPupil(member) && <PupilMenu member={member} />}
-        </>
+        </Row>
       }
     />
   );
