@@ -5,7 +5,6 @@ import { convertEach, joinBytes, storedBytes } from '@/domain/storedBytes';
 import type { Fields } from '../firebase/database';
 import { toAppError } from '../firebase/errors';
 import type { FirestoreAddress } from '../settings';
-import { base64Of } from './base64Of';
 
 /** The codes for a request, or the refresh of its token, that got no answer. */
 const UNANSWERED = ['unknown', 'auth/network-request-failed'];
@@ -15,8 +14,17 @@ function explain(cause: unknown): never {
   throw unanswered ? new AppError('offline', {}, { cause }) : toAppError(cause);
 }
 
+/** Well within the number of arguments that any engine lets a call have. */
+const RUN_BYTES = 20_000;
+
 /** `Bytes.fromUint8Array` builds its string a letter at a time, and leaves far more garbage. */
-const toBytes = (piece: Uint8Array) => Bytes.fromBase64String(base64Of(piece));
+function toBytes(piece: Uint8Array): Bytes {
+  let letters = '';
+  for (let start = 0; start < piece.length; start += RUN_BYTES) {
+    letters += Reflect.apply(String.fromCharCode, null, piece.subarray(start, start + RUN_BYTES));
+  }
+  return Bytes.fromBase64String(btoa(letters));
+}
 
 /**
  * Firestore by plain requests. On the live channel a file would queue ahead of every stroke, and

@@ -1,1 +1,0 @@
-export { fromByteArray as base64Of } from 'base64-js';
