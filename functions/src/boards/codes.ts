@@ -1,4 +1,4 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
 import {
   inviteCodePath,
   inviteCodeSchema,
@@ -26,6 +26,11 @@ export async function expiryOf(code: InviteCode, now: Date): Promise<Date> {
 /** It then admits nobody new, and those who joined with it stay. */
 export function closeCode(transaction: Transaction, { code }: InviteCode): void {
   transaction.update(db.doc(inviteCodePath(code)), { closed: true });
+}
+
+export function noteFormerTeachers(transaction: Transaction, { code }: InviteCode, uids: string[]) {
+  const formerTeacherIds = FieldValue.arrayUnion(...uids);
+  transaction.update(db.doc(inviteCodePath(code)), { formerTeacherIds });
 }
 
 /** Ends a code, and in the same transaction the memberships of all who joined with it. */

@@ -48,6 +48,7 @@ export const createInviteCode = implement(contracts.createInviteCode, async (inp
     createdAt: now,
     expiresAt: new Date(now.getTime() + CODE_LIFE_MS[board.notebookOf ? input.lasts : 'day']),
     revoked: false,
+    formerTeacherIds: [],
     closed: false,
     active: true,
     ...(await lessonTerms(board, input.lessonId ?? board.lessonId, now)),

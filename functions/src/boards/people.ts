@@ -6,7 +6,7 @@ import { searchKeysOf } from '@/domain/library/searchKeys';
 import type { Contact } from '@/domain/people/contact';
 import { db } from '../lib/admin';
 import { findBoard } from '../lib/rows';
-import { closeCode, codesOfBoard, listCodes } from './codes';
+import { closeCode, codesOfBoard, listCodes, noteFormerTeachers } from './codes';
 import { dismiss, listMembers, membersOf } from './members';
 
 export type BoardStudent = Pick<Contact, 'id' | 'userId' | 'viewerIds'>;
@@ -27,10 +27,17 @@ function hasLostPlace({ uid, via, role }: Member, board: Board): boolean {
   return via === 'owner' && !isTaughtBy(board, uid);
 }
 
-/** A notebook's code joins as its student, so a former teacher could use it unseen. */
-async function exposedCodes(before: Board, after: Board, within: Transaction) {
-  const lostTeacher = [before.ownerId, ...before.coverIds].some((uid) => !isTaughtBy(after, uid));
-  return before.notebookOf && lostTeacher ? listCodes(codesOfBoard(before.id), within) : [];
+/**
+ * A notebook's code joins as its student, so a former teacher could use it unseen. A lesson's has
+ * been sent to students who have yet to join, so it stays open while that teacher is on the team.
+ */
+async function guardCodes(before: Board, after: Board, transaction: Transaction) {
+  const former = [before.ownerId, ...before.coverIds].filter((uid) => !isTaughtBy(after, uid));
+  if (former.length === 0) return;
+  for (const code of await listCodes(codesOfBoard(before.id), transaction)) {
+    if (before.notebookOf) closeCode(transaction, code);
+    else noteFormerTeachers(transaction, code, former);
+  }
 }
 
 type BoardChange = Partial<Pick<Board, 'ownerId' | 'coverIds' | 'title'>> & {
@@ -54,11 +61,10 @@ export function changeBoard(
     if (isDeepStrictEqual(changed, board)) return;
 
     const members = await listMembers(membersOf(boardId), transaction);
-    const exposed = await exposedCodes(board, changed, transaction);
+    await guardCodes(board, changed, transaction);
     const searchKeys = searchKeysOf(changed.title);
     transaction.update(db.doc(boardPath(boardId)), { ...fields, searchKeys });
     for (const member of members) if (hasLostPlace(member, changed)) dismiss(transaction, member);
-    for (const code of exposed) closeCode(transaction, code);
   });
 }
 

@@ -23,7 +23,8 @@ export async function removeTeacherFromBoards(practiceId: string, uid: string): 
   const withdrawals = (await codesIn(practiceId)).map(async (code) => {
     if (code.createdBy === uid) return revokeCode(code);
     const board = await findBoard(code.boardId);
-    if (board && isTaughtBy(board, uid)) await writeEach([code], closeCode);
+    const couldRead = code.formerTeacherIds.includes(uid) || (board && isTaughtBy(board, uid));
+    if (couldRead) await writeEach([code], closeCode);
   });
   await finishAll(withdrawals);
   await dismissAll(await listMembers(staffIn(practiceId).where('uid', '==', uid)));

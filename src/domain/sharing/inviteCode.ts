@@ -24,6 +24,8 @@ export const inviteCodeSchema = z.object({
   createdAt: instant,
   expiresAt: instant,
   revoked: z.boolean(),
+  /** Teachers who could read it before its board was handed over. */
+  formerTeacherIds: z.array(documentId),
   /** Someone who could know it has lost their place, so it admits nobody new. */
   closed: z.boolean(),
   /** False once it is revoked, or has expired and the sweep has cleared its members. */

@@ -1,5 +1,6 @@
 import { startLesson } from '@/domain/billing/contracts';
 import * as contracts from '@/domain/lessons/contracts';
+import { removeFromTeam } from '@/domain/organisation/contracts';
 import { HOUR_MS } from '@/domain/time';
 import { lessonById, lessonsFrom } from '@/services/api/lessons.api';
 import { contactById } from '@/services/api/people.api';
@@ -65,6 +66,18 @@ test.each([false, true])(
     await refused(enter(cover, lesson.boardId));
   },
 );
+
+test('a lesson’s code outlasts a handover, but not the removal of the teacher who saw it', async () => {
+  const [lesson, leaver] = await Promise.all([bookForPriya(), hireTeacher(admin)]);
+  await hand(admin, lesson, leaver);
+  const { code } = await inviteTo(admin, lesson.boardId);
+  await hand(admin, lesson, priya);
+  const early = await joinAsGuest(code);
+
+  await admin.call(removeFromTeam, { practiceId, uid: leaver.uid });
+  await refused(joinAsGuest(code), 'codeClosed');
+  await enter(early, lesson.boardId);
+});
 
 test('a cover teacher keeps a notebook for the wrap-up, and loses it and its code an hour after End', async () => {
   const child = await addStudent(admin, { teacherIds: [priya.uid] });

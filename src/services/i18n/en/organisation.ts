@@ -75,7 +75,7 @@ export const organisation = {
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      'They lose access at once, and the invite codes that they could see let nobody new in. Their students, boards and records stay with the centre; hand their coming lessons to another teacher in the calendar.',
+      'They lose access at once. Invite codes that they made stop working, and others that they could see let nobody new in. Their students, boards and records stay with the centre; hand their coming lessons to another teacher in the calendar.',
     changed: 'Team updated',
   },
   invite: {
