@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, ErrorBanner, Loaded } from '@/components';
 import { Button, Field, Segmented, Text } from '@/design-system';
 import type { CodeLife } from '@/domain/sharing/inviteCode';
+import { confirm } from '@/state/confirm';
 import { useInviteCodes } from '../hooks/useInviteCodes';
 import { CodeCard } from './CodeCard';
 
@@ -21,6 +22,15 @@ export function InviteDialog({ boardId, lessonId, onClose }: InviteDialogProps) 
   const [lasts, setLasts] = useState<CodeLife>('term');
   const hasOpenCode = codes.some(({ closed }) => !closed);
   const lives = LIVES.map((value) => ({ value, label: t(`invite.${value}`) }));
+
+  async function createForNotebook() {
+    const question = {
+      title: t('invite.replaceQuestion'),
+      message: t('invite.replaceMessage'),
+      confirmLabel: t('invite.replaceConfirm'),
+    };
+    if (codes.length === 0 || (await confirm(question))) create(lasts);
+  }
 
   return (
     <Dialog title={t('invite.title')} onClose={onClose}>
@@ -48,7 +58,7 @@ export function InviteDialog({ boardId, lessonId, onClose }: InviteDialogProps) 
                 icon={Plus}
                 label={t(hasOpenCode ? 'invite.another' : 'invite.create')}
                 busy={isCreating}
-                onPress={() => create(notebookOf ? lasts : 'day')}
+                onPress={() => (notebookOf ? createForNotebook() : create('day'))}
               />
             )}
           </>

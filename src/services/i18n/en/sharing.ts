@@ -30,6 +30,10 @@ export const sharing = {
       'A notebook has one code, for its student alone. They are the same person on every device that uses it.',
     create: 'Create code',
     another: 'New code',
+    replaceQuestion: 'Replace this notebook’s code?',
+    replaceMessage:
+      'Devices that joined with the old code leave the board and its call until they enter the new one.',
+    replaceConfirm: 'Replace code',
     lasts: 'Lasts for',
     day: '24 hours',
     term: 'The term',
