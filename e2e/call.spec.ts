@@ -282,7 +282,8 @@ test('call: a busy camera, a weak link, a lost network and a second device', asy
     await joinCall(tablet);
     await expect(callPanel(maya)).toBeHidden();
     await expectPicture(leo, 'Maya Torres');
-    await tablet.goto('about:blank');
+    const agreeing = tablet.waitForEvent('dialog').then((question) => question.accept());
+    await Promise.all([agreeing, tablet.goto('about:blank')]);
     await expect(callHealth(leo)).toHaveText('Waiting for others');
   });
 

@@ -65,7 +65,7 @@ export function browserSteps<State extends NavigationState, Action extends Navig
       if (action.type === 'GO_BACK') {
         // With a source it is a screen that closes itself, not the browser's button.
         if (last === 'dialog' && !action.source) return undone;
-        if (typeof last === 'object') return { ...undone, ...last };
+        if (typeof last === 'object') return action.source ? state : { ...undone, ...last };
       }
       const next = stack.getStateForAction(state, action, options);
       if (next?.stale !== false || next === state || action.type === 'RESET') return next;

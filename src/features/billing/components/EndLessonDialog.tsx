@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { ButtonGroup, Dialog, ErrorBanner, LoadFailure, Loading } from '@/components';
-import { confirmDiscard } from '@/components/forms/discardGuard';
+import { confirmDiscard, useDiscardGuard } from '@/components/forms/discardGuard';
 import { Banner, Button, Divider, Section, Stack } from '@/design-system';
 import type { Quote } from '@/domain/billing/contracts';
 import type { Lesson } from '@/domain/lessons/lesson';
@@ -23,6 +23,7 @@ function EndForm(props: EndLessonDialogProps & { title: string; quote: Quote }) 
   const ending = useEnding(lesson, quote);
   const finish = useFinish(lesson, ending, onClose);
   const outcome = quote.startedAt ? 'ended' : 'logged';
+  useDiscardGuard(finish.wrapUp.dirty && !finish.busy);
 
   const charged = ending.charges.flatMap(({ rate, amountMinor }) =>
     rate && amountMinor > 0 ? { ...rate, amountMinor } : [],

@@ -1,8 +1,9 @@
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { useGoBack } from '@/components';
+import { askBeforeUnload } from '@/services/device/askBeforeUnload';
 import { confirm } from '@/state/confirm';
 
 /** Asks before Back hangs up, since a stroke begun at the screen's edge can be the Back gesture. */
@@ -20,7 +21,8 @@ export function useBackGuard(inCall: boolean) {
     if (leaving) navigation.dispatch(data.action);
   });
 
-  // With no screen behind the board, as after a link, Android's Back would leave the app unasked.
+  // With no screen behind the board, as after a link, Back would leave the app unasked.
+  useEffect(() => (inCall ? askBeforeUnload() : undefined), [inCall]);
   const goBack = useGoBack();
   useFocusEffect(
     useCallback(() => {

@@ -30,7 +30,9 @@ export function useCallMachine(input: CallInput) {
       showError(error);
     }
     if (event.type === 'open') started.current ??= start().catch(giveUp);
-    void started.current?.then((actor) => actor?.send(event));
+    const mine = started.current;
+    // Someone who left during the download must not be asked for their camera.
+    void mine?.then((actor) => started.current === mine && actor?.send(event));
   }, []);
 
   useEffect(
