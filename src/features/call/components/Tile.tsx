@@ -31,7 +31,14 @@ export function Tile(props: TileProps) {
   const { name, caption = name, muted, speaking, trouble, action, picture } = props;
   const { t } = useTranslation('call');
   const placeholder = trouble ? (
-    <Text variant="tiny" align="center" numberOfLines={2} style={styles.ink}>
+    // Four tiles across a phone are a word wide, and a word must not break in two.
+    <Text
+      variant="tiny"
+      align="center"
+      numberOfLines={trouble.includes(' ') ? 2 : 1}
+      maxFontSizeMultiplier={1.1}
+      style={styles.ink}
+    >
       {trouble}
     </Text>
   ) : (
@@ -78,7 +85,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs / 2,
     paddingBottom: space.lg,
   },
   ink: { color: fixedColors.onVideo, flexShrink: 1 },

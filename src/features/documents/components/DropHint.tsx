@@ -9,7 +9,7 @@ export function DropHint() {
   return (
     <Stack align="center" justify="center" style={styles.target}>
       <Icon glyph={FileDown} color="primary" size={space.huge} />
-      <Text variant="heading" color="primary">
+      <Text variant="heading" color="primary" align="center">
         {t('drop')}
       </Text>
     </Stack>
@@ -19,6 +19,7 @@ export function DropHint() {
 const useStyles = themedStyles((colors) => ({
   target: {
     ...StyleSheet.absoluteFill,
+    padding: space.lg,
     borderRadius: radius.card,
     borderWidth: 2,
     borderStyle: 'dashed',

@@ -88,8 +88,8 @@ export function CodeCard({ invite, boardTitle }: { invite: InviteCode; boardTitl
         >
           {spacedCode(code)}
         </Text>
-        <Row>
-          <Stack grow style={styles.note}>
+        <Row wrap gap="none" justify="flex-end">
+          <Stack style={styles.note}>
             <Text variant="caption" color="muted">
               {closed
                 ? t('invite.closed')
@@ -107,6 +107,6 @@ export function CodeCard({ invite, boardTitle }: { invite: InviteCode; boardTitl
 const useStyles = themedStyles((colors) => ({
   plate: { backgroundColor: colors.sunken, borderRadius: radius.card, padding: space.sm },
   code: { letterSpacing: 4, paddingTop: space.xl, paddingBottom: space.md },
-  note: { paddingLeft: space.md },
+  note: { flexGrow: 1, maxWidth: '100%', paddingLeft: space.md },
   share: { flexGrow: 1 },
 }));
