@@ -75,6 +75,13 @@ test('acceptance 9: refused permissions join listen-only, with a settings banner
     await expect(button(leo, 'Chat, 1 unread')).toBeVisible();
     expect(await tile(leo, 'Maya Torres').boundingBox()).toMatchObject({ height });
 
+    await button(leo, 'Pen').click();
+    const options = await leo.getByRole('group', { name: 'Tool options' }).boundingBox();
+    expect(options.x + options.width).toBeLessThan(
+      (await tile(leo, 'Maya Torres').boundingBox()).x,
+    );
+    await button(leo, 'Pen').click();
+
     await drawLine(maya, { x: 200, y: 300 }, { x: 300, y: 300 });
     for (const page of [maya, leo]) {
       await page.mouse.move(200, 340);

@@ -129,6 +129,17 @@ test('acceptance 8: an annotated 3-page PDF exports as 3 pages with the marks on
       expect(blurred.length).toBeLessThan(pixels.filter(isDark).length / 16);
     }).toPass({ timeout: 20_000 });
   });
+
+  await test.step('in a narrow window the navigator gives way to the tool’s options', async () => {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await expect(button(page, 'Zoom in')).toBeHidden();
+    await button(page, 'Zoom to fit').click();
+    await expect(button(page, 'Next page')).toBeVisible();
+    await button(page, 'Pen').click();
+    await expect(button(page, 'Next page')).toBeHidden();
+    await button(page, 'Pen').click();
+    await expect(button(page, 'Next page')).toBeVisible();
+  });
 });
 
 test('files that cannot be inserted are explained, and leave the board as it was', async ({

@@ -38,6 +38,8 @@ export interface EditorView {
 /** What an extension may do with the editor. It stays the same object while the board is open. */
 export interface Editor {
   view: EditorView;
+  /** Whether the tool's options are open, at the foot of the area that overlays have. */
+  state: Watched<{ optionsOpen: boolean }>;
   /** Adds elements on top, as one step of undo, and returns them. */
   add(drafts: readonly Draft[]): BoardElement[];
   /** Adds copies in view, off other marks if there is room, as one step of undo, and selects them. */

@@ -71,6 +71,7 @@ function openBoard({ useParts }) {
   const view = { camera: createStore(() => ({ zoom: 1 })), clearBox: () => VIEW, fit: jest.fn() };
   const editor = {
     view,
+    state: createStore(() => ({ optionsOpen: false })),
     commit: (elements) => scene.apply(elements),
     select: jest.fn(),
     place: jest.fn(),

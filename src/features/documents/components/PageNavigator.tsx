@@ -3,11 +3,29 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, radius, shadow, size, Text, themedStyles, Touchable } from '@/design-system';
-import type { ExtensionProps } from '@/features/editor';
+import { useStore } from 'zustand';
+import {
+  IconButton,
+  radius,
+  shadow,
+  size,
+  Text,
+  themedStyles,
+  Touchable,
+  useSideways,
+  useWideWindow,
+} from '@/design-system';
+import type { Editor, ExtensionProps } from '@/features/editor';
 import { usePageInView, type PageInView } from '../hooks/usePageInView';
 import { showPage } from '../showPage';
 import { PagesDialog } from './PagesDialog';
+
+/** On a phone, the tool's options open over the navigator's corner. */
+function useOptionsInTheWay(editor: Editor) {
+  const wide = useWideWindow();
+  const sideways = useSideways();
+  return useStore(editor.state, ({ optionsOpen }) => optionsOpen && (sideways || !wide));
+}
 
 /** Shown while a PDF is in view: which page this is, and the way to any other. */
 export function PageNavigator({ board, editor }: Pick<ExtensionProps, 'board' | 'editor'>) {
@@ -16,7 +34,8 @@ export function PageNavigator({ board, editor }: Pick<ExtensionProps, 'board' | 
   const [listed, setListed] = useState<PageInView | null>(null);
   // The list stays open if the view moves off the PDF, as when the device is turned.
   const inView = usePageInView(board.scene, editor) ?? listed;
-  if (!inView) return null;
+  const givesWay = useOptionsInTheWay(editor) && !listed;
+  if (!inView || givesWay) return null;
   const { pages, index } = inView;
 
   function goTo(wanted: number) {

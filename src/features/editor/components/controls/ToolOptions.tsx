@@ -10,7 +10,6 @@ import {
   Divider,
   Icon,
   radius,
-  Row,
   Segmented,
   shadow,
   space,
@@ -23,7 +22,7 @@ import { useEditorState } from '../../hooks/useEditor';
 import { drawsInColor, restyle, SIZES, usePreferences } from '../../model/preferences';
 import type { StyledTool } from '../../model/preferences';
 import { Option, OptionRow } from './Option';
-import { Pill, PillDivider } from './Pill';
+import { Pill } from './Pill';
 import { Swatches } from './Swatches';
 
 const SIZE_NAMES = ['small', 'medium', 'large', 'largest'] as const;
@@ -115,10 +114,16 @@ export function ToolOptions() {
   const styles = useStyles();
   const tool = useEditorState((state) => state.tool);
   const hasSelection = useEditorState(({ selected }) => selected.length > 0);
-  const inStrip = useSideways() && drawsInColor(tool);
+  const sideways = useSideways();
+  const inStrips = sideways && drawsInColor(tool);
+  const grid = inStrips ? undefined : styles.fourAcross;
   if (!useEditorState(({ optionsOpen }) => optionsOpen)) return null;
   return (
-    <Pill role="group" aria-label={t('options')} style={[styles.panel, !inStrip && styles.block]}>
+    <Pill
+      role="group"
+      aria-label={t('options')}
+      style={[styles.panel, !inStrips && styles.block, sideways && styles.besideCall]}
+    >
       {tool === 'select' && !hasSelection && <Selecting />}
       {tool === 'eraser' && <Erasing />}
       {tool === 'shape' && (
@@ -127,21 +132,9 @@ export function ToolOptions() {
           <Divider />
         </>
       )}
-      {inStrip ? (
-        <Row gap="none">
-          <Swatches />
-          <PillDivider />
-          <Sizes tool={tool} />
-        </Row>
-      ) : (
-        <>
-          {(drawsInColor(tool) || hasSelection) && <Swatches style={styles.fourAcross} />}
-          {drawsInColor(tool) && <Divider />}
-          {(drawsInColor(tool) || tool === 'eraser') && (
-            <Sizes tool={tool} style={styles.fourAcross} />
-          )}
-        </>
-      )}
+      {(drawsInColor(tool) || hasSelection) && <Swatches style={grid} />}
+      {drawsInColor(tool) && <Divider />}
+      {(drawsInColor(tool) || tool === 'eraser') && <Sizes tool={tool} style={grid} />}
     </Pill>
   );
 }
@@ -155,6 +148,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'stretch',
     boxShadow: shadow.floating,
   },
+  besideCall: { alignSelf: 'flex-start' },
   block: { width: 248, padding: space.md, gap: space.sm },
   fourAcross: { columnGap: space.md },
   nib: { borderRadius: radius.pill, backgroundColor: colors.text },
