@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { PORTS } from '../dev/addresses';
 import { adminDb } from '../dev/node/admin';
 import { createPerson } from '../dev/node/client';
+import { strokeElement } from '../tests/support/board';
 import { createBoardFor, createGuest, liveElementsOn, packNow } from '../tests/support/boards';
 import {
   boardReady,
@@ -17,7 +18,7 @@ import {
   waitForSaved,
 } from './support/board';
 import { signInAs } from './support/devices';
-import { newProject } from './support/library';
+import { card, importBoard } from './support/library';
 import { button, expect, test } from './support/test';
 
 const SERVERS = new RegExp(`:(${PORTS.firestore}|${PORTS.functions}|${PORTS.auth})/`);
@@ -154,8 +155,15 @@ test('faults: a full device shows a lasting warning, and saves once there is roo
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
-test('faults: a dot made the instant that a board shows is kept', async ({ device }) => {
+test('faults: a dot made the instant that a board shows is kept, and reaches its card', async ({
+  device,
+}) => {
   const page = await device({ path: '/projects' });
+  await importBoard(page, 'Scratch', [strokeElement()]);
+  const thumbnail = card(page, 'Scratch').locator('img');
+  const thumbnailBytes = () =>
+    thumbnail.evaluate(async ({ src }) => (await (await fetch(src)).blob()).size);
+  const before = await thumbnailBytes();
   await page.evaluate(() => {
     const tap = { pointerId: 1, clientX: 500, clientY: 300 };
     new MutationObserver((_changes, observer) => {
@@ -166,6 +174,8 @@ test('faults: a dot made the instant that a board shows is kept', async ({ devic
       surface.dispatchEvent(new PointerEvent('pointerup', tap));
     }).observe(document.body, { childList: true, subtree: true });
   });
-  await newProject(page, 'Scratch');
+  await card(page, 'Scratch').click();
   await inkAt(page, 300);
+  await button(page, 'Back').click();
+  await expect.poll(thumbnailBytes).not.toBe(before);
 });

@@ -3,6 +3,7 @@ import { useEditedDate } from './hooks/useEditedDate';
 import { useThumbnail } from './hooks/useThumbnail';
 
 function useParts({ board }: ExtensionProps): BoardParts {
+  // Both listen from a layout effect, as the pen does, or they would miss the very first mark.
   useEditedDate(board);
   useThumbnail(board);
   return {};

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { updateProject } from '@/services/projects/projectList';
 import type { OpenBoard } from '@/services/sync';
 
@@ -6,7 +6,7 @@ const PRECISION_MS = 10_000;
 
 /** Notes when a local project was last edited. The server does that for a cloud board. */
 export function useEditedDate({ place, scene }: OpenBoard) {
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (place.kind !== 'project') return;
     let notedAt = 0;
     return scene.subscribe(() => {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 import { isTeacher } from '@/domain/sharing/member';
 import { MINUTE_MS } from '@/domain/time';
@@ -20,7 +20,7 @@ async function lacksThumbnail({ place, scene, status }: OpenBoard): Promise<bool
 /** Redraws the thumbnail on leaving, and in some pauses, since a browser's tab can just close. */
 export function useThumbnail(board: OpenBoard) {
   const { media } = useServices();
-  useEffect(() => {
+  useLayoutEffect(() => {
     let stale = false;
     let drawnAt = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
