@@ -19,7 +19,7 @@ import {
 } from './support/board';
 import { TABLET } from './support/devices';
 import { newProject } from './support/library';
-import { button, expect, shown, test } from './support/test';
+import { button, expect, gotoAfterDialog, shown, test } from './support/test';
 
 const at = (x, y, force?) => (force ? { x, y, force } : { x, y });
 const option = (page, name) => page.getByRole('radio', { name, exact: true }).last();
@@ -198,7 +198,7 @@ test('ink, shapes and text can be drawn, edited and carried to another board', a
     await boardAction(page, 'Paper');
     await option(page, 'Lined').click();
     await waitForSaved(page);
-    await page.reload();
+    await gotoAfterDialog(page, page.url());
     await button(page, 'Tool options').click();
     await expect(option(page, 'Extra large')).toBeChecked();
     const isRuled = async (y) => (await pixelsAround(page, at(200, y))).some(([red]) => red < 250);
