@@ -25,7 +25,7 @@ export function ReversalDialog({ entry, onClose }: { entry: Entry; onClose: () =
     <FormDialog title={action} submitLabel={action} form={form} onClose={onClose}>
       <Stack gap="none">
         <EntryRow entry={entry} />
-        <Text color="muted">{t('reversal.effect')}</Text>{' '}
+        <Text color="muted">{t('reversal.effect')}</Text>
       </Stack>
       <FormText form={form} name="note" label={t('reason')} selectTextOnFocus />
     </FormDialog>
