@@ -8,8 +8,9 @@ const SHORT_SIGNS = `
   ៛ KHR, ₸ KZT, ₭ LAK, ₮ MNT, ₦ NGN, ₱ PHP, ₲ PYG, ₽ RUB, ฿ THB, ₺ TRY, ₴ UAH, ₫ VND,
   \u060b AFN, \u20c0 KGS`;
 
+const GROUPS = SHORT_SIGNS.split(',').map((group) => group.trim().split(/\s+/));
+
 /** What a currency is called at home: `kr` for SEK. One with no sign goes by its code. */
 export function shortSignOf(currency: string): string {
-  const groups = SHORT_SIGNS.split(',').map((group) => group.trim().split(/\s+/));
-  return groups.find((group) => group.includes(currency))?.[0] ?? currency;
+  return GROUPS.find((group) => group.includes(currency))?.[0] ?? currency;
 }
