@@ -2,7 +2,7 @@ import { press } from '../press';
 import { backgroundService, emit, inCall, webRtc } from './webRtcModule';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { createStore } from 'zustand';
 import { callExtension } from '@/features/call';
 import { openMeshSession } from '@/services/call/mesh/session';
@@ -97,20 +97,28 @@ async function joinLeo() {
 
 beforeEach(() => jest.clearAllMocks());
 
-test('a phone with no permissions joins listen-only, and links to its settings', async () => {
+test('a phone with no permissions joins listen-only, and speaks once its settings allow', async () => {
   allowDevices(false);
   Linking.openSettings.mockResolvedValue();
   await openPreview();
   await screen.findByText(/^Listen-only/);
-  await joinLeo();
+  const pcId = await joinLeo();
 
   expect(webRtc.getUserMedia).not.toHaveBeenCalled();
   expect(views('RTCVideoView')).toMatchObject([{ mirror: false }]);
-  expect(backgroundService.start.mock.calls).toMatchObject(
-    Platform.OS === 'android' ? [[{ foregroundServiceType: ['mediaPlayback'] }]] : [],
-  );
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+
+  allowDevices(true);
+  const [, changeAppState] = AppState.addEventListener.mock.lastCall;
+  await act(async () => changeAppState('active'));
+  await waitFor(() =>
+    expect(webRtc.senderReplaceTrack).toHaveBeenCalledWith(pcId, 'audio sender', 'microphone'),
+  );
+  const claims = backgroundService.start.mock.calls.map(([task]) => task.foregroundServiceType);
+  expect([claims, backgroundService.stop.mock.calls.length]).toEqual(
+    Platform.OS === 'android' ? [[['mediaPlayback'], ['mediaPlayback', 'microphone']], 1] : [[], 0],
+  );
 });
 
 test('a phone asks only for the permission that it lacks', async () => {
@@ -131,6 +139,7 @@ test('a phone previews, joins, flips its camera, routes its sound, recovers and 
   const pcId = await joinLeo();
   expect(screen.getByText('Connected')).toBeOnTheScreen();
   expect(inCall.start).toHaveBeenCalledWith('video', true, '');
+  expect(backgroundService.start).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   expect(views('VideoView')).toEqual([]);
   expect(webRtc.senderReplaceTrack).toHaveBeenCalledWith(pcId, 'audio sender', 'microphone');
   expect(webRtc.senderSetParameters.mock.lastCall[2].encodings).toMatchObject([

@@ -76,7 +76,12 @@ export const inCall = {
   setForceSpeakerphoneOn: jest.fn(),
   chooseAudioRoute: jest.fn(),
 };
-export const backgroundService = { start: jest.fn(), addListener() {}, removeListeners() {} };
+export const backgroundService = {
+  start: jest.fn(),
+  stop: jest.fn(),
+  addListener() {},
+  removeListeners() {},
+};
 
 Object.assign(NativeModules, {
   WebRTCModule: webRtc,

@@ -4,7 +4,7 @@ import InCallManager from 'react-native-incall-manager';
 import { renewScreenAwake } from '../../device/screenAwake';
 import { i18n } from '../../i18n';
 import type { DeviceKind } from '../transport';
-import { prepareSystem } from './background';
+import { claimMicrophone, prepareSystem } from './background';
 import { meter } from './nativeMeter';
 import { connect, mediaDevices, release } from './nativeRtc';
 import { TrackView } from './TrackView';
@@ -38,7 +38,10 @@ const PERMISSIONS = {
  */
 async function mayUse(kind: DeviceKind) {
   const { check, ask } = PERMISSIONS[kind];
-  return (await check()).granted || (await ask()).granted;
+  const allowed = (await check()).granted || (await ask()).granted;
+  // If this fails the microphone still works, for as long as the app is in front.
+  if (allowed && kind === 'microphone') await claimMicrophone().catch(() => undefined);
+  return allowed;
 }
 
 /** incall-manager stops on a thread of its own, and does not say when it has. */
