@@ -86,3 +86,19 @@ test('Undo after a rewind brings back the marks and the right to draw', async ()
   expect(authorsIn(props.board.scene)).toEqual(['max', 'teacher']);
   expect(scopes).toEqual(['view', 'all']);
 });
+
+test('a screen reader moves the scrubber, and a new length gets a new slider', async () => {
+  const props = openBoard(
+    strokeElement({ authorId: 'max', updatedAt: 1000 }),
+    strokeElement({ authorId: 'teacher', updatedAt: 2000 }),
+  );
+  renderInApp(() => <ReplayPanel {...props} mayReplay />);
+  const scrubber = await screen.findByRole('adjustable', { name: 'Position in the replay' });
+  fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  expect(scrubber).toHaveAccessibilityValue({ text: /^Step 1 of 2/ });
+
+  const ofEveryone = screen.UNSAFE_getByType(Slider);
+  await press(/^Whose work/);
+  await press('Max', 'radio');
+  expect(screen.UNSAFE_getByType(Slider) === ofEveryone).toBe(false);
+});
