@@ -65,3 +65,28 @@ test('the time picker deals in wall-clock time, whatever the phone’s zone', ()
   picker.onValueChange({}, new Date('2000-01-01T02:30Z'));
   expect(onChange).toHaveBeenCalledWith('02:30');
 });
+
+test('a screen reader hears which date a picker is for', () => {
+  renderInApp(() => <DateTimeField mode="date" label="Due date" value="2027-03-09" />);
+  expect(
+    Platform.OS === 'android'
+      ? screen.getByRole('button', { name: /^Due date: .*2027/ })
+      : screen.getByText('Due date', { includeHiddenElements: false }),
+  ).toBeOnTheScreen();
+});
+
+test('an empty date starts from the phone’s today, when that is not UTC’s', () => {
+  const clock = [
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-09T19:00-08:00')),
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(8 * 60),
+  ];
+  const onChange = jest.fn();
+  renderInApp(() => <DateTimeField mode="date" label="Due date" value="" onChange={onChange} />);
+  clock.forEach((spy) => spy.mockRestore());
+  press(/^Due date/);
+  if (Platform.OS === 'android') {
+    const [{ value, onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
+    onValueChange({}, value);
+  }
+  expect(onChange).toHaveBeenCalledWith('2027-03-09');
+});

@@ -2,6 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { Platform, StyleSheet } from 'react-native';
+import { Text } from '../primitives/Text';
+import { useTheme } from '../theme/useTheme';
 import type { DateTimeFieldProps } from './DateTimeField.types';
 import { Field } from './Field';
 import { PickerField } from './PickerField';
@@ -9,10 +11,12 @@ import { PickerField } from './PickerField';
 // The picker works in UTC, where every wall-clock time exists exactly once.
 const timeZone = 'UTC';
 
+const wallClockNow = () => Date.now() - new Date().getTimezoneOffset() * 60_000;
+
 const MODES = {
   date: {
     icon: Calendar,
-    read: (value: string) => new Date(value ? `${value}T12:00Z` : Date.now()),
+    read: (value: string) => new Date(value ? `${value}T12:00Z` : wallClockNow()),
     write: (date: Date) => date.toISOString().slice(0, 10),
     show: (date: Date) =>
       new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeZone }).format(date),
@@ -31,6 +35,7 @@ const MODES = {
 
 export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps) {
   const { icon, read, write, show } = MODES[mode];
+  const { colors } = useTheme();
   const isIos = Platform.OS === 'ios';
   const picking = {
     mode,
@@ -42,8 +47,10 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
   // iOS draws a button with its own pop-over, which cannot be empty.
   if (isIos && value) {
     return (
-      <Field {...field}>
-        <DateTimePicker {...picking} accessibilityLabel={field.label} style={styles.picker} />
+      <Field {...field} hideLabel>
+        {/* The library passes no label on to the button, so VoiceOver must read this one. */}
+        <Text variant="label">{field.label}</Text>
+        <DateTimePicker {...picking} accentColor={colors.primary} style={styles.picker} />
       </Field>
     );
   }
