@@ -53,6 +53,19 @@ const featureRules = features.map((feature) =>
   ),
 );
 
+const outsideText =
+  ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/^(Text|Heading|TSpan)$/]))';
+const writtenText = ':matches(Literal[value=type(string)], TemplateLiteral, [callee.name="t"])';
+const strayText = [
+  // JSX drops white space only where it holds a line break.
+  'JSXText[value=/\\S|^ +$/]',
+  `JSXExpressionContainer > ${writtenText}`,
+  `JSXExpressionContainer > :matches(LogicalExpression, ConditionalExpression) > ${writtenText}`,
+].map((text) => ({
+  selector: `${outsideText} > ${text}`,
+  message: 'Text outside a <Text> is an error on phones.',
+}));
+
 const missingFromHermes = 'Hermes, the JavaScript engine on phones, lacks this.';
 
 module.exports = defineConfig(
@@ -123,6 +136,7 @@ module.exports = defineConfig(
           selector: 'ObjectExpression > Property[key.name="collection"]',
           message: 'Write queries in src/services/api, where a test finds the index of each.',
         },
+        ...strayText,
       ],
     },
   },
