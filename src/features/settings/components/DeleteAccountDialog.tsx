@@ -4,18 +4,20 @@ import { EMAIL_INPUT } from '@/components/forms/emailInput';
 import { Text } from '@/design-system';
 import { deleteMyAccount } from '@/domain/accounts/contracts';
 import { useServices } from '@/services/context';
+import { forgetAccount } from '@/services/forgetAccount';
 import { useAccount } from '@/state/session';
-import { showToast } from '@/state/toast';
+import { showError, showToast } from '@/state/toast';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('accounts', { keyPrefix: 'deletion' });
-  const { auth, boards, media, server } = useServices();
+  const services = useServices();
+  const { auth, server } = services;
   const { uid, email, staff } = useAccount();
   const form = useSchemaForm(deleteMyAccount.input, { email: '' }, async (typed) => {
     await server.call(deleteMyAccount, typed);
     await auth.signOut();
     showToast(t('done'));
-    await Promise.allSettled([boards.forgetAccount(uid), media.forgetAccount(uid)]);
+    await forgetAccount(services, uid).catch(showError);
   });
   return (
     <FormDialog

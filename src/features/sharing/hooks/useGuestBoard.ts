@@ -2,13 +2,15 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/services/context';
+import { forgetAccount } from '@/services/forgetAccount';
 import { confirm } from '@/state/confirm';
 import { showError } from '@/state/toast';
 
 /** The one board that a guest's sign-in opens, and the way to give it up. */
 export function useGuestBoard({ uid, boardId }: { uid: string; boardId: string }) {
   const { t } = useTranslation('sharing');
-  const { boards, auth } = useServices();
+  const services = useServices();
+  const { boards, auth } = services;
 
   const { data: title } = useQuery({
     queryKey: ['guestBoard', uid],
@@ -29,7 +31,7 @@ export function useGuestBoard({ uid, boardId }: { uid: string; boardId: string }
     });
     if (!sure) return;
     await auth.signOut();
-    await boards.forgetAccount(uid);
+    await forgetAccount(services, uid);
   }
 
   const leaving = useMutation({ mutationFn: leave, onError: showError });
