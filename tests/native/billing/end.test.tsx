@@ -32,7 +32,7 @@ const session = {
   staff: { practice: { id: 'practice', plan: 'free' }, member: { id: 'ana', role: 'admin' } },
 };
 
-function openEnd(replies) {
+function openEnd(replies, ended = lesson) {
   const onClose = jest.fn();
   const answers = { quoteLesson: async () => quote, ...replies };
   const services = {
@@ -44,7 +44,7 @@ function openEnd(replies) {
       },
     },
   };
-  renderInApp(() => <EndLessonDialog lesson={lesson} onClose={onClose} />, { services, session });
+  renderInApp(() => <EndLessonDialog lesson={ended} onClose={onClose} />, { services, session });
   return onClose;
 }
 
@@ -67,6 +67,14 @@ test('after an overrun End offers the time together, and commits what it showed'
       },
     ],
   ]);
+});
+
+test('a meeting with no students takes only notes, since a summary is kept for a student', async () => {
+  const meeting = { ...lesson, kind: 'meeting', studentIds: [] };
+  openEnd({ quoteLesson: async () => ({ ...quote, students: [] }) }, meeting);
+
+  expect(await screen.findByLabelText(/notes/i)).toBeTruthy();
+  expect(screen.queryAllByLabelText(/summary|homework/i)).toHaveLength(0);
 });
 
 test('a wrap-up that fails is kept and retried without ending the lesson again', async () => {

@@ -10,10 +10,14 @@ interface WrapUpFieldsProps {
   alreadyMailed?: boolean;
 }
 
-export function WrapUpFields({ wrapUp: { form, mail }, alreadyMailed }: WrapUpFieldsProps) {
+export function WrapUpFields({ wrapUp, alreadyMailed }: WrapUpFieldsProps) {
+  const { form, mail, hasStudents } = wrapUp;
   const { t } = useTranslation('wrapUp', { keyPrefix: 'fields' });
   const homework = useWatch({ control: form.control, name: 'homework' });
   const passage = { form, multiline: true, style: styles.passage };
+  const notes = <FormText {...passage} name="notes" label={t('notes')} hint={t('notesHint')} />;
+  // A summary and homework are stored for each student, so with none they would be lost.
+  if (!hasStudents) return notes;
   return (
     <Stack gap="lg">
       <FormText
@@ -31,7 +35,7 @@ export function WrapUpFields({ wrapUp: { form, mail }, alreadyMailed }: WrapUpFi
       {homework.trim() !== '' && (
         <FormDateTime form={form} name="dueDate" mode="date" label={t('dueDate')} />
       )}
-      <FormText {...passage} name="notes" label={t('notes')} hint={t('notesHint')} />
+      {notes}
       {mail.possible && !alreadyMailed && (
         <FormSwitch
           form={form}

@@ -47,6 +47,7 @@ export function useWrapUp(lesson: Lesson, initial?: Partial<WrapUpValues>, onSav
   return {
     form,
     mail,
+    hasStudents: lesson.studentIds.length > 0,
     dirty: form.dirty,
     validate: () => form.trigger(undefined, { shouldFocus: true }),
     save: () => store(schema.parse(form.getValues())),
