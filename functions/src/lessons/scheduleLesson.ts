@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
 import * as contracts from '@/domain/lessons/contracts';
 import { lessonPath, type Lesson } from '@/domain/lessons/lesson';
@@ -25,10 +26,12 @@ import { tellFamilies } from './tellFamilies';
 /** The same on a retry, yet no caller can aim it at a board that exists. */
 const freshBoardId = (lessonId: string) => sha256(lessonId).slice(0, 32);
 
+const lessonIdOf = ({ id }: contracts.Booking, index: number) => (index ? `${id}-${index}` : id);
+
 function lessonsOf(booking: contracts.Booking, teacherName: string, notebookId: string | null) {
   const { date: _date, time: _time, repeat, ...details } = booking;
   return startsOf(booking).map((startAt, index): Lesson => {
-    const id = index === 0 ? booking.id : `${booking.id}-${index}`;
+    const id = lessonIdOf(booking, index);
     return {
       ...details,
       id,
@@ -68,12 +71,30 @@ async function outdatedBoards(lessons: Lesson[], students: Contact[]) {
     .map(({ id }) => id);
 }
 
+/** The reply to a first try can be lost, and the form edited before it is sent again. */
+async function assertBookedAlike(
+  booking: contracts.Booking,
+  lessons: Lesson[],
+  within: Transaction,
+) {
+  // One beyond the last, in case the series has been shortened.
+  const wanted = [...lessons, null];
+  const stored = await Promise.all(
+    wanted.map((_, index) => findLesson(lessonIdOf(booking, index), within)),
+  );
+  const asBooked = stored.map((lesson) => lesson && { ...lesson, viewerIds: [] });
+  if (!isDeepStrictEqual(asBooked, wanted)) throw new AppError('bookedDifferently');
+}
+
 /** Says whether they are new, which on a retry they are not. */
 function storeOnce(booking: contracts.Booking, lessons: Lesson[]): Promise<boolean> {
   return runWithFollowUps(async (transaction) => {
     const earlier = await findLesson(booking.id, transaction);
-    if (earlier && earlier.practiceId !== booking.practiceId) throw new AppError('notAllowed');
-    if (earlier) return false;
+    if (earlier) {
+      if (earlier.practiceId !== booking.practiceId) throw new AppError('notAllowed');
+      await assertBookedAlike(booking, lessons, transaction);
+      return false;
+    }
     // Read again in here, so that a login that is being unlinked cannot keep these lessons.
     const students = await studentsIn([booking], transaction);
     const viewerIds = viewersOf(students);

@@ -5,6 +5,7 @@ export type LessonErrorCode =
   | 'endsBeforeStart'
   | 'seriesTooLong'
   | 'seriesEmpty'
+  | 'bookedDifferently'
   | 'checkFields'
   | 'holidayTooLong'
   | 'nothingToCancel'

@@ -55,6 +55,16 @@ test('a series is made once, and moves by one lesson or by all following', async
   expect(new Set(lessons.map(({ boardId }) => boardId)).size).toBe(4);
 });
 
+test('a booking that is edited after its reply was lost is refused, not dropped', async () => {
+  const booking = bookingBy(teacher, { ...TERM, studentIds: [leo.id] });
+  await teacher.call(scheduleLesson, booking);
+
+  const shorter = { repeat: { ...TERM.repeat, until: '2038-03-23' } };
+  for (const edit of [{ packageId: await addPackage(teacher) }, { time: '19:00' }, shorter]) {
+    await refused(teacher.call(scheduleLesson, { ...booking, ...edit }), 'bookedDifferently');
+  }
+});
+
 test('a moved lesson keeps its board and its code; a cancelled one ends with no record', async () => {
   const lesson = await bookLesson(teacher, { studentIds: [leo.id] });
   const { code } = await inviteTo(teacher, lesson.boardId, { lessonId: lesson.id });

@@ -185,6 +185,7 @@ export const lessonsErrors: Record<LessonErrorCode, string> = {
   endsBeforeStart: 'Choose a day on or after the first one.',
   seriesTooLong: 'A series can run for up to a year.',
   seriesEmpty: 'Every lesson of this series falls in a holiday. Change the dates.',
+  bookedDifferently: 'This was already booked, without your last changes. Edit it in the calendar.',
   checkFields: 'Check the fields that are marked in red.',
   holidayTooLong: 'That is too many lessons to cancel at once. Choose fewer days.',
   nothingToCancel: 'There is nothing to cancel. Choose other days.',
