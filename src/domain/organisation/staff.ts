@@ -22,3 +22,7 @@ export const maySee = (staff: Staff, teacherIds: readonly string[]) =>
 
 export const mayChange = (staff: Staff, teacherIds: readonly string[]) =>
   teacherIds.includes(staff.member.id) || managesTeam(staff);
+
+/** May start, change, cancel and wrap up a lesson. Screens show only one practice's data. */
+export const mayRun = (staff: Staff | null, lesson: { practiceId: string; teacherId: string }) =>
+  staff?.practice.id === lesson.practiceId && mayChange(staff, [lesson.teacherId]);

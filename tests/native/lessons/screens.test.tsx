@@ -87,6 +87,16 @@ test('Start asks first when the lesson is days away', async () => {
   await expectSent({ lessonId: 'maths' });
 });
 
+test('a lesson of another practice offers the switch, and no blank wrap-up to save', async () => {
+  const expectSent = show(LessonScreen, { practiceId: 'centre', state: 'completed' });
+  await screen.findByText('Leo');
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toEqual([]));
+  expect(screen.queryByText('Wrap-up')).toBeNull();
+
+  fireEvent.press(await find('Switch practice'));
+  await expectSent({ practiceId: 'centre' });
+});
+
 test('Home lists a past lesson that was never started', async () => {
   show(HomeScreen, { startAt: new Date('2020-01-01') });
   expect(await screen.findByText('Never started')).toBeTruthy();

@@ -5,7 +5,7 @@ import { Loaded } from '@/components';
 import { Avatar, Button, ListCard, ListRow, Section, Text } from '@/design-system';
 import type { Quote } from '@/domain/billing/contracts';
 import type { Lesson } from '@/domain/lessons/lesson';
-import { isAdmin, mayChange } from '@/domain/organisation/staff';
+import { isAdmin, mayRun } from '@/domain/organisation/staff';
 import { entriesForLesson } from '@/services/api/billing.api';
 import { useLiveList } from '@/services/api/hooks';
 import { describeRate, money } from '@/services/i18n/money';
@@ -75,7 +75,7 @@ function FeeRows({ lesson }: { lesson: Lesson }) {
 export function CancellationFees({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation('billing');
   const staff = useOptionalStaff();
-  if (!staff || !isAdmin(staff) || !mayChange(staff, [lesson.teacherId])) return null;
+  if (!staff || !isAdmin(staff) || !mayRun(staff, lesson)) return null;
   return (
     <Section title={t('lesson.fees')}>
       <Text color="muted">{t('lesson.feesHint')}</Text>

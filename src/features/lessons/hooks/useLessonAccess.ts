@@ -1,5 +1,5 @@
 import type { Lesson } from '@/domain/lessons/lesson';
-import { mayChange } from '@/domain/organisation/staff';
+import { mayRun } from '@/domain/organisation/staff';
 import { attendedBy, taughtBy, type LessonScope } from '@/services/api/lessons.api';
 import { useAccount } from '@/state/session';
 
@@ -10,9 +10,7 @@ export function useOwnScope(): LessonScope | null {
   return emailVerified ? attendedBy(uid) : null;
 }
 
-/** Says whether the viewer may start, change and cancel a lesson. */
 export function useMayRun(): (lesson: Lesson) => boolean {
   const { staff } = useAccount();
-  return ({ practiceId, teacherId }) =>
-    staff?.practice.id === practiceId && mayChange(staff, [teacherId]);
+  return (lesson) => mayRun(staff, lesson);
 }

@@ -11,6 +11,7 @@ import { LessonActions } from '../components/LessonActions';
 import { LessonBoard } from '../components/LessonBoard';
 import { LessonFacts } from '../components/LessonFacts';
 import { Participants } from '../components/Participants';
+import { PracticeNotice } from '../components/PracticeNotice';
 import { TeamNotice } from '../components/TeamNotice';
 import { useMayRun } from '../hooks/useLessonAccess';
 
@@ -25,6 +26,7 @@ export default function LessonScreen({ route }: ScreenProps<'Lesson'>) {
       <Loaded query={query}>
         {(lesson) => (
           <>
+            <PracticeNotice lesson={lesson} />
             <TeamNotice lesson={lesson} />
             <Columns
               key={lesson.id}

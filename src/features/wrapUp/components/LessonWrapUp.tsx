@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { allOf, Loaded } from '@/components';
 import { Button, Card, Row, Section, Stack, Text } from '@/design-system';
 import type { Lesson } from '@/domain/lessons/lesson';
-import { mayChange } from '@/domain/organisation/staff';
+import { mayRun } from '@/domain/organisation/staff';
 import { areMailed, type WrapUp } from '@/domain/wrapUp/wrapUp';
 import { useOptionalStaff } from '@/state/session';
 import { showError, showToast } from '@/state/toast';
@@ -52,7 +52,7 @@ function WrapUpSection(props: { lesson: Lesson; wrapUps: WrapUp[]; notes: string
   const texts = { summary: saved?.summary ?? '', homework: saved?.homework ?? '', notes };
   const written = PASSAGES.filter((passage) => texts[passage]);
   const mailed = saved !== undefined && areMailed(wrapUps);
-  const mayEdit = staff !== null && mayChange(staff, [lesson.teacherId]);
+  const mayEdit = mayRun(staff, lesson);
   if (written.length === 0 && !mayEdit) return null;
 
   const label = t(written.length > 0 ? 'edit' : 'add');

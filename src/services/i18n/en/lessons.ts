@@ -92,6 +92,8 @@ export const lessons = {
     end: 'End lesson',
     log: 'Log as taught',
     cancel: { lesson: 'Cancel lesson', meeting: 'Cancel meeting' },
+    otherPractice: 'This belongs to another of your practices.',
+    switchPractice: 'Switch practice',
     teacherLeft: '{{name}} has left the team. Hand this to another teacher.',
     readOnly: 'Your centre’s payment is past due, so other teachers’ lessons are read-only.',
   },
