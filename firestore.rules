@@ -66,11 +66,23 @@ service cloud.firestore {
         && get(practice(practiceId)).data.planStatus != 'cancelled';
     }
 
+    function teachesOrOversees(row) {
+      return (isUser(row.teacherId) && isStaff(row.practiceId)) || seesTeam(row.practiceId);
+    }
+
+    function inFamily(row) {
+      return isVerified() && request.auth.uid in row.viewerIds;
+    }
+
     match /organisations/{practiceId} {
       allow get: if isStaff(practiceId);
 
       match /team/{uid} {
         allow get: if isAccount() && isUser(uid);
+        allow read: if seesTeam(practiceId);
+      }
+
+      match /invitations/{invitationId} {
         allow read: if seesTeam(practiceId);
       }
     }
@@ -86,19 +98,17 @@ service cloud.firestore {
     }
 
     match /contacts/{contactId} {
-      allow read: if isVerified() && request.auth.uid in resource.data.viewerIds;
+      allow read: if inFamily(resource.data);
       allow read: if isStaff(resource.data.practiceId)
         && (request.auth.uid in resource.data.teacherIds || seesTeam(resource.data.practiceId));
     }
 
-    match /organisations/{practiceId}/invitations/{invitationId} {
-      allow read: if seesTeam(practiceId);
+    match /lessons/{lessonId} {
+      allow read: if inFamily(resource.data) || teachesOrOversees(resource.data);
     }
 
     match /wrapUps/{wrapUpId} {
-      allow read: if (isVerified() && request.auth.uid in resource.data.viewerIds)
-        || (isUser(resource.data.teacherId) && isStaff(resource.data.practiceId))
-        || seesTeam(resource.data.practiceId);
+      allow read: if inFamily(resource.data) || teachesOrOversees(resource.data);
     }
 
     function myMembership(boardId) {
@@ -157,7 +167,7 @@ service cloud.firestore {
       allow get: if isBoardMember(boardId);
       allow get: if runsBoard(resource.data);
       allow list: if worksOn(resource.data);
-      allow read: if isVerified() && request.auth.uid in resource.data.viewerIds;
+      allow read: if inFamily(resource.data);
       allow read: if resource.data.sharedWithTeam == true
         && seesSharedTemplates(resource.data.practiceId);
 
@@ -222,7 +232,7 @@ service cloud.firestore {
     function seesThumbnail(board, assetId) {
       return board.thumbnailPath == assetId
         && (worksOn(board)
-          || (isVerified() && request.auth.uid in board.viewerIds)
+          || inFamily(board)
           || (board.sharedWithTeam == true && seesSharedTemplates(board.practiceId)));
     }
 
@@ -303,6 +313,7 @@ service cloud.firestore {
       }
     }
 
+    // A board's call.
     match /boards/{boardId} {
       match /liveLessons/{lessonId} {
         allow read: if isBoardMember(boardId);
@@ -396,9 +407,7 @@ service cloud.firestore {
     }
 
     function readsLessonsOf(row) {
-      return (isUser(row.teacherId) && isStaff(row.practiceId))
-        || seesTeam(row.practiceId)
-        || paysAs(row.payerId);
+      return teachesOrOversees(row) || paysAs(row.payerId);
     }
 
     match /ratePackages/{packageId} {
@@ -423,12 +432,6 @@ service cloud.firestore {
 
     match /ledgerTotals/{totalsId} {
       allow read: if seesTeam(resource.data.practiceId);
-    }
-
-    match /lessons/{lessonId} {
-      allow read: if (isVerified() && request.auth.uid in resource.data.viewerIds)
-        || (isUser(resource.data.teacherId) && isStaff(resource.data.practiceId))
-        || seesTeam(resource.data.practiceId);
     }
   }
 }
