@@ -1,22 +1,14 @@
-import { FieldValue, type Query } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { teamInvitationsPath } from '@/domain/accounts/links';
 import { profilePath } from '@/domain/accounts/profile';
 import { practicePath, teamMemberPath } from '@/domain/organisation/practice';
 import { contactPath } from '@/domain/people/contact';
-import { destroyBoard } from '../library/destroyBoard';
+import { destroyBoards } from '../library/destroyBoard';
 import { db } from '../lib/admin';
 import { deleteAll, updateAll, writeEach } from '../lib/bulk';
 import { anonymised, contactsWith } from '../people/contacts';
 
 export const FORMER_TEACHER = 'Former teacher';
-
-const BOARDS_AT_ONCE = 20;
-
-export async function destroyBoards(boards: Query): Promise<void> {
-  const { docs } = await boards.select().limit(BOARDS_AT_ONCE).get();
-  await Promise.all(docs.map(({ id }) => destroyBoard(id)));
-  if (docs.length === BOARDS_AT_ONCE) await destroyBoards(boards);
-}
 
 /** A family with a login keeps its own names, so that it can still read its records. */
 async function retireContacts(practiceId: string) {

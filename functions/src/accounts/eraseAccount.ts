@@ -5,9 +5,10 @@ import { removeFromAllBoards } from '../boards/staffAccess';
 import { auth, db } from '../lib/admin';
 import { findProfile } from '../lib/rows';
 import { requireStaff } from '../lib/staff';
+import { destroyBoards } from '../library/destroyBoard';
 import { leaveCentre } from '../organisation/leaveCentre';
 import { anonymised, changeContacts, contactsWith } from '../people/contacts';
-import { closePractice, destroyBoards, FORMER_TEACHER } from './closePractice';
+import { closePractice, FORMER_TEACHER } from './closePractice';
 import { lessonsTaughtBy, renameOnLessons } from './profiles';
 
 const practicesOf = async (uid: string) => (await findProfile(uid))?.practiceIds ?? [];

@@ -25,6 +25,8 @@ type Ledger = Pick<Entry, 'accountId' | 'currency'>;
 
 export const entryPath = (entryId: string) => `transactions/${entryId}`;
 
+export const ledgerTotalsPath = (practiceId: string, month: string) =>
+  `ledgerTotals/${joinIds(practiceId, month)}`;
 export const balancePath = ({ accountId, currency }: Ledger) =>
   `balances/${balanceIdOf(accountId, currency)}`;
 
@@ -39,7 +41,7 @@ export function postEntries(transaction: Transaction, entries: readonly NewEntry
     const month = monthOfDate(entry.date);
     tallies.add(balancePath(entry), { practiceId, accountId, currency }, { amountMinor });
     tallies.add(
-      `ledgerTotals/${joinIds(practiceId, month)}`,
+      ledgerTotalsPath(practiceId, month),
       { practiceId, month },
       { currencies: { [currency]: { [teacherId ?? NO_TEACHER]: { [kind]: amountMinor } } } },
     );

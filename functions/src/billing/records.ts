@@ -3,7 +3,7 @@ import { joinIds } from '@/domain/billing/ids';
 import { isVoid, recordPath, type LessonRecord } from '@/domain/billing/record';
 import { monthOfDate } from '@/domain/time';
 import { db } from '../lib/admin';
-import { postEntries, type NewEntry } from './ledger';
+import { ledgerTotalsPath, postEntries, type NewEntry } from './ledger';
 import { Tallies } from './Tallies';
 
 export function chargeOf(record: LessonRecord, createdBy: string): NewEntry[] {
@@ -11,7 +11,13 @@ export function chargeOf(record: LessonRecord, createdBy: string): NewEntry[] {
   if (!currency || amountMinor === 0) return [];
   return [
     {
-      ...{ practiceId, lessonId, studentId, teacherId, date, currency, createdBy },
+      practiceId,
+      lessonId,
+      studentId,
+      teacherId,
+      date,
+      currency,
+      createdBy,
       id: joinIds('charge', record.id),
       kind: 'charge',
       accountId: record.payerId,
@@ -46,7 +52,7 @@ function tally(tallies: Tallies, record: LessonRecord, firstOfClass: boolean): v
 
   if (taught && firstOfClass) {
     const minutes = { [teacherId]: record.actualMinutes };
-    tallies.add(`ledgerTotals/${joinIds(practiceId, month)}`, { practiceId, month }, { minutes });
+    tallies.add(ledgerTotalsPath(practiceId, month), { practiceId, month }, { minutes });
   }
 }
 

@@ -4,6 +4,7 @@ import { boardPath, isTaughtBy, type Board } from '@/domain/sharing/board';
 import type { Member } from '@/domain/sharing/member';
 import { searchKeysOf } from '@/domain/library/searchKeys';
 import type { Contact } from '@/domain/people/contact';
+import { viewersOf } from '../lessons/students';
 import { db } from '../lib/admin';
 import { findBoard } from '../lib/rows';
 import { closeCode, codesOfBoard, listCodes, noteFormerTeachers } from './codes';
@@ -14,7 +15,7 @@ export type BoardStudent = Pick<Contact, 'id' | 'userId' | 'viewerIds'>;
 export const studentFields = (students: readonly BoardStudent[]) => ({
   studentIds: students.map(({ id }) => id),
   studentLoginIds: students.flatMap(({ userId }) => userId ?? []),
-  viewerIds: [...new Set(students.flatMap(({ viewerIds }) => viewerIds))],
+  viewerIds: viewersOf(students),
 });
 
 export function familyRoleOf(board: Board, uid: string) {

@@ -15,6 +15,6 @@ export async function studentsIn(lessons: readonly Attended[], within?: Transact
 export const studentsOf = (lesson: Attended, among: readonly Contact[]) =>
   among.filter(({ id }) => lesson.studentIds.includes(id));
 
-export const viewersOf = (students: readonly Contact[]) => [
+export const viewersOf = (students: readonly Pick<Contact, 'viewerIds'>[]) => [
   ...new Set(students.flatMap(({ viewerIds }) => viewerIds)),
 ];

@@ -1,3 +1,4 @@
+import type { Query } from 'firebase-admin/firestore';
 import { boardPath } from '@/domain/sharing/board';
 import { membersPath } from '@/domain/sharing/member';
 import { db } from '../lib/admin';
@@ -11,4 +12,12 @@ export async function destroyBoard(boardId: string): Promise<void> {
   await db.recursiveDelete(db.collection(membersPath(boardId)));
   await releaseAssets(boardId);
   await db.recursiveDelete(db.doc(boardPath(boardId)));
+}
+
+const BOARDS_AT_ONCE = 20;
+
+export async function destroyBoards(boards: Query): Promise<void> {
+  const { docs } = await boards.select().limit(BOARDS_AT_ONCE).get();
+  await Promise.all(docs.map(({ id }) => destroyBoard(id)));
+  if (docs.length === BOARDS_AT_ONCE) await destroyBoards(boards);
 }

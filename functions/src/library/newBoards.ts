@@ -10,10 +10,10 @@ import { copyAssets } from '../media/copyAssets';
 import { asNewElements, editsOf, readLiveElements } from '../boards/log';
 import { studentFields, type BoardStudent } from '../boards/people';
 
-type Required = 'id' | 'ownerId' | 'practiceId' | 'title';
+type Needed = 'id' | 'ownerId' | 'practiceId' | 'title';
 type Optional = 'isTemplate' | 'templateSourceId' | 'lessonId' | 'notebookOf' | 'listing';
 
-type NewBoard = Pick<Board, Required> &
+type NewBoard = Pick<Board, Needed> &
   Partial<Pick<Board, Optional>> & { students?: readonly BoardStudent[] };
 
 /** The fields of a blank board, for creating one inside another transaction. */

@@ -18,9 +18,9 @@ import { db } from '../lib/admin';
 import { findRow, type Stored } from '../lib/documents';
 import { implement, type Caller } from '../lib/implement';
 import { copyAssets } from './copyAssets';
+import { deleteIfUnheld } from './deleteIfUnheld';
 import { releaseAsset } from './releaseAssets';
 import { reservations, reservationSchema } from './reservations';
-import { deleteIfUnheld } from './sweep';
 
 async function requireOwnReservation(mediaId: string, { uid }: Caller, within?: Transaction) {
   const reservation = await findRow(reservationSchema, reservations.doc(mediaId).path, within);

@@ -5,9 +5,9 @@ import { requireBoardAccess } from '../boards/access';
 import { db } from '../lib/admin';
 import { findRow } from '../lib/documents';
 import { implement, type Caller } from '../lib/implement';
+import { deleteIfUnheld } from './deleteIfUnheld';
 import { releaseAsset } from './releaseAssets';
 import { reservationsBy } from './reservations';
-import { deleteIfUnheld } from './sweep';
 
 const takeOffBoard = (boardId: string, assetId: string, caller: Caller) =>
   db.runTransaction(async (transaction) => {

@@ -36,7 +36,12 @@ export const saveWrapUp = implement(contracts.saveWrapUp, (input, { uid }) =>
     for (const { id: studentId, viewerIds } of students) {
       const before = saved.find((wrapUp) => wrapUp.studentId === studentId);
       const wrapUp: Stored<WrapUp> = {
-        ...{ practiceId, teacherId, lessonId, boardId, studentId, viewerIds },
+        practiceId,
+        teacherId,
+        lessonId,
+        boardId,
+        studentId,
+        viewerIds,
         ...homeworkFields(texts, before),
         lessonTitle: lesson.title,
         summary: texts.summary,

@@ -13,7 +13,7 @@ import type { Fact, Message } from '../mail/message';
 import type { Recipient } from '../mail/recipients';
 import { lessonLink } from '../mail/send';
 
-async function chargeFor(lesson: Lesson, student: Contact, payerId: string): Promise<Fact[]> {
+async function chargeFacts(lesson: Lesson, student: Contact, payerId: string): Promise<Fact[]> {
   const path = recordPath(recordIdOf(lesson.id, student.id));
   const record = await findRow(lessonRecordSchema, path);
   if (record?.payerId !== payerId || !record.currency) return [];
@@ -30,7 +30,7 @@ async function moneyFacts(lesson: Lesson, { isPayer, contactId, students }: Reci
   if (!isPayer) return [];
   const [balances, ...charges] = await Promise.all([
     listRows(balanceSchema, db.collection('balances').where('accountId', '==', contactId)),
-    ...students.map((student) => chargeFor(lesson, student, contactId)),
+    ...students.map((student) => chargeFacts(lesson, student, contactId)),
   ]);
   return [...charges.flat(), ...balances.map(balanceFact)];
 }
