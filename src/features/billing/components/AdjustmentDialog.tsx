@@ -12,7 +12,7 @@ import { entryReason, postEntry } from '@/domain/billing/contracts';
 import { positiveAmount } from '@/domain/billing/money';
 import type { LessonRecord } from '@/domain/billing/record';
 import { localDate } from '@/domain/fields';
-import { useServerCall } from '@/services/api/hooks';
+import { useServices } from '@/services/context';
 import { showToast } from '@/state/toast';
 import { amountFields, withAmount } from '../amountForm';
 import { useLedgerToday } from '../hooks/useLedgerToday';
@@ -35,14 +35,14 @@ interface AdjustmentDialogProps {
 export function AdjustmentDialog({ accountId, currency, record, onClose }: AdjustmentDialogProps) {
   const { t } = useTranslation('billing');
   const id = useNewId();
-  const post = useServerCall(postEntry).mutateAsync;
+  const { server } = useServices();
   const likely = record?.amountMinor === 0 ? 'debit' : 'credit';
   const form = useSchemaForm(
     schema,
     { direction: likely, amount: '', currency, date: useLedgerToday(), note: '' },
     async ({ direction, ...fields }) => {
       const amountMinor = direction === 'credit' ? fields.amountMinor : -fields.amountMinor;
-      await post({
+      await server.call(postEntry, {
         ...fields,
         type: 'adjustment',
         id,

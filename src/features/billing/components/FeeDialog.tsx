@@ -4,7 +4,7 @@ import { priceOf } from '@/domain/billing/charge';
 import { entryNote, postEntry, type Quote } from '@/domain/billing/contracts';
 import { plainAmount, positiveAmount } from '@/domain/billing/money';
 import type { Lesson } from '@/domain/lessons/lesson';
-import { useServerCall } from '@/services/api/hooks';
+import { useServices } from '@/services/context';
 import { useDateFormats } from '@/state/session';
 import { showToast } from '@/state/toast';
 import { amountFields, withAmount } from '../amountForm';
@@ -23,7 +23,7 @@ export function FeeDialog({ lesson, student, currency, onClose }: FeeDialogProps
   const { id, name, rate } = student;
   const { t } = useTranslation('billing');
   const formats = useDateFormats();
-  const post = useServerCall(postEntry).mutateAsync;
+  const { server } = useServices();
   const form = useSchemaForm(
     schema,
     {
@@ -32,7 +32,12 @@ export function FeeDialog({ lesson, student, currency, onClose }: FeeDialogProps
       note: t('lesson.feeNote', { date: formats.date(lesson.startAt) }),
     },
     async (fee) => {
-      await post({ type: 'lateCancellation', lessonId: lesson.id, studentId: id, ...fee });
+      await server.call(postEntry, {
+        type: 'lateCancellation',
+        lessonId: lesson.id,
+        studentId: id,
+        ...fee,
+      });
       showToast(t('lesson.feeCharged'));
       onClose();
     },

@@ -12,7 +12,7 @@ import { Text } from '@/design-system';
 import { packageName, savePackage, setDefaultPackage } from '@/domain/billing/contracts';
 import { plainAmount, rateAmount } from '@/domain/billing/money';
 import { basisSchema, type RatePackage } from '@/domain/billing/ratePackage';
-import { useServerCall } from '@/services/api/hooks';
+import { useServices } from '@/services/context';
 import { useStaff } from '@/state/session';
 import { amountFields, withAmount } from '../amountForm';
 import { usePackages, useUsualCurrency } from '../hooks/usePackages';
@@ -35,8 +35,7 @@ export function PackageDialog({ editing, onSaved, onClose }: PackageDialogProps)
   const newId = useNewId();
   const isFirst = usePackages().data?.length === 0;
   const usualCurrency = useUsualCurrency().data;
-  const save = useServerCall(savePackage);
-  const makeDefault = useServerCall(setDefaultPackage);
+  const { server } = useServices();
 
   const form = useSchemaForm(
     schema,
@@ -49,9 +48,9 @@ export function PackageDialog({ editing, onSaved, onClose }: PackageDialogProps)
     },
     async ({ asDefault, ...fields }) => {
       const [id, practiceId] = [editing?.id ?? newId, practice.id];
-      await save.mutateAsync({ ...fields, id, practiceId, active: editing?.active });
+      await server.call(savePackage, { ...fields, id, practiceId, active: editing?.active });
       if (asDefault) {
-        await makeDefault.mutateAsync({ practiceId, teacherId: member.id, packageId: id });
+        await server.call(setDefaultPackage, { practiceId, teacherId: member.id, packageId: id });
       }
       onSaved?.(id);
       onClose();

@@ -12,7 +12,7 @@ import { Avatar, Badge, ListRow } from '@/design-system';
 import { savePackage, setDefaultPackage } from '@/domain/billing/contracts';
 import { rateOf, type RatePackage } from '@/domain/billing/ratePackage';
 import { isAdmin } from '@/domain/organisation/staff';
-import { useServerCall } from '@/services/api/hooks';
+import { useServices } from '@/services/context';
 import { describeRate } from '@/services/i18n/money';
 import { confirm } from '@/state/confirm';
 import { useStaff } from '@/state/session';
@@ -24,13 +24,15 @@ export function PackageRow({ ratePackage }: { ratePackage: RatePackage }) {
   const { t } = useTranslation('billing');
   const staff = useStaff();
   const [editing, setEditing] = useState(false);
-  const save = useServerCall(savePackage).mutateAsync;
-  const assign = useServerCall(setDefaultPackage).mutateAsync;
+  const { server } = useServices();
   const isDefault = staff.member.defaultPackageId === id;
 
-  const setActive = (value: boolean) => save({ ...ratePackage, active: value }).catch(showError);
+  const setActive = (value: boolean) =>
+    server.call(savePackage, { ...ratePackage, active: value }).catch(showError);
   const setDefault = (packageId: string | null) =>
-    assign({ practiceId, teacherId: staff.member.id, packageId }).catch(showError);
+    server
+      .call(setDefaultPackage, { practiceId, teacherId: staff.member.id, packageId })
+      .catch(showError);
 
   async function deactivate() {
     const agreed = await confirm({

@@ -3,7 +3,7 @@ import { FormDateTime, FormDialog, FormText, useNewId, useSchemaForm } from '@/c
 import { entryNote, postEntry } from '@/domain/billing/contracts';
 import { plainAmount, positiveAmount } from '@/domain/billing/money';
 import { localDate } from '@/domain/fields';
-import { useServerCall } from '@/services/api/hooks';
+import { useServices } from '@/services/context';
 import { money } from '@/services/i18n/money';
 import { showToast } from '@/state/toast';
 import { amountFields, withAmount } from '../amountForm';
@@ -26,13 +26,13 @@ interface PaymentDialogProps {
 export function PaymentDialog({ accountId, currency, owedMinor, onClose }: PaymentDialogProps) {
   const { t } = useTranslation('billing');
   const id = useNewId();
-  const post = useServerCall(postEntry).mutateAsync;
+  const { server } = useServices();
   const amount = owedMinor > 0 ? plainAmount(owedMinor, currency) : '';
   const form = useSchemaForm(
     schema,
     { amount, currency, date: useLedgerToday(), note: '' },
     async (payment) => {
-      await post({ type: 'payment', id, accountId, ...payment });
+      await server.call(postEntry, { type: 'payment', id, accountId, ...payment });
       showToast(t('payment.done', { amount: money(payment.amountMinor, payment.currency) }));
       onClose();
     },

@@ -4,7 +4,7 @@ import { FormDialog, FormText, useSchemaForm } from '@/components';
 import { Stack, Text } from '@/design-system';
 import { entryReason, postEntry } from '@/domain/billing/contracts';
 import type { Entry } from '@/domain/billing/ledger';
-import { useServerCall } from '@/services/api/hooks';
+import { useServices } from '@/services/context';
 import { showToast } from '@/state/toast';
 import { EntryRow } from './EntryRow';
 
@@ -13,9 +13,9 @@ const schema = z.object({ note: entryReason });
 export function ReversalDialog({ entry, onClose }: { entry: Entry; onClose: () => void }) {
   const { id, kind } = entry;
   const { t } = useTranslation('billing');
-  const post = useServerCall(postEntry).mutateAsync;
+  const { server } = useServices();
   const form = useSchemaForm(schema, { note: t('reversal.usualReason') }, async ({ note }) => {
-    await post({ type: 'reversal', entryId: id, note });
+    await server.call(postEntry, { type: 'reversal', entryId: id, note });
     showToast(t('reversal.done'));
     onClose();
   });

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { withChanges } from '@/domain/lessons/changes';
 import { changeLesson, type LessonChanges } from '@/domain/lessons/contracts';
 import type { Lesson } from '@/domain/lessons/lesson';
-import { useServerCall } from '@/services/api/hooks';
 import { restOfSeries } from '@/services/api/lessons.api';
 import { useLessons } from '@/services/api/useLessons';
+import { useServices } from '@/services/context';
 import { useStaff } from '@/state/session';
 import type { Plan } from './useClashes';
 
@@ -15,7 +15,7 @@ export function useReach(lesson: Lesson) {
   const staff = useStaff();
   const [following, setFollowing] = useState(false);
   const rest = useLessons(following && restOfSeries(staff, lesson));
-  const change = useServerCall(changeLesson);
+  const { server } = useServices();
   /** Undefined while the rest of the series loads. */
   const lessons = following ? rest.data : [lesson];
 
@@ -37,8 +37,7 @@ export function useReach(lesson: Lesson) {
     lessons,
     planFor,
     save: (changes: LessonChanges) =>
-      change.mutateAsync({ lessonId: lesson.id, following, changes }),
-    saving: change.isPending,
-    error: change.error ?? rest.error,
+      server.call(changeLesson, { lessonId: lesson.id, following, changes }),
+    error: rest.error,
   };
 }

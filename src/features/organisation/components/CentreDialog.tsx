@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { FormDialog, FormText, useSchemaForm } from '@/components';
 import { FormTimeZone } from '@/components/forms/FormTimeZone';
 import { centreDetails, saveCentre } from '@/domain/organisation/contracts';
-import { useServerCall } from '@/services/api/hooks';
+import { useServices } from '@/services/context';
 import { useStaff } from '@/state/session';
 
 export function CentreDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('organisation');
   const { id: practiceId, isCentre, name, timezone } = useStaff().practice;
-  const saving = useServerCall(saveCentre);
+  const { server } = useServices();
   const defaults = { name: isCentre ? name : '', timezone };
   const form = useSchemaForm(centreDetails, defaults, (details) =>
-    saving.mutateAsync({ practiceId, ...details }).then(onClose),
+    server.call(saveCentre, { practiceId, ...details }).then(onClose),
   );
   return (
     <FormDialog

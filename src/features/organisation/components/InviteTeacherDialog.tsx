@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { FormDialog, FormText, useSchemaForm } from '@/components';
+import { EMAIL_INPUT } from '@/components/forms/emailInput';
 import { inviteTeacher, teacherInvitation } from '@/domain/organisation/contracts';
-import { useServerCall } from '@/services/api/hooks';
+import { useServices } from '@/services/context';
 import { useStaff } from '@/state/session';
 import { showToast } from '@/state/toast';
 
 export function InviteTeacherDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('organisation');
   const practiceId = useStaff().practice.id;
-  const inviting = useServerCall(inviteTeacher);
+  const { server } = useServices();
   const form = useSchemaForm(teacherInvitation, { email: '' }, async ({ email }) => {
-    await inviting.mutateAsync({ practiceId, email });
+    await server.call(inviteTeacher, { practiceId, email });
     showToast(t('invite.sent', { email }));
     onClose();
   });
@@ -22,13 +23,11 @@ export function InviteTeacherDialog({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <FormText
+        {...EMAIL_INPUT}
         form={form}
         name="email"
         label={t('invite.email')}
         hint={t('invite.hint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus
       />
     </FormDialog>
