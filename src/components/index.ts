@@ -4,7 +4,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ChoiceDialog } from './forms/ChoiceDialog';
-export { useDiscardGuard } from './forms/discardGuard';
+export { confirmDiscard, useDiscardGuard } from './forms/discardGuard';
 export {
   FormDateTime,
   FormMultiSelect,
@@ -14,7 +14,7 @@ export {
   FormText,
 } from './forms/fields';
 export { FormDialog } from './forms/FormDialog';
-export { SearchField } from './forms/SearchField';
+export { SEARCHABLE_FROM, SearchField } from './forms/SearchField';
 export { Select } from './forms/Select';
 export { useNewId } from './forms/useNewId';
 export { useSchemaForm, type SchemaForm } from './forms/useSchemaForm';
@@ -31,3 +31,4 @@ export { usePagedLists } from './paging/usePagedLists';
 export { usePagedRows } from './paging/usePagedRows';
 export { Screen } from './Screen';
 export { useGoBack, useGoHome } from './useGoBack';
+export { useLeaveGuard } from './useLeaveGuard';

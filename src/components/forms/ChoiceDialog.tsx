@@ -8,9 +8,8 @@ import { matchesSearch } from '@/domain/search';
 import { Dialog } from '../overlays/Dialog';
 import { ShowMore } from '../paging/ShowMore';
 import { usePagedRows } from '../paging/usePagedRows';
-import { SearchField } from './SearchField';
+import { SEARCHABLE_FROM, SearchField } from './SearchField';
 
-const SEARCHABLE_FROM = 8;
 const PAGE = 50;
 
 function Tick({ on, boxed }: { on: boolean; boxed?: boolean }) {

@@ -20,7 +20,7 @@ async function loadZones(): Promise<Choice[]> {
 type FormTimeZoneProps<Values extends FieldValues> = Omit<
   ComponentProps<typeof FormSelect<Values>>,
   'choices' | 'label'
-> & { label?: string };
+>;
 
 /** A searchable list of zones, led by the chosen one and the device's. */
 export function FormTimeZone<Values extends FieldValues>(props: FormTimeZoneProps<Values>) {

@@ -1,8 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { askBeforeUnload } from '@/services/device/askBeforeUnload';
 import { i18n } from '@/services/i18n';
 import { confirm } from '@/state/confirm';
+import { useLeaveGuard } from '../useLeaveGuard';
 
 export const confirmDiscard = () =>
   confirm({
@@ -15,10 +13,4 @@ export const confirmDiscard = () =>
   });
 
 /** Asks before Back, or a browser's Reload, throws away a form on the screen or over it. */
-export function useDiscardGuard(unsaved: boolean) {
-  const navigation = useNavigation();
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
-  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
-}
+export const useDiscardGuard = (unsaved: boolean) => useLeaveGuard(unsaved, confirmDiscard);

@@ -7,12 +7,11 @@ interface SwitchRowProps {
   label: string;
   hint?: string;
   value: boolean;
-  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, which makes it one large target with one label. */
-export function SwitchRow({ label, hint, value, disabled, onChange }: SwitchRowProps) {
+export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   const styles = useStyles();
   return (
     <ListRow
@@ -20,7 +19,6 @@ export function SwitchRow({ label, hint, value, disabled, onChange }: SwitchRowP
       aria-checked={value}
       title={label}
       subtitle={hint}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.on]}>

@@ -11,7 +11,7 @@ import { ReplayPanel } from './components/ReplayPanel';
 
 /** The history holds erased answers and classmates' attempts, unless it is a student's notebook. */
 const seesHistory = ({ role, details }: BoardStatus) =>
-  details !== null && (role === 'teacher' || details.notebookOf !== null);
+  details !== null && (isTeacher({ role }) || details.notebookOf !== null);
 
 function useParts(props: ExtensionProps): BoardParts {
   const { t } = useTranslation('replay');

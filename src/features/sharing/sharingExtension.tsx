@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isShareable } from '@/domain/sharing/board';
+import { isTeacher } from '@/domain/sharing/member';
 import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import { InviteDialog } from './components/InviteDialog';
 import { SavingBanners } from './components/SavingBanners';
@@ -12,7 +13,7 @@ function useParts({ board, lessonId }: ExtensionProps): BoardParts {
   const [inviting, setInviting] = useState(false);
   const mayInvite = useStore(
     board.status,
-    ({ role, details }) => role === 'teacher' && details !== null && isShareable(details),
+    ({ role, details }) => isTeacher({ role }) && details !== null && isShareable(details),
   );
   const onPress = () => setInviting(true);
   return {

@@ -4,6 +4,7 @@ import Wand from 'lucide-react-native/icons/wand';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { isTeacher } from '@/domain/sharing/member';
 import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import { FollowingBanner } from './components/FollowingBanner';
 import { LaserLayer } from './components/LaserLayer';
@@ -20,7 +21,7 @@ function useParts(props: ExtensionProps): BoardParts {
   const following = useFollowing(props);
   const summon = useSummons(props, following);
   const others = useStore(board.presence.others, ({ length }) => length);
-  const teaching = useStore(board.status, ({ role }) => role === 'teacher');
+  const teaching = useStore(board.status, isTeacher);
   if (board.place.kind !== 'board') return {};
 
   const onSummon = teaching && others > 0 ? summon : undefined;

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LongList, SearchField } from '@/components';
+import { LongList, SEARCHABLE_FROM, SearchField } from '@/components';
 import { Avatar, ListRow, Section, Stack, Text, useWideWindow } from '@/design-system';
 import { ACCOUNT_STATES, type PayerAccount } from '@/domain/billing/accounts';
 import { matchesSearch } from '@/domain/search';
 import { useOptionalStaff } from '@/state/session';
 import { LessonsLeft, Standing } from './BalanceFigures';
-
-const SEARCHABLE_FROM = 8;
 
 function AccountRow({ account: { payer, balances, childNames } }: { account: PayerAccount }) {
   const navigation = useNavigation();

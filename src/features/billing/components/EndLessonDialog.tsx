@@ -1,7 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { ButtonGroup, Dialog, ErrorBanner, LoadFailure, Loading } from '@/components';
-import { confirmDiscard, useDiscardGuard } from '@/components/forms/discardGuard';
+import {
+  ButtonGroup,
+  confirmDiscard,
+  Dialog,
+  ErrorBanner,
+  LoadFailure,
+  Loading,
+  useDiscardGuard,
+} from '@/components';
 import { Banner, Button, Divider, Section, Stack } from '@/design-system';
 import type { Quote } from '@/domain/billing/contracts';
 import type { Lesson } from '@/domain/lessons/lesson';

@@ -15,7 +15,6 @@ interface FormPackageProps<Values extends FieldValues> {
   label: string;
   /** What having no package means here. */
   noneLabel: string;
-  hint?: string;
 }
 
 /** Picks a package, or creates one without leaving the form. Only admins set prices. */
@@ -30,7 +29,7 @@ export function FormPackage<Values extends FieldValues>(props: FormPackageProps<
 
   return (
     <Stack gap="none">
-      <FormSelect {...props} hint={price ?? props.hint} choices={choices} />
+      <FormSelect {...props} hint={price} choices={choices} />
       <Row>
         <Button
           variant="quiet"

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ShowMore, usePagedRows } from '@/components';
-import { ListCard, ListRow, Row, Stack, Text, useRoomFor } from '@/design-system';
+import { LongList } from '@/components';
+import { ListRow, Row, Stack, Text, useRoomFor } from '@/design-system';
 import { payerOf } from '@/domain/people/contact';
 import type { DirectoryEntry } from '@/domain/people/directory';
 import { BalanceBadge } from '@/features/billing';
@@ -12,7 +12,6 @@ import { namesOf } from '../wording';
 import { ContactAvatar } from './ContactAvatar';
 import { LoginBadge } from './LoginBadge';
 
-const PAGE = 40;
 const COLUMNS_FROM = 1200;
 
 function ContactRow(props: DirectoryEntry & Assignment) {
@@ -61,15 +60,14 @@ function ContactRow(props: DirectoryEntry & Assignment) {
 
 export function ContactList({ entries }: { entries: DirectoryEntry[] }) {
   const assignmentOf = useAssignments();
-  const page = usePagedRows(entries, PAGE);
   return (
     <Stack>
-      <ListCard>
-        {page.rows.map((entry) => (
+      <LongList
+        rows={entries}
+        draw={(entry) => (
           <ContactRow key={entry.contact.id} {...entry} {...assignmentOf(entry.contact)} />
-        ))}
-      </ListCard>
-      <ShowMore page={page} />
+        )}
+      />
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import {
   ErrorBanner,
   HeaderButton,
   Screen,
+  SEARCHABLE_FROM,
   SearchField,
   usePagedRows,
 } from '@/components';
@@ -21,7 +22,6 @@ import { useImport } from '../hooks/useImport';
 import { useProjects } from '../hooks/useProjects';
 
 const PAGE = 24;
-const SEARCHABLE_FROM = 8;
 
 export default function LocalProjectsScreen({ navigation }: ScreenProps<'LocalProjects'>) {
   const { t } = useTranslation(['library', 'common']);

@@ -6,7 +6,7 @@ import { EmptyState, Loaded, Screen, Select } from '@/components';
 import { TeamGate } from '@/components/TeamGate';
 import { size, Stack } from '@/design-system';
 import { PERIOD_PRESETS, wholeMonths } from '@/domain/billing/period';
-import { monthOf } from '@/domain/time';
+import { monthOf, placeOf } from '@/domain/time';
 import { ledgerTotalsIn } from '@/services/api/billing.api';
 import { useLiveList } from '@/services/api/hooks';
 import { useStaff } from '@/state/session';
@@ -58,7 +58,7 @@ function Transactions() {
 
 export default function TransactionsScreen() {
   const { t } = useTranslation('reports');
-  const zone = useStaff().practice.timezone.replace(/.*\//, '').replaceAll('_', ' ');
+  const zone = placeOf(useStaff().practice.timezone);
   return (
     <Screen
       title={t('transactions.title')}

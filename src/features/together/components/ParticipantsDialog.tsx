@@ -29,7 +29,7 @@ export function ParticipantsDialog(props: ParticipantsDialogProps) {
     board.presence.others,
     useShallow((others) => [board.authorId, ...others.map(({ uid }) => uid)]),
   );
-  const teaching = role === 'teacher';
+  const teaching = isTeacher({ role });
 
   function follow(uid: string | null) {
     props.follow(uid);
