@@ -10,8 +10,8 @@ import { entriesForLesson } from '@/services/api/billing.api';
 import { useLiveList } from '@/services/api/hooks';
 import { describeRate, money } from '@/services/i18n/money';
 import { useOptionalStaff } from '@/state/session';
-import { useQuote } from '../hooks/useEnding';
 import { useUsualCurrency } from '../hooks/usePackages';
+import { useQuote } from '../hooks/useQuote';
 import { FeeDialog } from './FeeDialog';
 
 function FeeRow({ lesson, student }: { lesson: Lesson; student: Quote['students'][number] }) {

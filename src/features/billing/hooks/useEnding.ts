@@ -1,26 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { chargeFor } from '@/domain/billing/charge';
-import { quoteLesson, type Quote } from '@/domain/billing/contracts';
+import type { Quote } from '@/domain/billing/contracts';
 import { proposalsFor, retimed, type TypedTimes } from '@/domain/billing/proposal';
 import type { Attendance } from '@/domain/billing/record';
 import { faultOf, minutesOf, type Span } from '@/domain/billing/span';
 import { localTime } from '@/domain/fields';
 import type { Lesson } from '@/domain/lessons/lesson';
 import { wallClockOf } from '@/domain/time';
-import { useServices } from '@/services/context';
 import { useDateFormats } from '@/state/session';
-
-/** Asked for once each time End opens, so that the figures hold still while they are read. */
-export function useQuote(lessonId: string) {
-  const { server } = useServices();
-  return useQuery({
-    queryKey: ['quote', lessonId],
-    queryFn: () => server.call(quoteLesson, { lessonId }),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-}
 
 export type Ending = ReturnType<typeof useEnding>;
 
@@ -38,7 +25,11 @@ export function useEnding(lesson: Lesson, quote: Quote) {
   const minutes = Math.max(0, minutesOf(span));
 
   return {
-    ...{ offers, span, fault, minutes, attendance },
+    offers,
+    span,
+    fault,
+    minutes,
+    attendance,
     shortenedForThem: preselected !== offers[0]?.[1],
     charges: quote.students.map((student) => {
       const attended = attendance[student.id] ?? 'present';

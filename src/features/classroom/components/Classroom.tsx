@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import UserX from 'lucide-react-native/icons/user-x';
-import Users from 'lucide-react-native/icons/users';
-import { useEffect, useReducer, type PropsWithChildren } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { EmptyState, LoadFailure, Loading, Screen, useGoBack } from '@/components';
-import { AppError, hasCode } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import { BoardEditor, type BoardExtension } from '@/features/editor';
 import { SavingBanners } from '@/features/sharing';
-import { describeError } from '@/services/i18n';
 import type { BoardPlace, OpenBoard } from '@/services/sync';
 import { useSession } from '@/state/session';
 import { useOpenBoard } from '../hooks/useOpenBoard';
+import { Doorway } from './Doorway';
 
 interface ClassroomProps {
   place: BoardPlace;
@@ -22,44 +19,6 @@ interface ClassroomProps {
 }
 
 type VisitProps = ClassroomProps & { onRetry: () => void };
-
-interface Refusal {
-  error: unknown;
-  onRetry: () => void;
-}
-
-function Unavailable({ error, onRetry }: Refusal) {
-  const { t } = useTranslation(['editor', 'common']);
-  const goBack = useGoBack();
-  if (!hasCode(error, 'boardFull', 'removedFromBoard')) {
-    return <LoadFailure error={error} onRetry={onRetry} />;
-  }
-  const isFull = error.code === 'boardFull';
-  return (
-    <EmptyState
-      tone="attention"
-      icon={isFull ? Users : UserX}
-      title={t(isFull ? 'barred.boardFull' : 'barred.removedFromBoard')}
-      message={describeError(error)}
-      action={
-        isFull
-          ? { label: t('common:retry'), onPress: onRetry }
-          : { label: t('barred.leave'), onPress: goBack }
-      }
-    />
-  );
-}
-
-/** Stands in the board's place while it opens, and says why if it cannot. */
-export function Doorway({ error, onRetry, children }: PropsWithChildren<Refusal>) {
-  const { t } = useTranslation('editor');
-  return (
-    <Screen title={t('board')}>
-      {error ? <Unavailable error={error} onRetry={onRetry} /> : <Loading />}
-      {children}
-    </Screen>
-  );
-}
 
 function Seated({ board, extensions, onRetry, ...given }: VisitProps & { board: OpenBoard }) {
   const { t } = useTranslation('editor');

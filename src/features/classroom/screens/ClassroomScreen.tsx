@@ -1,7 +1,8 @@
 import { AppError } from '@/domain/errors';
 import { useProject } from '@/features/projects';
 import type { ScreenProps } from '@/navigation';
-import { Classroom, Doorway } from '../components/Classroom';
+import { Classroom } from '../components/Classroom';
+import { Doorway } from '../components/Doorway';
 import { EXTENSIONS } from '../extensions';
 
 function LocalProject({ id }: { id: string }) {

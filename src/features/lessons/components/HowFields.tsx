@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { FormSelect, FormSwitch } from '@/components';
-import { useStudents } from '@/components/useStudents';
 import { Field, Segmented } from '@/design-system';
 import { FormPackage } from '@/features/billing';
-import { useTemplates } from '@/features/templates';
-import { fitsNotebook, type BookingForm } from '../bookingForm';
+import type { BookingForm } from '../bookingForm';
 
 const PLACES = ['withCall', 'inPerson'] as const;
 
@@ -29,33 +26,6 @@ export function HowFields({ form }: { form: BookingForm }) {
           name="packageId"
           label={t('form.rate')}
           noneLabel={t('form.ownRate')}
-        />
-      )}
-    </>
-  );
-}
-
-/** Chosen once, when the lesson's board is made. */
-export function BoardFields({ form }: { form: BookingForm }) {
-  const { t } = useTranslation('lessons', { keyPrefix: 'form' });
-  const draft = form.watch();
-  const student = useStudents(draft.studentIds).get(draft.studentIds[0] ?? '');
-  const templates = useTemplates().data ?? [];
-  return (
-    <>
-      <FormSelect
-        form={form}
-        name="templateId"
-        label={t('template')}
-        noneLabel={t('noTemplate')}
-        choices={templates.map(({ id, title }) => ({ value: id, label: title }))}
-      />
-      {student && fitsNotebook(draft) && (
-        <FormSwitch
-          form={form}
-          name="inNotebook"
-          label={t('notebook', { name: student.name })}
-          hint={t('notebookHint')}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListCard, ListRow, Section, Text } from '@/design-system';
 import type { Contact } from '@/domain/people/contact';
 import { dotted } from '@/services/i18n/dotted';
-import { useAssignments } from '../hooks/useDirectory';
+import { useAssignments } from '../hooks/useAssignments';
 import { ContactAvatar } from './ContactAvatar';
 
 export function Children({ students, onAdd }: { students: Contact[]; onAdd?: () => void }) {

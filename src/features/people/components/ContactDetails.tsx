@@ -10,7 +10,7 @@ import { Icon, ListCard, ListRow, type Glyph } from '@/design-system';
 import { isAdmin } from '@/domain/organisation/staff';
 import type { DirectoryEntry } from '@/domain/people/directory';
 import { useStaff } from '@/state/session';
-import { useAssignments } from '../hooks/useDirectory';
+import { useAssignments } from '../hooks/useAssignments';
 
 type Detail = [icon: Glyph, label: string, value: string | null | undefined, onPress?: () => void];
 

@@ -7,7 +7,7 @@ import { payerOf } from '@/domain/people/contact';
 import type { DirectoryEntry } from '@/domain/people/directory';
 import { BalanceBadge } from '@/features/billing';
 import { dotted } from '@/services/i18n/dotted';
-import { useAssignments, type Assignment } from '../hooks/useDirectory';
+import { useAssignments, type Assignment } from '../hooks/useAssignments';
 import { namesOf } from '../wording';
 import { ContactAvatar } from './ContactAvatar';
 import { LoginBadge } from './LoginBadge';

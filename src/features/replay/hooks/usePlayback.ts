@@ -52,7 +52,10 @@ export function usePlayback(
   }, [playing, playback, stepTo]);
 
   return {
-    ...{ position, steps, rewind, playing },
+    position,
+    steps,
+    rewind,
+    playing,
     seek(wanted: number) {
       setPlayed(null);
       playback.seek(wanted);
