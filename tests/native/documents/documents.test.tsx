@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { createStore } from 'zustand';
 import { Button } from '@/design-system';
 import { Scene } from '@/domain/board';
+import { AppError } from '@/domain/errors';
 import { documentsExtension } from '@/features/documents';
 import { Bitmap } from '@/features/documents/components/Bitmap';
 import { mathsExtension } from '@/features/maths';
@@ -67,7 +68,8 @@ function openBoard({ useParts }) {
   const [scene, media] = [new Scene(), createFakeMediaStore(assetIdOf)];
   let ids = 0;
   const status = createStore(() => ({ scope: 'all' }));
-  const board = { scene, status, place: PLACE, authorId: 'local', newId: () => `local:${++ids}` };
+  const newId = () => `local:${++ids}`;
+  const board = { scene, status, place: PLACE, authorId: 'local', newId, mayChange: () => true };
   const view = { camera: createStore(() => ({ zoom: 1 })), clearBox: () => VIEW, fit: jest.fn() };
   const editor = {
     view,
@@ -124,6 +126,25 @@ test('a PDF crosses to the WebView whole, and Retry gets past that being killed'
   expect(scene.all()).toMatchObject(
     [1, 2].map((page) => ({ locked: true, data: { assetId, page } })),
   );
+});
+
+test('a protected PDF asks for its password, and its pages can be removed again', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///paper.pdf', name: 'paper.pdf' }] });
+  mockEngine.open = jest.fn().mockRejectedValueOnce(new AppError('pdfPasswordNeeded'));
+  mockEngine.measure = async () => ({ sizes: Array(2).fill({ width: 600, height: 750 }) });
+  mockEngine.extractPages = async () => ({ bytes: Uint8Array.of(1, 2, 3) });
+  mockEngine.render = async ({ page }) => ({ url: `data:page-${page}` });
+  const { scene } = openBoard(documentsExtension);
+
+  await press('PDF or image');
+  fireEvent.changeText(await screen.findByLabelText('Password'), 'sesame');
+  await press('Open');
+  await press('Insert all 2 pages');
+  expect(mockEngine.open.mock.calls[1][0].password).toBe('sesame');
+
+  await press(/Page 1 of 2/);
+  await press('Remove all pages');
+  expect(scene.all()).toEqual([]);
 });
 
 test('a refused camera leads to Settings, and a photo is stored as the engine cleaned it', async () => {

@@ -1,6 +1,8 @@
 const holds = (row, [field, operator, wanted]) =>
   ({
     '==': () => row[field] === wanted,
+    '!=': () => row[field] !== wanted,
+    '>': () => row[field] > wanted,
     '>=': () => row[field] >= wanted,
     '<': () => row[field] < wanted,
     '<=': () => row[field] <= wanted,
