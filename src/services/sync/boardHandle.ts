@@ -1,27 +1,10 @@
 import type { BoardElement } from '@/domain/board';
-import { AppError, type ErrorCode } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import { elementId, isInScope } from '@/domain/sync/edit';
 import { checked, isNews, stamped } from '@/domain/sync/stamp';
+import { until } from '../until';
 import type { KeptBoard } from './keptBoard';
-import type { BoardStatus, OpenBoard, Watched } from './openBoard';
-
-/** Waits until `verdict` says true, or names an error. */
-export function until(
-  status: Watched<BoardStatus>,
-  verdict: (status: BoardStatus) => boolean | ErrorCode | null,
-): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const judge = () => {
-      const outcome = verdict(status.getState());
-      if (!outcome) return;
-      stop();
-      if (outcome === true) resolve();
-      else reject(new AppError(outcome));
-    };
-    const stop = status.subscribe(judge);
-    judge();
-  });
-}
+import type { BoardStatus, OpenBoard } from './openBoard';
 
 const whyCutOff = ({ barred, sync }: BoardStatus) => barred ?? (sync === 'offline' && sync);
 

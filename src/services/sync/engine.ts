@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/errors';
 import { documentId } from '@/domain/fields';
-import { handleOn, until } from './boardHandle';
+import { until } from '../until';
+import { handleOn } from './boardHandle';
 import { CloudBoard } from './cloud/cloudBoard';
 import { readSummary } from './device/boardCopy';
 import type { KeptBoard } from './keptBoard';

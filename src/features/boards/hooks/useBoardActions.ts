@@ -7,6 +7,7 @@ import type { MenuItem } from '@/components';
 import { createBoard, deleteBoard, updateBoard } from '@/domain/library/contracts';
 import type { Board } from '@/domain/sharing/board';
 import { useServices } from '@/services/context';
+import { finishSending } from '@/services/finishSending';
 import { useOptionalStaff } from '@/state/session';
 import { showToast } from '@/state/toast';
 import { confirmDeletion } from '../confirmDeletion';
@@ -19,17 +20,12 @@ const kindOf = (board: Board): Kind => (board.isTemplate ? 'template' : 'board')
 /** What can be done to a board or a template from a list. The screen draws `dialog`. */
 export function useBoardActions() {
   const { t } = useTranslation(['library', 'common']);
-  const { server, boards } = useServices();
+  const services = useServices();
+  const { server, boards } = services;
   const navigation = useNavigation();
   const practiceId = useOptionalStaff()?.practice.id ?? null;
   const { askName, dialog } = useNameDialog();
   const open = (boardId: string) => navigation.navigate('Board', { boardId });
-
-  /** The server makes copies, so it needs this device's latest strokes first. */
-  async function finishSending({ id }: Board) {
-    if (!(await boards.onDevice()).some((held) => held.id === id)) return;
-    await boards.borrow({ kind: 'board', id }, (board) => board.whenSaved());
-  }
 
   const create = (kind: Kind) =>
     askName({
@@ -47,7 +43,7 @@ export function useBoardActions() {
       ...request,
       submitLabel: t('create'),
       async save(title, boardId) {
-        await finishSending(source);
+        await finishSending(services, source.id);
         await server.call(createBoard, { boardId, title, practiceId, kind, sourceId: source.id });
         const action = { label: t('open'), onPress: () => open(boardId) };
         showToast(t('boards.created', { name: title }), action);

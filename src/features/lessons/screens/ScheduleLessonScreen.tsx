@@ -10,6 +10,7 @@ import { managesTeam, type Staff } from '@/domain/organisation/staff';
 import { instantAt, MINUTE_MS, wallClockOf } from '@/domain/time';
 import type { ScreenProps } from '@/navigation';
 import { useServices } from '@/services/context';
+import { finishSending } from '@/services/finishSending';
 import { i18n } from '@/services/i18n';
 import { useDateFormats, useStaff } from '@/state/session';
 import { showToast } from '@/state/toast';
@@ -69,13 +70,14 @@ interface ScheduleFormProps {
 
 function ScheduleForm({ draft, onBooked }: ScheduleFormProps) {
   const { t } = useTranslation('lessons', { keyPrefix: 'form' });
-  const { server } = useServices();
+  const services = useServices();
   const lastTerm = useLastTerm(({ term }) => term);
   const wantsAnother = useRef(false);
 
   const form = useSchemaForm(bookingSchema, draft, async (booking) => {
+    if (booking.templateId) await finishSending(services, booking.templateId);
     const inNotebook = booking.inNotebook && fitsNotebook(booking);
-    const { lessonIds } = await server.call(scheduleLesson, { ...booking, inNotebook });
+    const { lessonIds } = await services.server.call(scheduleLesson, { ...booking, inNotebook });
     if (booking.repeat) useLastTerm.setState({ term: booking.repeat });
     showToast(t('scheduled', { count: lessonIds.length, title: booking.title }));
     onBooked(booking, wantsAnother.current);
