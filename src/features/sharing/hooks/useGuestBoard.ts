@@ -10,7 +10,7 @@ import { showError } from '@/state/toast';
 export function useGuestBoard({ uid, boardId }: { uid: string; boardId: string }) {
   const { t } = useTranslation('sharing');
   const services = useServices();
-  const { boards, auth } = services;
+  const { boards, media, auth } = services;
 
   const { data: title } = useQuery({
     queryKey: ['guestBoard', uid],
@@ -20,9 +20,10 @@ export function useGuestBoard({ uid, boardId }: { uid: string; boardId: string }
 
   async function leave() {
     // A board with unsent work always opens, so one that does not has none.
-    const hasUnsent = await boards
+    const hasUnsentEdits = await boards
       .borrow({ kind: 'board', id: boardId }, ({ status }) => status.getState().unsaved > 0)
       .catch(() => false);
+    const hasUnsent = hasUnsentEdits || media.outbox.uploads.getState().length > 0;
     const sure = await confirm({
       title: t('returning.question'),
       message: t(hasUnsent ? 'returning.unsentMessage' : 'returning.message'),
