@@ -20,10 +20,3 @@ export function withChanges(lesson: Lesson, changes: LessonChanges, first?: Less
 export const wasMoved = (before: Lesson, after: Lesson) =>
   before.startAt.getTime() !== after.startAt.getTime() ||
   before.plannedMinutes !== after.plannedMinutes;
-
-/** Only what differs, so that later lessons of a series keep whatever else is special about them. */
-export function differences(lesson: Lesson, wanted: Required<LessonChanges>): LessonChanges {
-  const differs = ([field, value]: [string, unknown]) =>
-    JSON.stringify(value) !== JSON.stringify(lesson[field as keyof LessonChanges]);
-  return Object.fromEntries(Object.entries(wanted).filter(differs));
-}

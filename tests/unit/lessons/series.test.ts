@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { differences, withChanges } from '@/domain/lessons/changes';
+import { differences } from '@/domain/differences';
+import { withChanges } from '@/domain/lessons/changes';
 import { bookingSchema } from '@/domain/lessons/contracts';
 import { startsOf } from '@/domain/lessons/series';
 import { daysRange, instantAt, wallClockOf } from '@/domain/time';

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { useNewId, useSchemaForm } from '@/components';
+import { differences } from '@/domain/differences';
 import type { Contact, ContactKind } from '@/domain/people/contact';
 import {
   changeContactLogin,
@@ -33,8 +34,9 @@ export function useContactForm(draft: ContactDraft, onSaved: (name: string) => v
     server.call(changeContactLogin, { contactId, action: 'invite' }).catch(showError);
 
   async function save({ invite, addsParent, ...details }: z.output<typeof schema>) {
-    const parentId = addsParent ? newParentId : details.parentId;
-    await server.call(saveContact, { ...details, id, kind, parentId, practiceId: practice.id });
+    const wanted = addsParent ? { ...details, parentId: newParentId } : details;
+    const changes = draft.id ? differences(draft, wanted) : wanted;
+    await server.call(saveContact, { ...changes, id, kind, practiceId: practice.id });
     onSaved(details.name);
     if (invite && details.email) void sendInvitation(id);
     if (invite && details.newParent?.email) void sendInvitation(newParentId);
