@@ -1,3 +1,4 @@
+// All of this is in the first download. What only some screens need is imported by its own path.
 export { ButtonGroup } from './ButtonGroup';
 export { Columns } from './Columns';
 export { EmptyState } from './EmptyState';
