@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import {
   assertWithinSizeLimit,
   chunkIndexes,
@@ -7,7 +8,6 @@ import {
 import * as contracts from '@/domain/documents/contracts';
 import { AppError } from '@/domain/errors';
 import { MEGABYTE, sum } from '@/domain/numbers';
-import { DAY_MS } from '@/domain/time';
 import { requireBoardAccess } from '../boards/access';
 import { db } from '../lib/admin';
 import { listRows, type Stored } from '../lib/documents';
@@ -35,7 +35,7 @@ const reserve = ({ uid, guestBoardId }: Caller, hash: string, bytes: number) =>
       hash,
       bytes,
       verified: earlier?.verified ?? false,
-      checkAt: new Date(Date.now() + DAY_MS),
+      checkAt: addDays(new Date(), 1),
     };
     transaction.set(reference, reservation);
     return reference.id;
