@@ -42,3 +42,15 @@ test('Enter in a date submits its form', async ({ device }) => {
   await field(page, 'Date').press('Enter');
   await expect(page.getByText(/30\.00 recorded/)).toBeVisible();
 });
+
+test('the theme follows the device while the screen is being redrawn', async ({ device }) => {
+  const page = await device({ path: '/sign-in' });
+  await button(page, 'Show password').evaluate((toggle) => setInterval(() => toggle.click()));
+  for (const colorScheme of ['dark', 'light', 'dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.getByRole('heading', { level: 1 })).toHaveCSS(
+      'color',
+      colorScheme === 'dark' ? 'rgb(238, 243, 240)' : 'rgb(31, 43, 42)',
+    );
+  }
+});
