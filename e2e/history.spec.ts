@@ -12,21 +12,23 @@ async function expectPlace(page, title, address) {
   await expect(page).toHaveURL(address);
 }
 
-/** Waits until the browser's history reaches this many entries past the one it had at first. */
+/** A depth is how many entries the browser's history is past the one that it had at first. */
 async function historyOf(page) {
   const position = () => page.evaluate(() => navigation.currentEntry.index);
   const start = await position();
-  return async function backFrom(depth) {
-    await expect.poll(position).toBe(start + depth);
+  const reach = (depth) => expect.poll(position).toBe(start + depth);
+  async function backFrom(depth) {
+    await reach(depth);
     await page.evaluate(() => history.back());
-  };
+  }
+  return { reach, backFrom };
 }
 
 test('the browser’s Back closes the top dialog, and asks before typed text is lost', async ({
   device,
 }) => {
   const page = await device({ as: await createPerson('teacher'), viewport: PHONE });
-  const backFrom = await historyOf(page);
+  const { backFrom } = await historyOf(page);
   await tab(page, 'Students').click();
   await button(page, 'Add student').click();
   await field(page, 'Name').fill('Leo');
@@ -84,4 +86,41 @@ test('Back and Forward retrace a tab that was chosen from a detail screen', asyn
   await page.goBack();
   await button(page, 'Back').click();
   await expectPlace(page, 'Students & Parents', '/students');
+});
+
+test('a reload leaves no step for its dialog, and the address follows whoever is signed in', async ({
+  device,
+}) => {
+  const [teacher, parent] = await Promise.all([createPerson('teacher'), createPerson('parent')]);
+  const page = await device({ as: teacher, path: '/students' });
+  const { reach, backFrom } = await historyOf(page);
+  await tab(page, 'Templates').click();
+  await tab(page, 'Packages').click();
+  await tab(page, 'Boards').click();
+  await tab(page, 'Calendar').click();
+  await button(page, 'More actions for Calendar').click();
+  await reach(5);
+  await page.reload();
+  await expectPlace(page, 'Calendar', '/calendar');
+  await backFrom(4);
+  await expectPlace(page, 'Boards', '/boards');
+
+  await tab(page, 'Settings').click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expectPlace(page, /Teach the lesson/, '/welcome');
+  await page.goForward();
+  await expectPlace(page, /Teach the lesson/, '/welcome');
+  await backFrom(4);
+  await backFrom(3);
+  await reach(2);
+  await expectPlace(page, /Teach the lesson/, '/welcome');
+
+  await button(page, 'Sign in').click();
+  await field(page, 'E-mail').fill(parent.email);
+  await field(page, 'Password').fill(parent.password);
+  await page.keyboard.press('Enter');
+  await expectPlace(page, 'Family', '/family');
+  await backFrom(2);
+  await reach(1);
+  await expectPlace(page, 'Family', '/family');
 });

@@ -1,12 +1,25 @@
 import { useNavigation, type NavigationState } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { DIALOG_CLOSED, DIALOG_OPENED, stepsOf } from '@/navigation';
+import { leaveDialogEntries, noteDialogEntries } from '@/services/device/dialogEntries';
 import { useOpenDialogs } from '@/state/openDialogs';
+
+const leaving = leaveDialogEntries();
+
+/** React Navigation must wait for this, or it would take the step for a press of Back. */
+export function useLeftClosedDialogs(): boolean {
+  const [left, setLeft] = useState(!leaving);
+  useEffect(() => void leaving?.then(() => setLeft(true)), []);
+  return left;
+}
+
+const recordedIn = (state: NavigationState) =>
+  stepsOf(state).filter((step) => step === 'dialog').length;
 
 /** How many more dialogs are open than the browser's history has entries for. */
 function unrecorded(state: NavigationState) {
   const open = useOpenDialogs.getState().dialogs.filter(({ inHistory }) => inHistory);
-  return open.length - stepsOf(state).filter((step) => step === 'dialog').length;
+  return open.length - recordedIn(state);
 }
 
 /** Keeps an entry in the browser's history for each open dialog, and closes it when Back is used. */
@@ -14,6 +27,8 @@ export function DialogHistory({ state }: { state: NavigationState }) {
   const navigation = useNavigation();
   const dialogs = useOpenDialogs((store) => store.dialogs);
   const expectedDepth = useRef(0);
+
+  useEffect(() => noteDialogEntries(recordedIn(state)), [state]);
 
   useEffect(() => {
     const wentBack = stepsOf(state).length < expectedDepth.current;

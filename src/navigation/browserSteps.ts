@@ -68,6 +68,8 @@ export function browserSteps<State extends NavigationState, Action extends Navig
         if (typeof last === 'object') return action.source ? state : { ...undone, ...last };
       }
       const next = stack.getStateForAction(state, action, options);
+      // Back or Forward has reached an entry of whoever was here before: show the first screen.
+      if (!next && action.type === 'RESET') return withSteps(stack.getInitialState(options));
       if (next?.stale !== false || next === state || action.type === 'RESET') return next;
       return withSteps(next, stepsAfter(action, state, next));
     },

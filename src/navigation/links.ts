@@ -15,10 +15,15 @@ function beneath({ viewers, under }: StackRoute) {
   return [{ name: 'Tabs', state: under && { routes: [{ name: under }] } }];
 }
 
+/**
+ * React Navigation leaves the screen as it is when Back reaches the address of a route that is
+ * gone. With `routesInUse` such an address has no state, which makes it reset the stack instead.
+ */
 export function linksFor(
   prefixes: string[],
   tabs: readonly TabRoute[],
   stack: readonly StackRoute[],
+  routesInUse?: () => string[] | undefined,
 ): LinkingOptions<RootParams> {
   return {
     prefixes,
@@ -30,7 +35,9 @@ export function linksFor(
       const state = getStateFromPath(path, config);
       const top = state?.routes.at(-1);
       const route = stack.find(({ name }) => name === top?.name);
-      return top && route ? { routes: [...beneath(route), top] } : state;
+      const linked = top && route ? { routes: [...beneath(route), top] } : state;
+      const names = routesInUse?.();
+      return names && linked?.routes.some(({ name }) => !names.includes(name)) ? undefined : linked;
     },
   };
 }
