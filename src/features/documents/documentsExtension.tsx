@@ -19,7 +19,7 @@ import { ImportQuestion } from './components/ImportQuestion';
 import { PageNavigator } from './components/PageNavigator';
 import { PasteBanner } from './components/PasteBanner';
 import { UploadBanners } from './components/UploadBanners';
-import { hasCamera } from './device';
+import { hasCamera } from './hasCamera';
 import { createImporter } from './importer';
 import { insertFile } from './insertFile';
 import { useIncomingFiles } from './hooks/useIncomingFiles';

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { i18n } from '../i18n';
 import { inTurn } from '../inTurn';
 import type { Notifier, Reminder } from './notifier.types';
@@ -52,8 +52,6 @@ export const notifier: Notifier = {
     await openChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
-
-  openSettings: () => void Linking.openSettings(),
 
   // In turn, or an earlier list could add its reminders after a later one has cleared them.
   replaceAll: (reminders) => enqueue(() => replaceAll(reminders)),

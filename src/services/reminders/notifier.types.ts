@@ -9,8 +9,6 @@ export interface Reminder {
 export interface Notifier {
   isAllowed(): Promise<boolean>;
   askPermission(): Promise<boolean>;
-  /** Null where an app cannot open them. */
-  openSettings: (() => void) | null;
   /** Makes these the only pending reminders. */
   replaceAll(reminders: readonly Reminder[]): Promise<void>;
   onOpened(listener: (lessonId: string) => void): () => void;

@@ -31,8 +31,6 @@ export const notifier: Notifier = {
 
   askPermission: async () => supported() && (await Notification.requestPermission()) === 'granted',
 
-  openSettings: null,
-
   async replaceAll(reminders) {
     window.clearInterval(timer);
     if (reminders.length === 0) return;

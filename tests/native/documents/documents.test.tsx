@@ -158,7 +158,7 @@ test('a refused camera leads to Settings, and a photo is stored as the engine cl
   const { scene, media } = openBoard(documentsExtension);
 
   await press('Take a photo');
-  await press('Open Settings');
+  await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
   await press('Retry');
   await screen.findByLabelText('Image', {}, PATIENT);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/design-system';
 import { hasCode } from '@/domain/errors';
+import { openSettings } from '@/services/device/openSettings';
 import { describeError } from '@/services/i18n';
-import { openSettings } from '../device';
 import type { ImportFailure } from '../importer';
 
 /** The same file would fail in the same way again. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Banner, Button, Stack, SwitchRow } from '@/design-system';
 import { REMINDER_MINUTES } from '@/domain/lessons/reminders';
+import { openSettings } from '@/services/device/openSettings';
 import { notifier } from '@/services/reminders/notifier';
 import { useNotificationsAllowed } from '../hooks/useNotificationsAllowed';
 
@@ -35,8 +36,8 @@ export function ReminderSwitch({ value, onChange }: ReminderSwitchProps) {
       />
       {refused && !allowed && (
         <Banner message={t(`refused.${place}`)}>
-          {notifier.openSettings && (
-            <Button variant="plain" label={t('openSettings')} onPress={notifier.openSettings} />
+          {openSettings && (
+            <Button variant="plain" label={t('openSettings')} onPress={openSettings} />
           )}
         </Banner>
       )}

@@ -17,7 +17,7 @@ export const documents = {
   waiting_other: '{{count}} files will be sent when you’re back online.',
   notInserted: '{{name}} wasn’t inserted. {{reason}}',
   dismiss: 'Dismiss',
-  openSettings: 'Open Settings',
+  openSettings: 'Open settings',
   page: 'Page {{page}}',
   image: 'Image',
   placeholder: {

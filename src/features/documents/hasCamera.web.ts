@@ -1,4 +1,2 @@
 /** Only the browsers of phones and tablets open a camera for a file input. */
 export const hasCamera = () => window.matchMedia('(pointer: coarse)').matches;
-
-export const openSettings: (() => void) | null = null;

@@ -1,6 +1,4 @@
 import { Linking } from 'react-native';
 
-export const hasCamera = () => true;
-
 /** Null where permissions are not changed in the system's settings. */
 export const openSettings: (() => void) | null = () => void Linking.openSettings();

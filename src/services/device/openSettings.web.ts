@@ -1,0 +1,1 @@
+export const openSettings: (() => void) | null = null;
