@@ -71,7 +71,9 @@ async function settle() {
   let before;
   while (before !== document.body.innerHTML) {
     before = document.body.innerHTML;
-    await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+    await new Promise(requestAnimationFrame);
+    // Without a deadline, Chromium can hold an idle callback until a frame that never comes.
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 }));
   }
 }
 
