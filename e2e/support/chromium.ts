@@ -24,6 +24,16 @@ const UNUSED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
+/** Chromium reads only the last `--disable-features`, so ours repeats what matters of Playwright's. */
+const OFF_IN_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'NetworkTimeServiceQuerying',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
@@ -33,6 +43,6 @@ export const launchOptions = {
     '--disable-quic',
     '--use-fake-device-for-media-stream',
     '--allow-loopback-in-peer-connection',
-    `--disable-features=WebRtcHideLocalIpsWithMdns,${UNUSED_FEATURES.join()}`,
+    `--disable-features=WebRtcHideLocalIpsWithMdns,${UNUSED_FEATURES},${OFF_IN_PLAYWRIGHT}`,
   ],
 };
