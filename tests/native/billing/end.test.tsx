@@ -77,6 +77,18 @@ test('a meeting with no students takes only notes, since a summary is kept for a
   expect(screen.queryAllByLabelText(/summary|homework/i)).toHaveLength(0);
 });
 
+test('homework can be set with no due date, although the pickers cannot be emptied', async () => {
+  const saveWrapUp = jest.fn();
+  openEnd({ endLesson: async () => ({ alreadyEnded: false }), saveWrapUp });
+
+  fireEvent.changeText(await screen.findByLabelText('Homework'), 'Page 12');
+  await press('Remove the date');
+  await press(/^End and charge/);
+
+  await waitFor(() => expect(saveWrapUp).toHaveBeenCalled());
+  expect(saveWrapUp.mock.calls[0][0]).toMatchObject({ homework: 'Page 12', dueDate: '' });
+});
+
 test('a wrap-up that fails is kept and retried without ending the lesson again', async () => {
   const endLesson = jest.fn(async () => ({ alreadyEnded: false }));
   const saveWrapUp = jest.fn().mockRejectedValueOnce(new AppError('offline'));

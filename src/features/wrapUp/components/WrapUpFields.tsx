@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormDateTime, FormSwitch, FormText } from '@/components';
-import { Stack } from '@/design-system';
+import { Button, Row, Stack } from '@/design-system';
 import type { WrapUpDraft } from '../hooks/useWrapUp';
 
 interface WrapUpFieldsProps {
@@ -13,7 +13,9 @@ interface WrapUpFieldsProps {
 export function WrapUpFields({ wrapUp, alreadyMailed }: WrapUpFieldsProps) {
   const { form, mail, hasStudents } = wrapUp;
   const { t } = useTranslation('wrapUp', { keyPrefix: 'fields' });
-  const homework = useWatch({ control: form.control, name: 'homework' });
+  const [homework, dueDate] = useWatch({ control: form.control, name: ['homework', 'dueDate'] });
+  // A phone's date picker cannot be emptied.
+  const dropDueDate = () => form.setValue('dueDate', '', { shouldDirty: true });
   const passage = { form, multiline: true, style: styles.passage };
   const notes = <FormText {...passage} name="notes" label={t('notes')} hint={t('notesHint')} />;
   // A summary and homework are stored for each student, so with none they would be lost.
@@ -33,7 +35,14 @@ export function WrapUpFields({ wrapUp, alreadyMailed }: WrapUpFieldsProps) {
         placeholder={t('homeworkExample')}
       />
       {homework.trim() !== '' && (
-        <FormDateTime form={form} name="dueDate" mode="date" label={t('dueDate')} />
+        <Stack gap="none">
+          <FormDateTime form={form} name="dueDate" mode="date" label={t('dueDate')} />
+          {dueDate !== '' && (
+            <Row>
+              <Button variant="quiet" label={t('dropDueDate')} onPress={dropDueDate} />
+            </Row>
+          )}
+        </Stack>
       )}
       {notes}
       {mail.possible && !alreadyMailed && (

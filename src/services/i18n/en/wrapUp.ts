@@ -9,6 +9,7 @@ export const wrapUp = {
     homework: 'Homework',
     homeworkExample: 'What to do before next time',
     dueDate: 'Due date',
+    dropDueDate: 'Remove the date',
     notes: 'Private notes',
     notesHint: 'Only you can read these.',
     mail: 'E-mail the family',
