@@ -41,7 +41,7 @@ export function splitAmount(typed: string) {
     .replace(/[−–—]/g, '-')
     .replace(/[\s'’]+/g, ' ')
     // "40,–" is a round forty, and the full stop of "kr. 40" is not a decimal point.
-    .replace(/(\d)[.,]-+/, '$1')
+    .replace(/(\d)[.,]-+(?=\D*$)/, '$1')
     .replace(/([a-z])\. /i, '$1 ');
   const [, before, digits, after] = /^([^\d.,]*)([.,]?\d(?:[\d., ]*\d)?)(\D*)$/.exec(text) ?? [];
   if (digits === undefined || /[a-z]\.\d/i.test(text)) return null;

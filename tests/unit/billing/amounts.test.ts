@@ -49,6 +49,8 @@ test.each([
     (typed) => [typed, 'EUR', 'amountInvalid'],
   ),
   ['kr.40', 'DKK', 'amountInvalid'],
+  ['40,-50', 'EUR', 'amountInvalid'],
+  ['40.--5', 'EUR', 'amountInvalid'],
 ])('%s in %s is queried as %s', (typed, currency, fault) => {
   expect(parseAmount(typed, currency)).toEqual({ fault });
 });
