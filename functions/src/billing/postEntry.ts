@@ -45,8 +45,9 @@ export const postEntry = implement(contracts.postEntry, (posting, { uid }) =>
   db.runTransaction(async (transaction) => {
     const entry = await draftEntry(posting, { uid, transaction });
     const posted = await findRow(entrySchema, entryPath(entry.id), transaction);
-    // The reply to a first try was lost, and the amount has been edited since.
-    if (posted && !isRetryOf(posted, entry)) throw new AppError('postedDifferently');
+    // The reply to a first try was lost, and the amount or the date has been edited since.
+    const redated = 'date' in posting && posting.date !== posted?.date;
+    if (posted && (redated || !isRetryOf(posted, entry))) throw new AppError('postedDifferently');
     if (!posted) {
       if (entry.kind === 'payment') await estimateLessonPrices(transaction, entry);
       postEntries(transaction, [entry]);

@@ -30,6 +30,8 @@ test('a retried payment posts once, and one edited in between is not swallowed',
   await pay(teacher, student.id, 20_000, { id });
 
   await refused(pay(teacher, student.id, 25_000, { id }), 'postedDifferently');
+  const backdated = { id, date: shiftDate(today(), -31) };
+  await refused(pay(teacher, student.id, 20_000, backdated), 'postedDifferently');
   await refused(pay(teacher, student.id, 100, { date: shiftDate(today(), 1) }), 'dateInFuture');
   await refused(pay(teacher, student.id, -100), 'amountNegative');
   await refused(pay(teacher, student.id, 1.5), 'amountInvalid');

@@ -227,7 +227,7 @@ export const billingErrors: Record<BillingErrorCode, string> = {
   spanInFuture: 'A lesson can be logged only once it is over.',
   spanTooLong: 'A lesson can last 24 hours at most. Set its real end.',
   postedDifferently:
-    'This was already saved with another amount. Check the transactions, and reverse it if it is wrong.',
+    'This was already saved with another amount or date. Check the transactions, and reverse it if it is wrong.',
   cannotReverse: 'A reversal can’t be reversed. Add an adjustment instead.',
   feeNeedsCancellation: 'Only a cancelled lesson can have a cancellation fee.',
   payerHasNoEmail: 'Add an e-mail address for {{name}} first.',
