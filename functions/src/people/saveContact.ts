@@ -74,10 +74,15 @@ export const saveContact = implement(contracts.saveContact, (change, { uid }) =>
       const added = after.teacherIds.filter((id) => !before.teacherIds.includes(id));
       await checkTeachers(transaction, staff, added);
     }
-    if (!after.parentId || after.parentId === before.parentId) return [after];
+    const { practiceId, newParent } = change;
+    if (!after.parentId || (after.parentId === before.parentId && !newParent)) return [after];
 
     if (after.parentId === after.id) throw new AppError('notAllowed');
-    const parent = { id: after.parentId, kind: 'parent', ...change.newParent } as const;
-    return [after, (await openContact(transaction, staff, parent)).contact];
+    // A try whose reply was lost may have added the parent, with details that were mended since.
+    const named = { id: after.parentId, practiceId, kind: 'parent', ...newParent } as const;
+    const { contact: stored } = await openContact(transaction, staff, named);
+    const parent = edited(stored, named);
+    checkPayer(staff, stored, parent);
+    return [after, parent];
   }),
 );

@@ -41,6 +41,10 @@ test('a student and a new parent are added together, once however often it is tr
     kind: 'parent',
     email: 'grace@example.com',
   });
+
+  const mended = { name: 'Grace Okafor', email: 'okafor@example.com' };
+  await editContact(teacher, student, { ...fields, newParent: mended });
+  expect(await storedContact(fields.parentId)).toMatchObject(mended);
 });
 
 test('roles and links between people are written only by the server', async () => {
@@ -158,6 +162,8 @@ test('in a centre, admins assign students and a teacher keeps to their own', asy
   await refused(editContact(priya, leo, { packageId: null }), 'adminsManageFamilies');
   await refused(editContact(priya, leo, { parentId: null }), 'adminsManageFamilies');
   await refused(editContact(priya, grace, { email: priya.email }), 'adminsManageFamilies');
+  const newParent = { name: grace.name, email: priya.email };
+  await refused(editContact(priya, leo, { newParent }), 'adminsManageFamilies');
   await refused(editContact(admin, leo, { teacherIds: [teacher.uid] }), 'notFound');
 
   await setPlan(admin, 'past_due');
