@@ -1,10 +1,18 @@
 import * as contracts from '@/domain/billing/contracts';
 import { AppError } from '@/domain/errors';
+import type { Lesson } from '@/domain/lessons/lesson';
 import { payerOf } from '@/domain/people/contact';
 import { readAttendance } from '../call/readAttendance';
 import { implement } from '../lib/implement';
+import { findBoard } from '../lib/rows';
 import { requireOwnLesson } from '../lib/staff';
 import { ratedStudents } from './rates';
+
+/** A lesson without a call can stay open while later ones meet in the same notebook. */
+async function ownTimeInCall(lesson: Lesson, now: Date) {
+  const isLatest = lesson.withCall || (await findBoard(lesson.boardId))?.lessonId === lesson.id;
+  return isLatest ? readAttendance(lesson, now) : null;
+}
 
 export const quoteLesson = implement(contracts.quoteLesson, async ({ lessonId }, { uid }) => {
   const lesson = await requireOwnLesson(uid, lessonId);
@@ -13,7 +21,7 @@ export const quoteLesson = implement(contracts.quoteLesson, async ({ lessonId },
 
   const [students, together] = await Promise.all([
     ratedStudents(lesson),
-    readAttendance(lesson, now),
+    ownTimeInCall(lesson, now),
   ]);
   return {
     now,

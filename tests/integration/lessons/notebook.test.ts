@@ -1,4 +1,4 @@
-import { endLesson, startLesson } from '@/domain/billing/contracts';
+import { endLesson, quoteLesson, startLesson } from '@/domain/billing/contracts';
 import { boundsOf } from '@/domain/board';
 import { changeLesson } from '@/domain/lessons/contracts';
 import { sectionsAmong } from '@/domain/lessons/sections';
@@ -6,6 +6,7 @@ import { revokeInviteCode } from '@/domain/sharing/contracts';
 import { createPerson } from '../../../dev/node/client';
 import { strokeElement } from '../../support/board';
 import * as boards from '../../support/boards';
+import { wasInCall } from '../../support/call';
 import { bookLesson } from '../../support/lessons';
 import { addStudent } from '../../support/people';
 
@@ -48,6 +49,25 @@ test('a lesson left open is not billed for the next one’s call, which must wai
   const now = { startedAt: new Date(), endedAt: new Date() };
   await teacher.call(endLesson, { lessonId: wrong.id, outcome: 'mistake', ...now });
   await teacher.call(startLesson, { lessonId: right.id });
+});
+
+test('End does not offer a later lesson’s call as the time of one left open without a call', async () => {
+  const studentIds = [(await addStudent(teacher)).id];
+  const inPerson = await inNotebook({ studentIds });
+  const online = await inNotebook({ studentIds, withCall: true });
+  const togetherIn = async ({ id }) => (await teacher.call(quoteLesson, { lessonId: id })).together;
+  async function startAndMeet({ id, boardId }) {
+    await teacher.call(startLesson, { lessonId: id });
+    const now = new Date();
+    for (const uid of [teacher.uid, 'guest']) await wasInCall(boardId, uid, now, now);
+    return { startedAt: now, endedAt: now };
+  }
+
+  const ownCall = await startAndMeet(inPerson);
+  expect(await togetherIn(inPerson)).toEqual(ownCall);
+  const laterCall = await startAndMeet(online);
+  expect(await togetherIn(online)).toEqual(laterCall);
+  expect(await togetherIn(inPerson)).toBeNull();
 });
 
 test('no other student is let into a notebook', async () => {
