@@ -28,7 +28,8 @@ async function addSome(transaction: Transaction, staff: Staff, rows: contracts.I
     listRows(ratePackageSchema, offers, transaction),
   ]);
   const takenIds = new Set(everyone.map(({ id }) => id));
-  const register = new Register(everyone.filter(({ teacherIds }) => mayChange(staff, teacherIds)));
+  const own = everyone.filter(({ teacherIds }) => mayChange(staff, teacherIds));
+  const register = new Register(own, rows);
   const admitted = rows.flatMap((row) => {
     const [id, admission] = [idOf(practiceId, row), register.admit(row)];
     return admission.status === 'new' && !takenIds.has(id) ? { id, row, ...admission } : [];

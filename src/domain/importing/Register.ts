@@ -5,7 +5,7 @@ import type { ImportRow, Person } from './contracts';
 /** A parent who is already a contact, or one whom the import will add. */
 export interface Family extends Person {
   contact: Contact | null;
-  /** The opening balances that earlier rows gave it. */
+  /** The opening balances that other rows have given it. */
   openings: Set<string>;
 }
 
@@ -22,6 +22,8 @@ const nameKey = ({ name }: Person) => folded(name).replace(/[\s'’.,–-]/g, ''
 const emailsDiffer = (one: Person, other: Person) =>
   Boolean(one.email && other.email && one.email !== other.email);
 
+const openingOf = ({ openingMinor, currency }: ImportRow) => `${openingMinor} ${currency}`;
+
 function file<Item>(index: Map<string, Item[]>, key: string, item: Item): void {
   index.set(key, [...(index.get(key) ?? []), item]);
 }
@@ -32,7 +34,7 @@ export class Register {
   private readonly familiesByEmail = new Map<string, Family>();
   private readonly students = new Map<string, Enrolled[]>();
 
-  constructor(contacts: readonly Contact[]) {
+  constructor(contacts: readonly Contact[], rows: readonly ImportRow[]) {
     const families = new Map<string | null, Family>();
     for (const contact of contacts.filter(({ kind }) => kind === 'parent')) {
       families.set(contact.id, this.addFamily(contact, contact));
@@ -41,17 +43,21 @@ export class Register {
       const family = families.get(student.parentId) ?? null;
       file(this.students, nameKey(student), { ...student, family, fromFile: false });
     }
+    // A row that was imported before can stand below a sibling's that has been mended since.
+    for (const row of rows) {
+      const family = row.parent && this.findFamily(row.parent);
+      if (this.findStudent(row.student, row.parent, family)) family?.openings.add(openingOf(row));
+    }
   }
 
   /** Rows are admitted in the file's order, since each is checked against those before it. */
-  admit({ student, parent, currency, openingMinor }: ImportRow): Admission {
+  admit(row: ImportRow): Admission {
+    const { student, parent, openingMinor } = row;
     const knownFamily = parent && this.findFamily(parent);
     const namesake = this.findStudent(student, parent, knownFamily);
-    const opening = `${openingMinor} ${currency}`;
-    if (namesake) {
-      knownFamily?.openings.add(opening);
-      return { status: namesake.fromFile ? 'repeatedStudent' : 'known' };
-    }
+    if (namesake) return { status: namesake.fromFile ? 'repeatedStudent' : 'known' };
+
+    const opening = openingOf(row);
     // Siblings' balances add up, but the same figure twice may be the family's, on each row.
     if (openingMinor !== 0 && knownFamily?.openings.has(opening)) {
       return { status: 'repeatedBalance' };

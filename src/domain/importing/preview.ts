@@ -17,9 +17,11 @@ export interface Preview {
 
 /** What importing a sheet into a practice with these contacts would do, row by row. */
 export function previewOf(sheet: Sheet, assumed: Assumptions, contacts: readonly Contact[]) {
-  const register = new Register(contacts);
+  const reads = readRows(sheet, assumed);
+  const rows = reads.flatMap((read) => ('row' in read ? read.row : []));
+  const register = new Register(contacts, rows);
   const preview: Preview = { new: [], known: [], problems: [] };
-  for (const read of readRows(sheet, assumed)) {
+  for (const read of reads) {
     if ('problem' in read) {
       preview.problems.push(read);
       continue;

@@ -89,14 +89,24 @@ function splitRate(cell: Cell) {
   return { amount: { ...cell, text }, unit };
 }
 
-function currencyOf(named: Cell | undefined, amounts: (Cell | undefined)[], assumed: string) {
-  const marks = amounts.flatMap((cell) =>
-    cell ? [splitAmount(cell.text)?.mark, markInHeading(cell.heading)] : [],
-  );
-  const mark = named?.text ?? marks.find((one) => one && namesCurrency(one)) ?? assumed;
+function currencyMarked(mark: string, assumed: string): string {
   if (CURRENCIES.has(mark.toUpperCase())) return mark.toUpperCase();
   const currency = [assumed, ...KNOWN_BY_SIGN].find((candidate) => isMarkOf(mark, candidate));
   if (!currency) throw new RowProblem('currencyUnclear', mark);
+  return currency;
+}
+
+function currencyOf(named: Cell | undefined, amounts: (Cell | undefined)[], assumed: string) {
+  if (named) return currencyMarked(named.text, assumed);
+  const marked = amounts
+    .filter((cell) => cell !== undefined)
+    .flatMap(({ text, heading }) => {
+      const mark = [splitAmount(text)?.mark ?? '', markInHeading(heading)].find(namesCurrency);
+      return mark ? { text, mark } : [];
+    });
+  const currency = currencyMarked(marked[0]?.mark ?? assumed, assumed);
+  const other = marked.find(({ mark }) => !isMarkOf(mark, currency));
+  if (other) throw new RowProblem('amountOtherCurrency', other.text);
   return currency;
 }
 

@@ -9,7 +9,7 @@ const MOST_TITLE_ROWS = 30;
 const MOST_COLUMNS = 500;
 const NOTHING = /^([-–—]|n\/a|none)?$/i;
 const ONLY_MARKS = /^[\s*=_`#.–—-]*$/;
-const TOTAL = /^(grand |sub)?totals?:?$/i;
+const TOTAL = /^(grand |sub[ -]?)?totals?( (owed|owing|due|outstanding|balance))?:?$/i;
 
 export interface Sheet {
   headings: string[];

@@ -60,6 +60,16 @@ test('a row’s own currency and basis come before what is assumed', () => {
   expect(ignoredHeadings(sheet(file))).toEqual(['Phone']);
 });
 
+test('a balance headed with one currency is not brought in as the rate’s', () => {
+  const file = 'Name,Rate,Owed (EUR)\nLeo,£30,80\nMia,£30,\nZoe,€30,80';
+  expect(faultsOf(file)).toEqual([[2, 'amountOtherCurrency']]);
+  expect(rowsOf(file).map(({ currency }) => currency)).toEqual(['GBP', 'EUR']);
+});
+
+test.each(['Total owed', 'TOTAL DUE:', 'Sub-total'])('“%s” is no student with a debt', (label) => {
+  expect(rowsOf(`Name,Owed\nLeo,80\n${label},80`)).toHaveLength(1);
+});
+
 test('each bad row is named by its number in the spreadsheet, and the others still import', () => {
   const file = [
     'Term list',
@@ -110,14 +120,17 @@ test('a student is known by name, unless they belong to another family', () => {
   expect([known, added].map((rows) => rows.map(({ number }) => number))).toEqual([[2], [3]]);
 });
 
-test('a family’s balance on two rows is still queried once the first has been imported', () => {
-  const contacts = [
-    { id: 'p', kind: 'parent', name: 'Pat', email: null, parentId: null },
-    { id: 's', kind: 'student', name: 'Gus', email: null, parentId: 'p' },
-  ];
-  const { problems } = preview('Name,Parent,Owed\nGus,Pat,80\nHal,Pat,80', contacts);
-  expect(problems.map(({ problem }) => problem.fault)).toEqual(['repeatedBalance']);
-});
+test.each(['Gus', 'Hal'])(
+  'a family’s balance on two rows is still queried once %s is in',
+  (name) => {
+    const contacts = [
+      { id: 'p', kind: 'parent', name: 'Pat', email: null, parentId: null },
+      { id: 's', kind: 'student', name, email: null, parentId: 'p' },
+    ];
+    const { problems } = preview('Name,Parent,Owed\nGus,Pat,80\nHal,Pat,80', contacts);
+    expect(problems.map(({ problem }) => problem.fault)).toEqual(['repeatedBalance']);
+  },
+);
 
 test.each([
   ['csvNotUtf8', Buffer.from('Name\nZoë', 'latin1')],
