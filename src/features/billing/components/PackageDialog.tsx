@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import {
@@ -12,6 +13,7 @@ import { Text } from '@/design-system';
 import { packageName, savePackage, setDefaultPackage } from '@/domain/billing/contracts';
 import { plainAmount, rateAmount } from '@/domain/billing/money';
 import { basisSchema, type RatePackage } from '@/domain/billing/ratePackage';
+import { differences } from '@/domain/differences';
 import { useServices } from '@/services/context';
 import { useStaff } from '@/state/session';
 import { amountFields, withAmount } from '../amountForm';
@@ -22,6 +24,14 @@ const schema = withAmount(
   amountFields.extend({ name: packageName, basis: basisSchema, asDefault: z.boolean() }),
   rateAmount,
 );
+
+type Details = Pick<RatePackage, 'name' | 'basis' | 'amountMinor' | 'currency'>;
+
+/** A price changes as a whole, so one person's amount never meets another's currency. */
+const partsOf = ({ name, basis, amountMinor, currency }: Details) => ({
+  name,
+  price: { basis, amountMinor, currency },
+});
 
 interface PackageDialogProps {
   editing?: RatePackage;
@@ -36,6 +46,8 @@ export function PackageDialog({ editing, onSaved, onClose }: PackageDialogProps)
   const isFirst = usePackages().data?.length === 0;
   const usualCurrency = useUsualCurrency().data;
   const { server } = useServices();
+  // Compared with the package as it was opened, so that a colleague's change meanwhile is kept.
+  const [opened, setOpened] = useState(editing ? partsOf(editing) : {});
 
   const form = useSchemaForm(
     schema,
@@ -48,7 +60,11 @@ export function PackageDialog({ editing, onSaved, onClose }: PackageDialogProps)
     },
     async ({ asDefault, ...fields }) => {
       const [id, practiceId] = [editing?.id ?? newId, practice.id];
-      await server.call(savePackage, { ...fields, id, practiceId, active: editing?.active });
+      const changes = differences(opened, partsOf(fields));
+      const { name, price } = { ...partsOf(editing ?? fields), ...changes };
+      // A try that seems to fail may have been saved, so the next one sends the whole form.
+      setOpened({});
+      await server.call(savePackage, { ...price, name, id, practiceId, active: editing?.active });
       if (asDefault) {
         await server.call(setDefaultPackage, { practiceId, teacherId: member.id, packageId: id });
       }

@@ -29,6 +29,9 @@ export function usePackageChoices(held: string | null): Choice[] {
 export function useUsualCurrency(): Loadable<string> {
   const { defaultPackageId } = useStaff().member;
   const { data: packages, error, refetch } = usePackages();
-  const usual = packages?.find(({ id }) => id === defaultPackageId) ?? packages?.[0];
+  const usual =
+    packages?.find(({ id }) => id === defaultPackageId) ??
+    packages?.find(({ active }) => active) ??
+    packages?.[0];
   return { data: packages && (usual?.currency ?? deviceCurrency()), error, refetch };
 }

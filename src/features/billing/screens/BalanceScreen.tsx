@@ -24,7 +24,12 @@ function Account({ payer, balances }: { payer: Contact; balances: Balance[] }) {
   const { t } = useTranslation('billing');
   const navigation = useNavigation();
   const mayPost = useMayPostFor(payer);
-  const choice = useCurrencyChoice(balances.map(({ currency }) => currency));
+  // A payment starts in the currency in view, which should not be one that was settled long ago.
+  const inUse =
+    balances.find(({ amountMinor }) => amountMinor < 0) ??
+    balances.find(({ amountMinor }) => amountMinor > 0);
+  const currencies = balances.map(({ currency }) => currency);
+  const choice = useCurrencyChoice(currencies, inUse?.currency);
   const balance = balances.find(({ currency }) => currency === choice.currency);
 
   const summary = (
