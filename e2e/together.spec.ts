@@ -72,6 +72,7 @@ test('together: follow, bring to my view, point, limit and remove', async ({ dev
     await expect(button(leo, 'Pen')).toBeVisible();
 
     await button(maya, 'More actions for Leo').click();
+    await expect(button(maya, 'Follow Leo'), 'a covered dialog is not read out').toHaveCount(0);
     await button(maya, 'Remove from board').click();
     await button(maya, 'Remove').click();
     await expect(shown(maya, 'Only you are here')).toBeVisible();

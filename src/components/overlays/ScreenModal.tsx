@@ -1,4 +1,13 @@
-import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { TextScaleLimit } from '@/design-system';
 import { afterModalCloses } from '@/services/device/afterModalCloses';
@@ -33,9 +42,22 @@ function useHasTurn(): boolean {
   return hasTurn;
 }
 
+const CoversContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
+/** Counts the modals over this one, and has this one counted by the modal that it is over. */
+function useCovers() {
+  const countBelow = use(CoversContext);
+  useEffect(() => {
+    countBelow?.((covers) => covers + 1);
+    return () => countBelow?.((covers) => covers - 1);
+  }, [countBelow]);
+  return useState(0);
+}
+
 /** A clear layer over the whole screen, which holds the focus and answers Escape and Back. */
 export function ScreenModal({ title, onClose, children }: ScreenModalProps) {
   const [innerQueue] = useState(createQueue);
+  const [covers, countCovers] = useCovers();
   useLayoutEffect(() => {
     // Android says nothing of a keyboard that is up already, so no room would be made for it.
     if (Platform.OS === 'android') Keyboard.dismiss();
@@ -48,10 +70,14 @@ export function ScreenModal({ title, onClose, children }: ScreenModalProps) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      // A phone reads out only its top modal, which is inside this one.
+      aria-hidden={Platform.OS === 'web' && covers > 0}
       onRequestClose={onClose}
     >
       <QueueContext value={innerQueue}>
-        <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
+        <CoversContext value={countCovers}>
+          <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
+        </CoversContext>
       </QueueContext>
     </Modal>
   );
