@@ -2,7 +2,7 @@ import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 import { useQuestionStore } from '@/state/confirm';
 import { QuestionSheet } from './QuestionSheet';
-import { ToastView } from './ToastView';
+import { ToastLifetime, ToastView } from './ToastView';
 
 const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
 
@@ -17,11 +17,12 @@ export function Notices({ overDialog = false }: { overDialog?: boolean }) {
     useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
-  if (!useLayers(({ ids }) => ids.at(-1) === id)) return null;
+  const isNewest = useLayers(({ ids }) => ids.at(-1) === id);
   return (
     <>
-      <ToastView atTop={overDialog} />
-      {question && <QuestionSheet question={question} />}
+      {!overDialog && <ToastLifetime />}
+      {isNewest && <ToastView atTop={overDialog} />}
+      {isNewest && question && <QuestionSheet question={question} />}
     </>
   );
 }

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Banner,
   Button,
+  largeText,
   radius,
   shadow,
   size,
   space,
+  TextScaleLimit,
   useShortWindow,
   useWideWindow,
 } from '@/design-system';
@@ -18,12 +20,9 @@ const SHOWN_MS = { brief: 4000, needsReading: 8000 };
 /** On an upright phone a board has two rows of controls, and Undo is in the upper one. */
 const ABOVE_BARS = { oneRow: 88, twoRows: 128 };
 
-export function ToastView({ atTop }: { atTop: boolean }) {
+/** Announces each toast and ends it. The view cannot, as it is mounted anew with every dialog. */
+export function ToastLifetime() {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
-  const short = useShortWindow();
-  const aboveBars = ABOVE_BARS[useWideWindow() || short ? 'oneRow' : 'twoRows'];
-
   useEffect(() => {
     if (!toast) return;
     // iOS has no live regions.
@@ -32,6 +31,14 @@ export function ToastView({ atTop }: { atTop: boolean }) {
     const timer = setTimeout(hideToast, brief ? SHOWN_MS.brief : SHOWN_MS.needsReading);
     return () => clearTimeout(timer);
   }, [toast]);
+  return null;
+}
+
+export function ToastView({ atTop }: { atTop: boolean }) {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+  const short = useShortWindow();
+  const aboveBars = ABOVE_BARS[useWideWindow() || short ? 'oneRow' : 'twoRows'];
 
   if (!toast) return null;
   const { message, tone, action } = toast;
@@ -39,18 +46,24 @@ export function ToastView({ atTop }: { atTop: boolean }) {
   return (
     <View style={[styles.frame, place]}>
       <View style={[styles.toast, action ? styles.withAction : styles.untouchable]}>
-        <Banner message={message} tone={tone} icon={tone === 'positive' ? CircleCheck : undefined}>
-          {action && (
-            <Button
-              variant="quiet"
-              label={action.label}
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            />
-          )}
-        </Banner>
+        <TextScaleLimit value={largeText.pinned}>
+          <Banner
+            message={message}
+            tone={tone}
+            icon={tone === 'positive' ? CircleCheck : undefined}
+          >
+            {action && (
+              <Button
+                variant="quiet"
+                label={action.label}
+                onPress={() => {
+                  hideToast();
+                  action.onPress();
+                }}
+              />
+            )}
+          </Banner>
+        </TextScaleLimit>
       </View>
     </View>
   );
