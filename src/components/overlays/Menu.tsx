@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, IconButton, ListRow, Stack, type Glyph } from '@/design-system';
 import { afterModalCloses } from '@/services/device/afterModalCloses';
 import { Dialog } from './Dialog';
+import type { SheetProps } from './Sheet';
 
 export interface MenuItem {
   label: string;
@@ -19,9 +20,9 @@ interface MenuProps {
   items: (MenuItem | false | null | undefined)[];
 }
 
-export function Menu({ title, items, onClose }: MenuProps & { onClose: () => void }) {
+export function Menu({ items, ...dialog }: MenuProps & Pick<SheetProps, 'anchor' | 'onClose'>) {
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog {...dialog}>
       <Stack gap="none">
         {items.map(
           (item) =>
@@ -34,7 +35,7 @@ export function Menu({ title, items, onClose }: MenuProps & { onClose: () => voi
                 leading={<Icon glyph={item.icon} color={item.destructive ? 'danger' : 'primary'} />}
                 trailing={null}
                 onPress={() => {
-                  onClose();
+                  dialog.onClose();
                   afterModalCloses(item.onPress);
                 }}
               />

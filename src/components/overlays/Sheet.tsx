@@ -16,10 +16,13 @@ import {
   TextScaleLimit,
   themedStyles,
   useEntrance,
+  useScaledWidth,
   useShortWindow,
   useWideWindow,
 } from '@/design-system';
 import { ScreenModal } from './ScreenModal';
+
+const ANCHORED = { width: 360, clearOfBar: 76 };
 
 export interface SheetProps {
   title: string;
@@ -29,6 +32,8 @@ export interface SheetProps {
   /** Stays in view below it. */
   footer?: ReactNode;
   width?: 'formColumn' | 'column';
+  /** For a menu: where there is room, it opens by the bar that holds its button, and dims nothing. */
+  anchor?: 'topBar' | 'bottomBar';
   /** For content that is a scrolling list already, and so shrinks to the room that there is. */
   scrollsItself?: boolean;
   children: ReactNode;
@@ -42,6 +47,7 @@ function ScrollingBody({ footer, children }: SheetProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={needed > room ? 0 : undefined}
       style={[styles.body, Boolean(footer) && needed > room && styles.cutOff]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       onContentSizeChange={(_, height) => setNeeded(height)}
@@ -75,16 +81,27 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
         },
       ]
     : { marginTop: insets.top + margin, paddingBottom: insets.bottom + padding };
+  const anchor = wide && !short && props.anchor;
+  const anchored = {
+    maxWidth: useScaledWidth(ANCHORED.width),
+    marginTop: insets.top + ANCHORED.clearOfBar,
+    marginBottom: insets.bottom + ANCHORED.clearOfBar,
+  };
 
   return (
     <ScreenModal title={title} onClose={onClose}>
       <View
-        style={styles.scrim}
+        style={anchor ? StyleSheet.absoluteFill : styles.scrim}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, wide && styles.wideFrame]}>
-        <Animated.View style={[styles.panel, shape, entrance]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, wide && styles[anchor || 'wideFrame']]}
+      >
+        <Animated.View
+          style={[styles.panel, shape, anchor && [styles.outlined, anchored], entrance]}
+        >
           <Row align="flex-start" style={[styles.titleRow, { paddingTop: padding }]}>
             <Stack grow justify="center" style={styles.title}>
               <Heading
@@ -116,6 +133,8 @@ const useStyles = themedStyles((colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   wideFrame: { justifyContent: 'center', paddingHorizontal: space.xl },
+  topBar: { justifyContent: 'flex-start', alignItems: 'flex-end', paddingHorizontal: space.md },
+  bottomBar: { paddingHorizontal: space.md },
   panel: {
     width: '100%',
     flexShrink: 1,
@@ -125,6 +144,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: shadow.floating,
   },
   centred: { borderRadius: radius.card },
+  outlined: { borderWidth: 1, borderColor: colors.divider },
   titleRow: { paddingLeft: space.xl, paddingRight: space.md },
   title: { minHeight: size.target, paddingVertical: space.sm },
   band: { paddingHorizontal: space.xl, paddingVertical: space.sm },

@@ -56,7 +56,7 @@ export function BoardMenu({ actions }: { actions: MenuItem[] }) {
   return (
     <>
       <IconButton icon={Ellipsis} label={t('menu')} onPress={() => setOpen('menu')} />
-      {open === 'menu' && <Menu title={t('menu')} items={items} onClose={close} />}
+      {open === 'menu' && <Menu anchor="topBar" title={t('menu')} items={items} onClose={close} />}
       {OpenDialog && <OpenDialog onClose={close} />}
     </>
   );

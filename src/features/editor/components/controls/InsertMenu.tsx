@@ -16,5 +16,7 @@ export function InsertMenu({ onClose }: { onClose: () => void }) {
     icon: ClipboardPaste,
     onPress: () => paste(editor, media),
   };
-  return <Menu title={t('insert')} items={[pasting, ...offered]} onClose={onClose} />;
+  return (
+    <Menu anchor="bottomBar" title={t('insert')} items={[pasting, ...offered]} onClose={onClose} />
+  );
 }
