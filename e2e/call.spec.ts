@@ -56,8 +56,16 @@ test('acceptance 9: refused permissions join listen-only, with a settings banner
   await expect(leo.locator('audio')).toHaveJSProperty('paused', false);
   await expect(tile(maya, 'Leo, muted')).toBeVisible();
 
-  await test.step('on a phone turned on its side, nothing is closed, covered or squeezed', async () => {
+  await test.step('on a small phone, the call gives way to the tool’s options', async () => {
     await leo.setViewportSize({ width: 360, height: 740 });
+    await expect(button(leo, 'Hand')).toBeHidden();
+    await button(leo, 'Pen').click();
+    await button(leo, 'Expand call').click();
+    await expect(leo.getByRole('group', { name: 'Tool options' })).toBeHidden();
+    await expect(tile(leo, 'Maya Torres')).toBeVisible();
+  });
+
+  await test.step('on a phone turned on its side, nothing is closed, covered or squeezed', async () => {
     await button(leo, 'Insert').click();
     await leo.setViewportSize({ width: 740, height: 360 });
     await expect.poll(async () => (await callPanel(leo).boundingBox()).x).toBeGreaterThan(400);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isTeacher } from '@/domain/sharing/member';
@@ -9,16 +9,17 @@ import { EmptyCallBanner } from './components/EmptyCallBanner';
 import { useBackGuard } from './hooks/useBackGuard';
 import { useCall } from './hooks/useCall';
 import { useCallers } from './hooks/useCallers';
+import { useCollapsing } from './hooks/useCollapsing';
 import { useLessonCall } from './hooks/useLessonCall';
 
-function useParts({ board }: ExtensionProps): BoardParts {
+function useParts({ board, editor }: ExtensionProps): BoardParts {
   const { t } = useTranslation('call');
   const call = useCall(board);
   const { stage, session, views, send } = call;
   const lessonId = useLessonCall(board, send);
   const callers = useCallers(board);
   const teaching = useStore(board.status, isTeacher);
-  const [collapsed, setCollapsed] = useState(false);
+  const { collapsed, onToggle } = useCollapsing(editor);
   const othersInCall = callers !== null;
   const joined = stage === 'joined';
   useBackGuard(joined);
@@ -34,7 +35,6 @@ function useParts({ board }: ExtensionProps): BoardParts {
   }, [stage, t]);
 
   if (board.place.kind !== 'board') return {};
-  const onToggle = () => setCollapsed(!collapsed);
   return {
     topBar: <CallButton {...{ call, othersInCall, onToggle }} />,
     banner: (

@@ -24,6 +24,8 @@ export interface MoveOptions {
 export interface EditorView {
   /** Changes every frame of a pan: select from it, or watch it in a small component. */
   camera: Watched<Camera>;
+  /** The area that overlays have, in the window's coordinates; null until it is laid out. */
+  clear: Watched<Box | null>;
   /** The part of the board in the window. */
   visibleBox(): Box;
   /** The part of the board that no toolbar covers. */
@@ -40,6 +42,7 @@ export interface Editor {
   view: EditorView;
   /** Whether the tool's options are open, at the foot of the area that overlays have. */
   state: Watched<{ optionsOpen: boolean }>;
+  showOptions(open: boolean): void;
   /** Adds elements on top, as one step of undo, and returns them. */
   add(drafts: readonly Draft[]): BoardElement[];
   /** Adds copies in view, off other marks if there is room, as one step of undo, and selects them. */

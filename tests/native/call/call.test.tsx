@@ -64,8 +64,12 @@ async function openPreview(open = openMeshSession) {
     members: createStore(() => MEMBERS),
     status: createStore(() => ({ sync: 'saved', barred: null, role: 'teacher' })),
   };
+  const editor = {
+    state: createStore(() => ({ optionsOpen: false })),
+    view: { clear: createStore(() => null) },
+  };
   function Board() {
-    const { topBar, banner, overlay } = callExtension.useParts({ board });
+    const { topBar, banner, overlay } = callExtension.useParts({ board, editor });
     return (
       <>
         {topBar}

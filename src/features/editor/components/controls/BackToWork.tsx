@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, shadow, useSideways } from '@/design-system';
-import { useEditor, useShownScene } from '../../hooks/useEditor';
+import { useEditor, useEditorState, useShownScene } from '../../hooks/useEditor';
 import { latestWork } from '../../model/opening';
 
 /** The way back for someone who has panned into empty space. */
@@ -19,12 +19,14 @@ export function BackToWork() {
     scene.subscribe,
     () => scene.bounds() !== null && !scene.hasAnythingIn(visible),
   );
+  const isUnderOptions = useEditorState(({ optionsOpen }) => optionsOpen);
   const goBack = () => {
     const work = latestWork(scene, view);
     if (work) view.steerToFit(work);
   };
   return (
-    isLost && (
+    isLost &&
+    !isUnderOptions && (
       <Button
         label={t('backToWork')}
         icon={LocateFixed}

@@ -5,7 +5,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, IconButton, Row, size, space, Text } from '@/design-system';
+import { Icon, IconButton, Row, size, space, Text, useSideways } from '@/design-system';
 import { useCanEdit, useEditor, useEditorState } from '../../hooks/useEditor';
 import { useRoomyToolbar } from '../../hooks/useRoomyToolbar';
 import { Slot } from '../Extensions';
@@ -49,18 +49,22 @@ function ViewOnly() {
 function Tools() {
   const { width } = useWindowDimensions();
   const canEdit = useCanEdit();
-  const inOneRow = width >= ONE_ROW_WIDTH[useRoomyToolbar() ? 'roomy' : 'compact'];
+  const fitsOneRow = width >= ONE_ROW_WIDTH[useRoomyToolbar() ? 'roomy' : 'compact'];
+  // A small phone on its side gives up the zoom's percentage rather than a row of its height.
+  const isSqueezed = useSideways() && !fitsOneRow;
+  const inOneRow = fitsOneRow || isSqueezed;
+  const side = !isSqueezed && styles.side;
   // Held here, since turning the device moves the toolbar to another row and so mounts it anew.
   const [inserting, setInserting] = useState(false);
   if (inserting && !canEdit) setInserting(false);
   const toolbar = canEdit && <Toolbar onInsert={() => setInserting(true)} />;
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.side}>{canEdit ? <UndoControls /> : <ViewOnly />}</View>
+      <View style={[styles.row, styles.spread]}>
+        <View style={side}>{canEdit ? <UndoControls /> : <ViewOnly />}</View>
         {inOneRow && toolbar}
-        <View style={[styles.side, styles.end]}>
-          <ZoomControls />
+        <View style={[side, styles.end]}>
+          <ZoomControls brief={isSqueezed} />
         </View>
       </View>
       {!inOneRow && toolbar}
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm, pointerEvents: 'box-none' },
   side: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   overClearArea: { marginTop: -size.target - 2 * space.sm },
+  spread: { justifyContent: 'space-between' },
   end: { justifyContent: 'flex-end' },
   notice: { paddingHorizontal: space.md },
 });

@@ -29,7 +29,8 @@ function ZoomLevel() {
   );
 }
 
-export function ZoomControls() {
+/** `brief` has room only for Zoom to fit. */
+export function ZoomControls({ brief }: { brief?: boolean }) {
   const { t } = useTranslation('editor');
   const withSteps = useWindowDimensions().width >= STEPS_WIDTH;
   const editor = useEditor();
@@ -38,7 +39,7 @@ export function ZoomControls() {
       {withSteps && (
         <IconButton icon={Minus} label={t('zoom.out')} onPress={() => zoomOut(editor)} />
       )}
-      <ZoomLevel />
+      {!brief && <ZoomLevel />}
       {withSteps && <IconButton icon={Plus} label={t('zoom.in')} onPress={() => zoomIn(editor)} />}
       <IconButton icon={Scan} label={t('zoom.fit')} onPress={() => zoomToFit(editor)} />
     </Pill>
