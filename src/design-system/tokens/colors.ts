@@ -52,7 +52,7 @@ export const fixedColors = {
   chalkboard: '#17614F',
   chalk: '#FCF8F0',
   amber: '#FFB45C',
-  videoGround: '#16201E',
+  videoGround: '#0E1413',
   videoScrim: 'rgba(0, 0, 0, 0.6)',
   onVideo: '#FFFFFF',
 };
