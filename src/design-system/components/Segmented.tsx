@@ -59,7 +59,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.target,
     justifyContent: 'center',
     minWidth: 72,
-    paddingHorizontal: space.sm,
+    padding: space.sm,
     borderRadius: radius.pill,
   },
   wrapping: { flexShrink: 1 },

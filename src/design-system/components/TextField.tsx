@@ -1,6 +1,7 @@
-import type { Ref } from 'react';
+import { use, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type Glyph } from '../primitives/Icon';
+import { TextScaleLimit } from '../primitives/Text';
 import { atTextScale } from '../theme/textScale';
 import { useTheme } from '../theme/useTheme';
 import { size, space } from '../tokens/metrics';
@@ -17,7 +18,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 export function TextField(props: TextFieldProps) {
   const { label, hideLabel, hint, error, icon, action, style, ...rest } = props;
-  const input = { maxFontSizeMultiplier: largeText.most, ...rest };
+  const input = { maxFontSizeMultiplier: use(TextScaleLimit) ?? largeText.most, ...rest };
   const { colors } = useTheme();
   const look = [
     useFieldBox(error),

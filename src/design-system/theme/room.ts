@@ -1,10 +1,12 @@
+import { use } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { TextScaleLimit } from '../primitives/Text';
 import { largeText } from '../tokens/typography';
 import { useTextScale } from './textScale';
 
-/** A width that suits ordinary text, grown to suit the person's. */
+/** A width that suits ordinary text, grown as much as the text in this place has. */
 export const useScaledWidth = (width: number): number =>
-  width * Math.min(largeText.most, Math.max(1, useTextScale()));
+  width * Math.min(use(TextScaleLimit) ?? largeText.most, Math.max(1, useTextScale()));
 
 /** Whether the window holds a layout that needs `width` with ordinary text. */
 export function useRoomFor(width: number): boolean {

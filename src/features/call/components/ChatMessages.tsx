@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Loaded } from '@/components';
-import { radius, space, Text, themedStyles } from '@/design-system';
+import { radius, space, Text, themedStyles, useScaledWidth } from '@/design-system';
 import type { ChatMessage } from '@/domain/call/chat';
 import type { OpenBoard } from '@/services/sync';
 import { useDateFormats } from '@/state/session';
@@ -44,7 +44,7 @@ export function ChatMessages({
       role="log"
       tabIndex={0}
       aria-label={t('chat.title')}
-      style={styles.list}
+      style={[styles.list, { height: useScaledWidth(240) }]}
       contentContainerStyle={styles.content}
       onLayout={showLatest}
       onContentSizeChange={showLatest}
@@ -67,7 +67,7 @@ export function ChatMessages({
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { height: 240, flexGrow: 0 },
+  list: { flexGrow: 0 },
   content: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm, paddingBottom: space.xs },
   empty: { marginVertical: 'auto', paddingHorizontal: space.lg },
   bubble: {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { fixedColors } from '@/design-system';
+import { fixedColors, largeText, TextScaleLimit } from '@/design-system';
 import { useScreenAwake } from '@/services/device/screenAwake';
 import type { OpenBoard } from '@/services/sync';
 import type { BoardExtension } from '../extension';
@@ -37,8 +37,10 @@ export function BoardEditor({ board, title, extensions, lessonId }: BoardEditorP
         onLayout={({ nativeEvent }) => editor.view.resize(nativeEvent.layout)}
       >
         {isFocused && <StatusBar style="dark" />}
-        <Canvas />
-        <Controls title={title} />
+        <TextScaleLimit value={largeText.pinned}>
+          <Canvas />
+          <Controls title={title} />
+        </TextScaleLimit>
       </View>
       {extensions.map((extension, place) => (
         <ExtensionHost key={place} extension={extension} place={place} lessonId={lessonId} />

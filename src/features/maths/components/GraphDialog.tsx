@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { FormDialog, FormText } from '@/components';
-import { Row, Stack, useShortWindow, useWideWindow } from '@/design-system';
+import { Row, Stack, useShortWindow, useSideways, useWideWindow } from '@/design-system';
 import { graphSchema, type GraphSource } from '@/domain/maths/source';
 import { AS_TYPED, useMathsForm, type MathsDialogProps } from '../hooks/useMathsForm';
 import { FigurePreview } from './FigurePreview';
 import { Halves } from './Halves';
 
 const PREVIEW_HEIGHT = { large: 380, small: 200 };
+/** Except on an upright phone, fields under the preview would be out of view. */
+const NARROWEST_HALF = 168;
 const AXES = [
   ['xFrom', 'xTo'],
   ['yFrom', 'yTo'],
@@ -16,10 +18,11 @@ export function GraphDialog({ initial, color, onSave, ...dialog }: MathsDialogPr
   const { t } = useTranslation('maths', { keyPrefix: 'graph' });
   const wide = useWideWindow();
   const short = useShortWindow();
+  const sideways = useSideways();
   const { form, preview } = useMathsForm(graphSchema, initial, onSave);
   return (
     <FormDialog title={t('title')} width="column" form={form} {...dialog}>
-      <Halves reversed>
+      <Halves reversed least={wide || sideways ? NARROWEST_HALF : undefined}>
         <FigurePreview
           preview={preview}
           quiet={Boolean(form.failure)}

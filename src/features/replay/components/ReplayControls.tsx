@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner, Select } from '@/components';
-import { Button, Row, Stack, Text } from '@/design-system';
+import { Button, Row, Stack, Text, useCell } from '@/design-system';
 import type { Timeline } from '@/domain/replay/timeline';
 import type { ExtensionProps } from '@/features/editor';
 import { useLiveDocument } from '@/services/api/hooks';
@@ -36,20 +36,21 @@ export function ReplayControls(props: ReplayControlsProps) {
   const rewinding = useRewind(board, editor, onClose);
   const { rewind } = player;
   const name = people.find(({ value }) => value === whose)?.label ?? '';
+  const field = useCell(120, 100);
 
   return (
     <>
       <ErrorBanner error={rewinding.error} />
       <Row wrap>
-        <Stack style={styles.transport}>
+        <Stack style={useCell(260)}>
           {player.steps.length > 0 ? (
             <Transport player={player} />
           ) : (
             <Text color="muted">{t('empty')}</Text>
           )}
         </Stack>
-        <Row wrap style={styles.choices}>
-          <Stack style={styles.field}>
+        <Row wrap style={useCell(340)}>
+          <Stack style={field}>
             <Select
               hideLabel
               label={t('whose')}
@@ -59,7 +60,7 @@ export function ReplayControls(props: ReplayControlsProps) {
             />
           </Stack>
           {hasEarlierSteps && (
-            <Stack style={styles.field}>
+            <Stack style={field}>
               <Select
                 hideLabel
                 label={t('span')}
@@ -85,9 +86,4 @@ export function ReplayControls(props: ReplayControlsProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  transport: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
-  choices: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
-  field: { flexGrow: 100, flexBasis: 120 },
-  action: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -41,8 +41,8 @@ export function useRewind(board: OpenBoard, editor: Editor, onDone: () => void) 
         ?.find((member) => member.uid === rewind.writerId && isPupil(member));
       const kind = rewind.writerId ? 'rewind' : 'restore';
       const agreed = await confirm({
-        title: t(`${kind}.title`, { name }),
-        message: pupil ? t('rewind.messageWithViewOnly', { name }) : t(`${kind}.message`),
+        title: t(`${kind}.title`),
+        message: t(pupil ? 'rewind.messageWithViewOnly' : `${kind}.message`, { name }),
         confirmLabel: t(`${kind}.confirm`),
       });
       if (!agreed) return;

@@ -24,6 +24,7 @@ export function ParticipantRow(props: ParticipantRowProps) {
   const isMe = uid === board.authorId;
   const isLeader = uid === leaderId;
   const facts = [
+    isMe && t('you'),
     t(`roles.${role}`),
     role !== 'teacher' && t(`scopes.${scope}`),
     followsMe && t('followsYou'),
@@ -31,7 +32,7 @@ export function ParticipantRow(props: ParticipantRowProps) {
 
   return (
     <ListRow
-      title={isMe ? t('you', { name }) : name}
+      title={name}
       subtitle={dotted(...facts)}
       leading={<Avatar name={name} tone={here ? 'positive' : 'neutral'} />}
       action={

@@ -28,10 +28,11 @@ export const replay = {
   },
   rewind: {
     action: 'Rewind to here',
-    title: 'Undo all that {{name}} did since this moment?',
-    message: 'Everyone else’s work stays. You can undo this.',
+    title: 'Rewind to this moment?',
+    message:
+      'All that {{name}} did since is taken back. Everyone else’s work stays. You can undo this.',
     messageWithViewOnly:
-      '{{name}} becomes view-only, and everyone else’s work stays. You can undo this.',
+      'All that {{name}} did since is taken back, and they become view-only. Everyone else’s work stays. You can undo this.',
     confirm: 'Rewind',
     done: '{{name}}’s changes are taken back.',
   },

@@ -3,7 +3,7 @@ export const together = {
   here_one: 'Only you are here',
   here_other: '{{count}} people are here',
   away: 'Not here now',
-  you: '{{name}} (you)',
+  you: 'You',
   roles: {
     teacher: 'Teacher',
     colleague: 'Colleague',

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { largeText, space, TextScaleLimit, useWideWindow } from '@/design-system';
+import { space, useWideWindow } from '@/design-system';
 import { useEditor } from '../../hooks/useEditor';
 import { Slot } from '../Extensions';
 import { BackToWork } from './BackToWork';
@@ -31,19 +31,17 @@ export function Controls({ title }: { title: string }) {
   };
 
   return (
-    <TextScaleLimit value={largeText.pinned}>
-      <View style={[styles.controls, useMargins()]}>
-        <TopBar title={title} />
-        <Banners />
-        <View style={styles.clear} onLayout={noteClearArea}>
-          <BackToWork />
-          <Slot name="overlay" />
-          <ToolOptions />
-        </View>
-        <SelectionBar />
-        <BottomBar />
+    <View style={[styles.controls, useMargins()]}>
+      <TopBar title={title} />
+      <Banners />
+      <View style={styles.clear} onLayout={noteClearArea}>
+        <BackToWork />
+        <Slot name="overlay" />
+        <ToolOptions />
       </View>
-    </TextScaleLimit>
+      <SelectionBar />
+      <BottomBar />
+    </View>
   );
 }
 

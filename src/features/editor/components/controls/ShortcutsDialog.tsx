@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Dialog } from '@/components';
-import { Badge, Row, space, Text } from '@/design-system';
+import { Badge, Row, space, Text, useCell } from '@/design-system';
 import { PASTE_KEYS, SHORTCUTS } from '../../input/shortcuts';
 
 const spaced = (keys: string) => keys.replace(/\+(?=.)/g, ' + ');
 
 export function ShortcutsDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('editor');
+  const cell = useCell(280);
   const rows = [
     ...SHORTCUTS.map(({ label, keys: [keys] }) => ({ label: t(label), keys: spaced(keys) })),
     { label: t('selection.paste'), keys: spaced(PASTE_KEYS) },
@@ -18,9 +19,9 @@ export function ShortcutsDialog({ onClose }: { onClose: () => void }) {
   ];
   return (
     <Dialog title={t('shortcuts.title')} width="column" onClose={onClose}>
-      <View role="list" tabIndex={0} style={styles.list}>
+      <View role="list" style={styles.list}>
         {rows.map(({ label, keys }) => (
-          <Row key={label} role="listitem" justify="space-between" style={styles.row}>
+          <Row key={label} role="listitem" justify="space-between" style={cell}>
             <Text variant="caption">{label}</Text>
             <Badge label={keys} />
           </Row>
@@ -35,5 +36,4 @@ export function ShortcutsDialog({ onClose }: { onClose: () => void }) {
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: space.huge },
-  row: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

@@ -3,8 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Refresh from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, Row, Text } from '@/design-system';
+import { Icon, Row, space, Text } from '@/design-system';
 import { useEditor } from '../../hooks/useEditor';
 
 const LOOKS = {
@@ -21,7 +22,7 @@ export function SyncState() {
   );
   const { icon, color } = LOOKS[state];
   return (
-    <Row gap="xs" testID="sync-state">
+    <Row gap="xs" testID="sync-state" style={styles.intoPadding}>
       <Icon glyph={icon} color={color} size={13} />
       <Text variant="tiny" color={color} numberOfLines={1}>
         {t(`sync.${state}`)}
@@ -29,3 +30,6 @@ export function SyncState() {
     </Row>
   );
 }
+
+// Beside End on a small phone, large text needs the padding of the title's pill too.
+const styles = StyleSheet.create({ intoPadding: { marginRight: -space.sm } });
