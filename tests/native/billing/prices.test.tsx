@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
 import { AppError } from '@/domain/errors';
+import { FormPackage } from '@/features/billing/components/FormPackage';
 import BalanceScreen from '@/features/billing/screens/BalanceScreen';
 import PackagesScreen from '@/features/billing/screens/PackagesScreen';
 import { liveTables, MARIA } from '../lessons/support';
@@ -65,6 +67,17 @@ test('a price that is typed back after a lost reply is saved', async () => {
   fireEvent.changeText(amount, '40');
   await press('Save');
   expect(await sent()).toMatchObject({ amountMinor: 4000 });
+});
+
+test('a package that is added from another form waits for the practice’s currency', async () => {
+  const Subject = () => <FormPackage form={useForm()} name="packageId" label="Package" />;
+  const watchList = jest.fn(() => () => {});
+  renderInApp(Subject, { services: { database: { watchList } }, session: MARIA });
+  expect(screen.getByRole('button', { name: 'New package' })).toBeDisabled();
+
+  act(() => watchList.mock.lastCall[1].next({ data: [standard], fromCache: false }));
+  fireEvent.press(await screen.findByRole('button', { name: 'New package', disabled: false }));
+  expect(await screen.findByRole('button', { name: /^Currency: GBP/ })).toBeTruthy();
 });
 
 test.each([

@@ -6,7 +6,7 @@ import { FormSelect, type SchemaForm } from '@/components';
 import { Button, Row, Stack } from '@/design-system';
 import { isAdmin } from '@/domain/organisation/staff';
 import { useStaff } from '@/state/session';
-import { usePackageChoices } from '../hooks/usePackages';
+import { usePackageChoices, useUsualCurrency } from '../hooks/usePackages';
 import { PackageDialog } from './PackageDialog';
 
 interface FormPackageProps<Values extends FieldValues> {
@@ -23,6 +23,7 @@ export function FormPackage<Values extends FieldValues>(props: FormPackageProps<
   const { field } = useController({ control: props.form.control, name: props.name });
   const [held] = useState(field.value);
   const choices = usePackageChoices(held);
+  const usualCurrency = useUsualCurrency().data;
   const [creating, setCreating] = useState(false);
   const price = choices.find(({ value }) => value === field.value)?.description;
   if (!isAdmin(useStaff())) return null;
@@ -35,6 +36,7 @@ export function FormPackage<Values extends FieldValues>(props: FormPackageProps<
           variant="quiet"
           icon={Plus}
           label={t('packages.add')}
+          disabled={!usualCurrency}
           onPress={() => setCreating(true)}
         />
       </Row>
