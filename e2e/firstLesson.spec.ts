@@ -16,6 +16,7 @@ test('a new tutor follows Home from signing up to a first lesson, taught and bil
   await button(tutor, 'Add your first student').click();
   await field(tutor, 'Name').fill('Leo Okafor');
   await button(tutor, 'New package').click();
+  await expect(field(tutor, 'Package name')).toBeFocused();
   await field(tutor, 'Package name').fill('Standard');
   await tutor.getByRole('radio', { name: 'Per lesson' }).click();
   await field(tutor, 'Rate').fill('35,50');

@@ -2,7 +2,7 @@ import { createPerson } from '../dev/node/client';
 import { addPackage, teachLesson } from '../tests/support/billing';
 import { addStudent } from '../tests/support/people';
 import { devTools } from './support/board';
-import { button, expect, field, shown, test } from './support/test';
+import { button, choose, expect, field, shown, tab, test } from './support/test';
 
 /** Runs in the page: the words and amounts that are split between two lines. */
 function brokenWords() {
@@ -41,6 +41,13 @@ test('Enter in a date submits its form', async ({ device }) => {
   await field(page, 'Amount').fill('30');
   await field(page, 'Date').press('Enter');
   await expect(page.getByText(/30\.00 recorded/)).toBeVisible();
+
+  await tab(page, 'Balances').click();
+  await page.getByRole('button', { name: 'Export' }).click();
+  await choose(page, 'Period', 'Choose dates');
+  const download = page.waitForEvent('download');
+  await field(page, 'Last day').press('Enter');
+  expect((await download).suggestedFilename()).toMatch(/^Transactions.*\.csv$/);
 });
 
 test('the theme follows the device while the screen is being redrawn', async ({ device }) => {
@@ -53,4 +60,21 @@ test('the theme follows the device while the screen is being redrawn', async ({ 
       colorScheme === 'dark' ? 'rgb(238, 243, 240)' : 'rgb(31, 43, 42)',
     );
   }
+});
+
+test('a form that a menu opens takes the keyboard, and Enter picks the only match', async ({
+  device,
+}) => {
+  const page = await device({ as: await createPerson('teacher'), path: '/students' });
+  await button(page, 'More actions for Students & Parents').click();
+  await button(page, 'Add parent').click();
+  await expect(field(page, 'Name')).toBeFocused();
+  await button(page, 'Close').click();
+
+  await button(page, 'Add student').click();
+  await page.getByRole('button', { name: 'Time zone:' }).click();
+  await field(page, 'Search').fill('Tokyo');
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(1);
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Time zone: Asia/Tokyo')).toBeFocused();
 });

@@ -15,6 +15,7 @@ export { Section } from './components/Section';
 export { Segmented, type Choice } from './components/Segmented';
 export { SwitchRow } from './components/SwitchRow';
 export { TextField, type TextFieldProps } from './components/TextField';
+export { MayTakeFocus } from './components/useAutoFocus';
 export type { Tone } from './components/tones';
 export { Icon, type Glyph } from './primitives/Icon';
 export { Row, Stack } from './primitives/Stack';

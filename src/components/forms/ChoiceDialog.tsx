@@ -3,7 +3,8 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Icon, ListRow, Stack, Text, type Choice } from '@/design-system';
+import { Platform } from 'react-native';
+import { Button, Icon, ListRow, Stack, Text, useWideWindow, type Choice } from '@/design-system';
 import { matchesSearch } from '@/domain/search';
 import { Dialog } from '../overlays/Dialog';
 import { ShowMore } from '../paging/ShowMore';
@@ -32,13 +33,27 @@ export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Valu
   const [search, setSearch] = useState('');
   const found = choices.filter((choice) => matchesSearch(search, choice.label, choice.description));
   const page = usePagedRows(found, PAGE);
+  // Elsewhere a keyboard would rise over the choices.
+  const atDesk = useWideWindow() && Platform.OS === 'web';
+
+  function pickOnlyMatch() {
+    const [match, ...others] = found;
+    if (match && others.length === 0) onPick(match.value);
+  }
 
   return (
     <Dialog
       title={title}
       onClose={onClose}
       header={
-        choices.length >= SEARCHABLE_FROM && <SearchField value={search} onChangeText={setSearch} />
+        choices.length >= SEARCHABLE_FROM && (
+          <SearchField
+            value={search}
+            onChangeText={setSearch}
+            onSubmitEditing={pickOnlyMatch}
+            autoFocus={atDesk}
+          />
+        )
       }
       footer={multiple && <Button label={t('done')} onPress={onClose} />}
     >

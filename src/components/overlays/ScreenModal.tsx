@@ -9,7 +9,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
-import { TextScaleLimit } from '@/design-system';
+import { MayTakeFocus, TextScaleLimit } from '@/design-system';
 import { afterModalCloses } from '@/services/device/afterModalCloses';
 
 export interface ScreenModalProps {
@@ -57,6 +57,7 @@ function useCovers() {
 /** A clear layer over the whole screen, which holds the focus and answers Escape and Back. */
 export function ScreenModal({ title, onClose, children }: ScreenModalProps) {
   const [innerQueue] = useState(createQueue);
+  const [mayTakeFocus, setMayTakeFocus] = useState(Platform.OS !== 'web');
   const [covers, countCovers] = useCovers();
   useLayoutEffect(() => {
     // Android says nothing of a keyboard that is up already, so no room would be made for it.
@@ -72,11 +73,14 @@ export function ScreenModal({ title, onClose, children }: ScreenModalProps) {
       aria-label={title}
       // A phone reads out only its top modal, which is inside this one.
       aria-hidden={Platform.OS === 'web' && covers > 0}
+      onShow={() => setMayTakeFocus(true)}
       onRequestClose={onClose}
     >
       <QueueContext value={innerQueue}>
         <CoversContext value={countCovers}>
-          <TextScaleLimit value={undefined}>{children}</TextScaleLimit>
+          <TextScaleLimit value={undefined}>
+            <MayTakeFocus value={mayTakeFocus}>{children}</MayTakeFocus>
+          </TextScaleLimit>
         </CoversContext>
       </QueueContext>
     </Modal>

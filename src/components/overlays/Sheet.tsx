@@ -40,15 +40,19 @@ export interface SheetProps {
 }
 
 /** A rule above the footer shows that there is more to scroll to. */
-function ScrollingBody({ footer, children }: SheetProps) {
+function ScrollingBody({ header, footer, children }: SheetProps) {
   const styles = useStyles();
   const [room, setRoom] = useState(Infinity);
   const [needed, setNeeded] = useState(0);
+  const [mostNeeded, setMostNeeded] = useState(0);
+  if (needed > mostNeeded) setMostNeeded(needed);
+  // A search in the header stays where it is while its results dwindle.
+  const steady = Boolean(header) && needed < mostNeeded && { height: mostNeeded };
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       tabIndex={needed > room ? 0 : undefined}
-      style={[styles.body, Boolean(footer) && needed > room && styles.cutOff]}
+      style={[styles.body, steady, Boolean(footer) && needed > room && styles.cutOff]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       onContentSizeChange={(_, height) => setNeeded(height)}
     >

@@ -8,16 +8,20 @@ import { size, space } from '../tokens/metrics';
 import { largeText, typography } from '../tokens/typography';
 import { IconButton, type ButtonProps } from './Button';
 import { Field, useFieldBox, type FieldProps } from './Field';
+import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** Marks the field as wrong, and leaves the words to a wider `Field` around it. */
+  hideError?: boolean;
   icon?: Glyph;
   /** A button inside the field's end, such as "Show password". */
   action?: ButtonProps & { icon: Glyph };
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, hint, error, icon, action, style, ...rest } = props;
+  const { label, hideLabel, hint, error, hideError, icon, action, style, ...rest } = props;
+  const focus = useAutoFocus(props.ref, props.autoFocus);
   const input = { maxFontSizeMultiplier: use(TextScaleLimit) ?? largeText.most, ...rest };
   const { colors } = useTheme();
   const look = [
@@ -30,7 +34,7 @@ export function TextField(props: TextFieldProps) {
     style,
   ];
   return (
-    <Field {...{ label, hideLabel, hint, error }}>
+    <Field {...{ label, hideLabel, hint }} error={hideError ? undefined : error}>
       <View style={styles.frame}>
         <TextInput
           aria-label={label}
@@ -38,6 +42,7 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={colors.muted}
           style={atTextScale(look, input)}
           {...input}
+          {...focus}
         />
         {icon && (
           <View style={styles.icon}>

@@ -6,7 +6,7 @@ export { EndLessonDialog } from './components/EndLessonDialog';
 export { EntryRow } from './components/EntryRow';
 export { ExportButton } from './components/ExportButton';
 export { Figures } from './components/Figures';
-export { CURRENCY_CHOICES } from './components/FormAmount';
+export { currencyChoices } from './components/FormAmount';
 export { FormPackage } from './components/FormPackage';
 export { LessonBilling } from './components/LessonBilling';
 export { PeriodFields } from './components/PeriodFields';

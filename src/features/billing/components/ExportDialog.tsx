@@ -19,6 +19,10 @@ export function ExportDialog({ onClose }: { onClose: () => void }) {
     onSuccess: onClose,
   });
 
+  function submit() {
+    if (choice.valid && !exporting.isPending) exporting.mutate();
+  }
+
   return (
     <Dialog
       title={t('balances.exportTitle')}
@@ -30,12 +34,12 @@ export function ExportDialog({ onClose }: { onClose: () => void }) {
             label={t('exportCsv')}
             disabled={!choice.valid}
             busy={exporting.isPending}
-            onPress={() => exporting.mutate()}
+            onPress={submit}
           />
         </>
       }
     >
-      <PeriodFields choice={choice} />
+      <PeriodFields choice={choice} onSubmit={submit} />
     </Dialog>
   );
 }

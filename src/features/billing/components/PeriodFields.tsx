@@ -8,8 +8,14 @@ import type { PeriodChoice } from '../hooks/usePeriod';
 
 const CHOICES = [...(Object.keys(PERIOD_PRESETS) as PeriodPreset[]), 'custom' as const];
 
-/** Picks a period. Other filters go in as `children`, and share its rows. */
-export function PeriodFields({ choice, children }: { choice: PeriodChoice; children?: ReactNode }) {
+interface PeriodFieldsProps {
+  choice: PeriodChoice;
+  onSubmit?: () => void;
+  /** Other filters, which share its rows. */
+  children?: ReactNode;
+}
+
+export function PeriodFields({ choice, onSubmit, children }: PeriodFieldsProps) {
   const { t } = useTranslation('billing');
   const { typed } = choice;
   const cell = useCell(168);
@@ -23,6 +29,7 @@ export function PeriodFields({ choice, children }: { choice: PeriodChoice; child
         error={describeFieldError(issues?.find(({ path }) => path[0] === end)?.message)}
         value={typed[end]}
         onChange={(date) => choice.type({ ...typed, [end]: date })}
+        onSubmit={onSubmit}
       />
     </Stack>
   ));

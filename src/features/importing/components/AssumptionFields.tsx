@@ -3,7 +3,7 @@ import { Select } from '@/components';
 import { Field, Row, Segmented, Stack, useCell } from '@/design-system';
 import { basisSchema } from '@/domain/billing/ratePackage';
 import type { Assumptions } from '@/domain/importing/readRow';
-import { CURRENCY_CHOICES } from '@/features/billing';
+import { currencyChoices } from '@/features/billing';
 
 interface AssumptionFieldsProps {
   assumed: Assumptions;
@@ -18,7 +18,7 @@ export function AssumptionFields({ assumed, onChange }: AssumptionFieldsProps) {
       <Stack style={cell}>
         <Select
           label={t('assumed.currency')}
-          choices={CURRENCY_CHOICES}
+          choices={currencyChoices(assumed.currency)}
           value={assumed.currency}
           onChange={(currency) => onChange({ ...assumed, currency })}
         />
