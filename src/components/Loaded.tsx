@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppError, hasCode } from '@/domain/errors';
@@ -34,6 +35,9 @@ export function allOf<Queries extends Record<string, Loadable<unknown>>>(
 
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
+  if (hasCode(error, 'notFound')) {
+    return <EmptyState icon={SearchX} title={t('missing.title')} message={t('missing.message')} />;
+  }
   return (
     <EmptyState
       icon={hasCode(error, 'offline') ? CloudOff : CircleAlert}

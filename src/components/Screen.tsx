@@ -20,11 +20,13 @@ interface ScreenProps extends ScreenHeaderProps {
   width?: 'column' | 'wideColumn';
   /** False when the content fills the screen and scrolls itself. */
   scroll?: boolean;
+  /** All that it shows is on the device, so being offline calls for no warning. */
+  onDevice?: boolean;
   children: ReactNode;
 }
 
 export function Screen(props: ScreenProps) {
-  const { footer, width = 'column', scroll = true, children, ...header } = props;
+  const { footer, width = 'column', scroll = true, onDevice, children, ...header } = props;
   const { title } = header;
   const styles = useStyles();
   const wide = useWideWindow();
@@ -41,7 +43,7 @@ export function Screen(props: ScreenProps) {
         <TextScaleLimit value={largeText.pinned}>
           <Stack style={[column, styles.header, wide && styles.wideHeader]}>
             <ScreenHeader {...header} isTab={isTab} />
-            <OfflineBanner />
+            {!onDevice && <OfflineBanner />}
           </Stack>
         </TextScaleLimit>
         {scroll ? (

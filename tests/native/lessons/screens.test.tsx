@@ -74,7 +74,7 @@ test('an edit sends only what was changed', async () => {
 test('Lesson Detail asks before it cancels', async () => {
   const expectSent = show(LessonScreen);
   fireEvent.press(await find('Cancel lesson'));
-  await screen.findByText('Cancel Maths?');
+  await screen.findByText('Cancel “Maths”?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Cancel lesson' }).at(-1));
   await expectSent({ practiceId: 'practice', lessonIds: ['maths'] });
 });
@@ -82,7 +82,7 @@ test('Lesson Detail asks before it cancels', async () => {
 test('Start asks first when the lesson is days away', async () => {
   const expectSent = show(LessonScreen, { startAt: new Date('2100-01-01') });
   fireEvent.press(await find('Start'));
-  await screen.findByText('Start Maths now?');
+  await screen.findByText('Start “Maths” now?');
   fireEvent.press(await find('Start now'));
   await expectSent({ lessonId: 'maths' });
 });

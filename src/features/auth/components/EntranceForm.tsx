@@ -5,6 +5,9 @@ import { Heading, IconButton, Row, Stack, Text } from '@/design-system';
 import { Brand } from './Brand';
 import { EntranceLayout } from './EntranceLayout';
 
+/** A longer title holds someone's name, and is set smaller so that the form stays in view. */
+const LONGEST_DISPLAY_TITLE = 32;
+
 interface EntranceFormProps {
   title: string;
   intro?: string;
@@ -24,7 +27,7 @@ export function EntranceForm({ title, intro, onBack, children }: EntranceFormPro
         <Brand />
       </Row>
       <Stack gap="xs">
-        <Heading level={1} variant="display">
+        <Heading level={1} variant={title.length > LONGEST_DISPLAY_TITLE ? 'title' : 'display'}>
           {title}
         </Heading>
         {intro ? <Text color="muted">{intro}</Text> : null}

@@ -9,14 +9,14 @@ export type Redeem = (choices?: Omit<z.input<typeof redeemLink.input>, 'code'>) 
 
 export function useLinkPreview(code: string) {
   const { server } = useServices();
+  // A change of account empties the cache, and by then the link reads as used.
+  const [first, setFirst] = useState<z.output<typeof previewLink.output>>();
   const { data, error, refetch } = useQuery({
     queryKey: ['emailLink', code],
     queryFn: () => inTime(server.call(previewLink, { code })),
-    staleTime: Infinity,
+    enabled: !first,
     gcTime: 0,
   });
-  // A change of account empties the cache, and by then the link reads as used.
-  const [first, setFirst] = useState(data);
   if (data && !first) setFirst(data);
   return { data: first, error, refetch };
 }

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { HeaderButton, LoadFailure, MenuButton, Screen } from '@/components';
 import { useToday } from '@/components/useNow';
 import { useWideWindow } from '@/design-system';
@@ -85,7 +86,9 @@ export default function CalendarScreen() {
         {...{ period, filter }}
       />
       {days.error ? (
-        <LoadFailure error={days.error} onRetry={days.refetch} />
+        <ScrollView>
+          <LoadFailure error={days.error} onRetry={days.refetch} />
+        </ScrollView>
       ) : (
         <PeriodView onChange={setPeriod} {...{ period, weeks, days, teacherId, swipe }} />
       )}

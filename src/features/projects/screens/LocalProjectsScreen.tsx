@@ -50,6 +50,7 @@ export default function LocalProjectsScreen({ navigation }: ScreenProps<'LocalPr
       title={t('projects.title')}
       subtitle={t('projects.subtitle')}
       width="wideColumn"
+      onDevice
       actions={
         <>
           <HeaderButton

@@ -53,8 +53,8 @@ export function FigureDialog({ place, currency, onClose }: FigureDialogProps) {
     <Dialog
       title={dotted(
         t(`figures.${figure}`),
-        teacherId && nameOf(teacherId),
         ledgerDate(month, 'month'),
+        teacherId && nameOf(teacherId),
       )}
       onClose={onClose}
     >

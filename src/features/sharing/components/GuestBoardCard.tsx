@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Presentation from 'lucide-react-native/icons/presentation';
 import { useTranslation } from 'react-i18next';
+import { ButtonGroup } from '@/components';
 import { Avatar, Button, Card, Heading, Row, Stack, Text } from '@/design-system';
 import { useGuestBoard } from '../hooks/useGuestBoard';
 
@@ -20,17 +21,15 @@ export function GuestBoardCard({ guest }: { guest: { uid: string; boardId: strin
           </Text>
         </Stack>
       </Row>
-      <Row>
-        <Stack grow>
-          <Button label={t('returning.open')} onPress={open} />
-        </Stack>
+      <ButtonGroup>
+        <Button label={t('returning.open')} onPress={open} />
         <Button
           variant="quietDanger"
           label={t('returning.leave')}
           busy={isLeaving}
           onPress={leave}
         />
-      </Row>
+      </ButtonGroup>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
+import Presentation from 'lucide-react-native/icons/presentation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, SearchField } from '@/components';
-import { Text } from '@/design-system';
+import { Dialog, EmptyState, SearchField } from '@/components';
 import type { Board } from '@/domain/sharing/board';
 import { BoardCard, BoardResults, useMyBoards } from '@/features/boards';
 
@@ -9,11 +9,12 @@ const PAGE = 12;
 
 interface ChooseBoardDialogProps {
   onChoose: (board: Board) => void;
+  onStartBlank: () => void;
   onClose: () => void;
 }
 
-export function ChooseBoardDialog({ onChoose, onClose }: ChooseBoardDialogProps) {
-  const { t } = useTranslation(['library', 'common']);
+export function ChooseBoardDialog({ onChoose, onStartBlank, onClose }: ChooseBoardDialogProps) {
+  const { t } = useTranslation('library');
   const [search, setSearch] = useState('');
   const list = useMyBoards(PAGE, search);
   return (
@@ -21,9 +22,29 @@ export function ChooseBoardDialog({ onChoose, onClose }: ChooseBoardDialogProps)
       title={t('templates.chooseBoard')}
       width="column"
       onClose={onClose}
-      header={<SearchField label={t('boards.search')} value={search} onChangeText={setSearch} />}
+      header={
+        (search !== '' || list.searching || list.data?.length !== 0) && (
+          <SearchField label={t('boards.search')} value={search} onChangeText={setSearch} />
+        )
+      }
     >
-      <BoardResults list={list} empty={<Text color="muted">{t('common:noChoices')}</Text>}>
+      <BoardResults
+        list={list}
+        empty={
+          <EmptyState
+            icon={Presentation}
+            title={t('boards.emptyTitle')}
+            message={t('templates.noBoards')}
+            action={{
+              label: t('templates.startBlank'),
+              onPress: () => {
+                onClose();
+                onStartBlank();
+              },
+            }}
+          />
+        }
+      >
         {(board) => (
           <BoardCard
             board={board}

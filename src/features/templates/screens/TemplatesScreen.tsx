@@ -18,13 +18,14 @@ export default function TemplatesScreen() {
   const actions = useBoardActions();
   const create = { icon: Plus, label: t('templates.create'), onPress: () => setChoosing('start') };
   const stopChoosing = () => setChoosing(null);
+  const startBlank = () => actions.create('template');
 
   const starts = [
     {
       label: t('templates.blank'),
       description: t('templates.blankHint'),
       icon: File,
-      onPress: () => actions.create('template'),
+      onPress: startBlank,
     },
     {
       label: t('templates.fromBoard'),
@@ -56,7 +57,11 @@ export default function TemplatesScreen() {
         <Menu title={t('templates.create')} items={starts} onClose={stopChoosing} />
       )}
       {choosing === 'board' && (
-        <ChooseBoardDialog onChoose={actions.saveAsTemplate} onClose={stopChoosing} />
+        <ChooseBoardDialog
+          onChoose={actions.saveAsTemplate}
+          onStartBlank={startBlank}
+          onClose={stopChoosing}
+        />
       )}
       {actions.dialog}
     </Screen>

@@ -24,6 +24,10 @@ export const common = {
   noChoices: 'There is nothing to choose from yet.',
   offline: 'You’re offline. What you see may be out of date.',
   loadFailed: 'This couldn’t be loaded',
+  missing: {
+    title: 'This isn’t here',
+    message: 'It was deleted, or the link is wrong.',
+  },
   crashed: {
     title: 'This screen stopped working',
     message: 'Your work is saved. Check your connection, then try again.',

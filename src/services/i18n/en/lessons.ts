@@ -65,7 +65,7 @@ export const lessons = {
   },
 
   early: {
-    title: 'Start {{title}} now?',
+    title: 'Start “{{title}}” now?',
     message:
       'It is booked for {{day}} at {{time}}. Starting it now takes the place of that booking.',
     confirm: 'Start now',
@@ -99,7 +99,7 @@ export const lessons = {
   },
 
   cancel: {
-    title: 'Cancel {{title}}?',
+    title: 'Cancel “{{title}}”?',
     message: 'Nothing is charged. Families who have a login are told by e-mail.',
     confirmMany: 'Cancel {{count}} lessons',
     keep: 'Keep it',

@@ -83,6 +83,8 @@ export const library = {
     fromBoard: 'From a board',
     fromBoardHint: 'Copy one of your boards as it is now',
     chooseBoard: 'Choose a board',
+    noBoards: 'Once you have drawn on a board, you can copy it from here.',
+    startBlank: 'Start a blank template',
     schedule: 'Schedule a lesson',
     share: 'Share with the team',
     shareHint: 'Your teachers can use and copy it, but not change it',
