@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import LocalProjectsScreen from '@/features/projects/screens/LocalProjectsScreen';
+import { deleteProject } from '@/services/projects/deleteProject';
 import { addProject, listProjects } from '@/services/projects/projectList';
+import { wait } from '@/services/wait';
 import { press } from '../press';
 import { renderInApp } from '../render';
 
@@ -25,3 +27,22 @@ test('a project is renamed, and deleted only after a question', async () => {
   expect(services.boards.forget).toHaveBeenCalledWith({ kind: 'project', id: 'first' });
   expect(services.media.removeProject).toHaveBeenCalledWith('first');
 });
+
+test.each([
+  ['uploading', ['deleteBoard']],
+  ['listed', []],
+])(
+  'deleting a project that never heard its upload finish, with its board %s, calls %j',
+  async (listing, expected) => {
+    const services = {
+      boards: { forget: jest.fn() },
+      media: { removeProject: jest.fn() },
+      database: { get: async () => ({ listing }) },
+      server: { call: jest.fn(async () => null) },
+    };
+    const uploads = { ana: { boardId: 'board', sentUpTo: null } };
+    await deleteProject(services, { id: 'first', uploads }, 'ana');
+    await wait(0);
+    expect(services.server.call.mock.calls.map(([{ name }]) => name)).toEqual(expected);
+  },
+);
