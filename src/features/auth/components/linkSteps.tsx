@@ -6,6 +6,7 @@ import type { LinkPreview } from '@/domain/accounts/contracts';
 import { credentials } from '@/domain/accounts/credentials';
 import { profileChoices } from '@/domain/accounts/profile';
 import { useServices } from '@/services/context';
+import { useAskingGuestFirst } from '@/state/guestBoard';
 import type { Redeem } from '../hooks/useEmailLink';
 import { blankProfile } from '../hooks/useSignUpForm';
 import { inTime } from '../inTime';
@@ -19,7 +20,8 @@ export interface LinkStepProps {
 /** Mail scanners open links, so even with nothing to ask, a link waits for a tap. */
 export function TapStep({ link, redeem }: LinkStepProps) {
   const { t } = useTranslation('accounts');
-  const tap = useMutation({ mutationFn: () => redeem() });
+  const askingGuestFirst = useAskingGuestFirst();
+  const tap = useMutation({ mutationFn: () => askingGuestFirst(redeem) });
   return (
     <>
       <ErrorBanner error={tap.error} />
@@ -34,10 +36,11 @@ export function TapStep({ link, redeem }: LinkStepProps) {
 
 export function NewAccountStep({ link, redeem, disown }: LinkStepProps & { disown?: boolean }) {
   const { t } = useTranslation('accounts');
+  const askingGuestFirst = useAskingGuestFirst();
   const form = useSchemaForm(
     profileChoices,
     { ...blankProfile(), ...link.suggested },
-    (newProfile) => redeem({ newProfile, disown }),
+    (newProfile) => askingGuestFirst(() => redeem({ newProfile, disown })),
   );
   return (
     <>
@@ -57,11 +60,14 @@ export function NewAccountStep({ link, redeem, disown }: LinkStepProps & { disow
 export function ProveStep({ link, redeem }: LinkStepProps) {
   const { t } = useTranslation('accounts');
   const { auth } = useServices();
-  const form = useSchemaForm(credentials, { email: link.email, password: '' }, async (typed) => {
-    await inTime(auth.signIn(typed));
-    await redeem();
-  });
-  const reclaim = useMutation({ mutationFn: () => redeem() });
+  const askingGuestFirst = useAskingGuestFirst();
+  const form = useSchemaForm(credentials, { email: link.email, password: '' }, (typed) =>
+    askingGuestFirst(async () => {
+      await inTime(auth.signIn(typed));
+      await redeem();
+    }),
+  );
+  const reclaim = useMutation({ mutationFn: () => askingGuestFirst(redeem) });
   return (
     <>
       <Text>{t('link.unconfirmed')}</Text>

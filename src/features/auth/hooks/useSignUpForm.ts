@@ -4,6 +4,7 @@ import { credentials, newPassword, type Credentials } from '@/domain/accounts/cr
 import { profileChoices, type ProfileChoices } from '@/domain/accounts/profile';
 import { useServices } from '@/services/context';
 import { deviceTimeZone } from '@/services/device/locale';
+import { useAskingGuestFirst } from '@/state/guestBoard';
 import { useSession } from '@/state/session';
 import { showError } from '@/state/toast';
 import { inTime } from '../inTime';
@@ -19,6 +20,7 @@ export const blankProfile = (): ProfileChoices => ({
 export function useSignUpForm() {
   const { auth, server } = useServices();
   const session = useSession();
+  const askingGuestFirst = useAskingGuestFirst();
 
   async function signUp({ email, password, ...choices }: Credentials & ProfileChoices) {
     const gotHalfway = session.status === 'newcomer' && session.email === email;
@@ -28,6 +30,6 @@ export function useSignUpForm() {
   }
 
   return useSchemaForm(signUpSchema, { ...blankProfile(), email: '', password: '' }, (values) =>
-    inTime(signUp(values)),
+    askingGuestFirst(() => inTime(signUp(values))),
   );
 }

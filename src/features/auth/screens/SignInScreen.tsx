@@ -4,6 +4,7 @@ import { useGoBack, useSchemaForm } from '@/components';
 import { Button, Row, Stack } from '@/design-system';
 import { credentials } from '@/domain/accounts/credentials';
 import { useServices } from '@/services/context';
+import { useAskingGuestFirst } from '@/state/guestBoard';
 import { EntranceFailure } from '../components/EntranceFailure';
 import { EntranceForm } from '../components/EntranceForm';
 import { EmailField, PasswordField } from '../components/fields';
@@ -17,9 +18,10 @@ export default function SignInScreen() {
   const { auth } = useServices();
   const goBack = useGoBack();
   const link = useLinkRequest();
+  const askingGuestFirst = useAskingGuestFirst();
   const form = useSchemaForm(credentials, { email: '', password: '' }, (typed) => {
     link.reset();
-    return inTime(auth.signIn(typed));
+    return askingGuestFirst(() => inTime(auth.signIn(typed)));
   });
 
   const sendsLink = (purpose: 'signIn' | 'reset') => ({

@@ -6,6 +6,7 @@ import type { RootParams, ScreenProps } from '@/navigation';
 import { useLiveDocument } from '@/services/api/hooks';
 import { membershipOf } from '@/services/api/sharing.api';
 import { useServices } from '@/services/context';
+import { useAskingGuestFirst } from '@/state/guestBoard';
 import { useSession } from '@/state/session';
 
 /** The Board route exists only once the session is the new guest's, so this waits for that. */
@@ -24,6 +25,7 @@ function useOpenWhenAdmitted(joined: RootParams['Board'] | null): void {
 export function useJoinForm(linkedCode = '') {
   const { server, auth } = useServices();
   const session = useSession();
+  const askingGuestFirst = useAskingGuestFirst();
   const [joined, setJoined] = useState<RootParams['Board'] | null>(null);
   useOpenWhenAdmitted(joined);
 
@@ -32,8 +34,12 @@ export function useJoinForm(linkedCode = '') {
     { code: linkedCode, displayName: '' },
     async (input) => {
       const { boardId, lessonId, token } = await server.call(joinWithCode, input);
-      if (token) await auth.signInWithToken(token);
-      setJoined(lessonId ? { boardId, lessonId } : { boardId });
+      async function enter() {
+        if (token) await auth.signInWithToken(token);
+        setJoined(lessonId ? { boardId, lessonId } : { boardId });
+      }
+      const isSameGuest = session.status === 'guest' && session.boardId === boardId;
+      await (isSameGuest ? enter() : askingGuestFirst(enter));
     },
   );
 
