@@ -1,3 +1,4 @@
+import { deleteBoard } from '@/domain/library/contracts';
 import { setScope } from '@/domain/sharing/contracts';
 import { roomPath } from '@/domain/sharing/seats';
 import { MINUTE_MS } from '@/domain/time';
@@ -6,6 +7,7 @@ import { adminDb } from '../dev/node/admin';
 import { createPerson } from '../dev/node/client';
 import { strokeElement } from '../tests/support/board';
 import { createBoardFor, createGuest, liveElementsOn, packNow } from '../tests/support/boards';
+import { sidewaysPhoto } from '../tests/support/sampleDocuments';
 import {
   boardReady,
   devTools,
@@ -18,6 +20,7 @@ import {
   waitForSaved,
 } from './support/board';
 import { signInAs } from './support/devices';
+import { chooseFile, picture } from './support/documents';
 import { card, importBoard } from './support/library';
 import { button, expect, test } from './support/test';
 
@@ -125,6 +128,31 @@ test('faults: refused work stays on the device, and can become a local project',
   await expect(page.getByText('Fractions (my copy)')).toBeVisible();
   await inkAt(page, 300);
   await serverHas(boardId, 0);
+});
+
+test('faults: Home leads to unsent work on a deleted board, and its copy has the photo', async ({
+  device,
+}) => {
+  const { teacher, boardId, page } = await teacherAtBoard(device);
+  await cutNetwork(page);
+  await drawAt(page, 200);
+  await chooseFile(page, 'homework.jpg', await sidewaysPhoto());
+  await expect(picture(page, 'Image')).toBeVisible();
+  await button(page, 'Back').click();
+  await teacher.call(deleteBoard, { boardId });
+
+  await restoreNetwork(page);
+  const warning = page.getByRole('alert').filter({ hasText: 'didn’t accept some of your changes' });
+  await button(warning, 'Review').click();
+  await button(page, 'Save as a local project').click();
+  await button(page, 'Open').click();
+  await expect(picture(page, 'Image')).toBeVisible();
+  await inkAt(page, 200);
+
+  await button(page, 'Back').click();
+  await button(page, 'Leave the board').click();
+  await expect(page).toHaveTitle(/Home/);
+  await expect(warning).toBeHidden();
 });
 
 test('faults: a full device shows a lasting warning, and saves once there is room', async ({

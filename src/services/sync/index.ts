@@ -6,6 +6,9 @@ import type { BoardService } from './openBoard';
 
 export type * from './openBoard';
 
+export const boardsWithQueuedEdits = async (uid: string): Promise<string[]> =>
+  namesUnder(queuesFolder(uid), await AsyncStorage.getAllKeys());
+
 /** The engine loads with the first board, or at once for an account that has edits to send. */
 export function createBoardService(backend: Backend): BoardService {
   const engine = loadOnce(() =>
@@ -13,7 +16,7 @@ export function createBoardService(backend: Backend): BoardService {
   );
 
   async function sendWaitingEdits(uid: string) {
-    if (namesUnder(queuesFolder(uid), await AsyncStorage.getAllKeys()).length > 0) await engine();
+    if ((await boardsWithQueuedEdits(uid)).length > 0) await engine();
   }
 
   backend.auth.onAuthStateChanged((user) => {

@@ -6,6 +6,7 @@ import { HeaderButton, Screen } from '@/components';
 import { useNow } from '@/components/useNow';
 import { ConfirmAddressBanner } from '@/features/auth';
 import { PracticeSwitcher } from '@/features/organisation';
+import { RefusedWorkBanner } from '@/features/sharing';
 import { useAccount, useDateFormats } from '@/state/session';
 import { StudentHome } from '../components/StudentHome';
 import { TeacherHome } from '../components/TeacherHome';
@@ -25,6 +26,7 @@ export default function HomeScreen() {
       width="wideColumn"
       actions={<HeaderButton variant="secondary" {...action} />}
     >
+      <RefusedWorkBanner />
       <ConfirmAddressBanner />
       <PracticeSwitcher />
       {staff ? <TeacherHome /> : <StudentHome />}

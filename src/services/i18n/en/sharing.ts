@@ -17,7 +17,7 @@ export const sharing = {
     subtitle: 'You joined this board as a guest.',
     open: 'Back to the board',
     leave: 'Leave',
-    question: 'Leave this board?',
+    question: 'Leave the board that you joined?',
     message: 'Your work stays on the board. You will need a code to come back.',
     unsentMessage: 'Some of your changes haven’t reached the board, and will be lost if you leave.',
     confirm: 'Leave the board',
@@ -55,6 +55,8 @@ export const sharing = {
   storageFull:
     'This device’s storage is full, so your latest changes aren’t saved on it. Free some space, or export the board.',
   refused: {
+    elsewhere: 'A board didn’t accept some of your changes. They are kept on this device.',
+    review: 'Review',
     saveAsProject: 'Save as a local project',
     projectName: '{{title}} (my copy)',
     untitled: 'Unsent work',
