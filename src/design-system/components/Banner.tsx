@@ -14,7 +14,7 @@ interface BannerProps {
   message: string;
   tone?: Tone;
   icon?: Glyph;
-  /** Buttons; they drop below the message when it needs the width. */
+  /** Buttons; they drop below the message together when it needs the width. */
   children?: ReactNode;
 }
 
@@ -38,7 +38,9 @@ export function Banner({ message, tone = 'attention', icon, children }: BannerPr
           {message}
         </Text>
       </Row>
-      {children}
+      <Row wrap gap="none" justify="flex-end" style={styles.buttons}>
+        {children}
+      </Row>
     </Row>
   );
 }
@@ -46,5 +48,6 @@ export function Banner({ message, tone = 'attention', icon, children }: BannerPr
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.field, paddingHorizontal: space.lg, paddingVertical: space.xs },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  buttons: { flexShrink: 1 },
   text: { flexShrink: 1, minWidth: 0 },
 });

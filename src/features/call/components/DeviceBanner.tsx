@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { Banner, Button, IconButton, Row } from '@/design-system';
+import { Banner, Button, IconButton } from '@/design-system';
 import { DEVICE_KINDS } from '@/services/call/transport';
 import type { SessionProps } from './callProps';
 import { SettingsLink } from './SettingsLink';
@@ -31,14 +31,12 @@ export function DeviceBanner({ session }: SessionProps) {
       icon={first === 'camera' ? VideoOff : MicOff}
       message={t(`faults.${fault}.${failed.length > 1 ? 'both' : first}`)}
     >
-      <Row gap="none">
-        {fault === 'refused' ? (
-          <SettingsLink onReturn={tryAgain} />
-        ) : (
-          <Button variant="quiet" label={t('faults.tryAgain')} onPress={tryAgain} />
-        )}
-        <IconButton icon={X} label={t('faults.dismiss')} onPress={doWithout} />
-      </Row>
+      {fault === 'refused' ? (
+        <SettingsLink onReturn={tryAgain} />
+      ) : (
+        <Button variant="quiet" label={t('faults.tryAgain')} onPress={tryAgain} />
+      )}
+      <IconButton icon={X} label={t('faults.dismiss')} onPress={doWithout} />
     </Banner>
   );
 }

@@ -1,8 +1,7 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner, Button, Row } from '@/design-system';
+import { Banner, Button } from '@/design-system';
 import type { OpenBoard } from '@/services/sync';
 import { useRefusedWork } from '../hooks/useRefusedWork';
 
@@ -12,18 +11,14 @@ function RefusedBanner({ board }: { board: OpenBoard }) {
   const mayDraw = useStore(board.status, ({ scope }) => scope !== 'view');
   return (
     <Banner tone="danger" message={t('errors:editRefused')}>
-      <Row wrap gap="none" justify="flex-end" style={styles.actions}>
-        <Button
-          variant="plain"
-          label={t('refused.saveAsProject')}
-          busy={isSaving}
-          onPress={saveAsProject}
-        />
-        {mayDraw && (
-          <Button variant="plain" label={t('common:retry')} onPress={board.retryRefused} />
-        )}
-        <Button variant="quietDanger" label={t('refused.discard')} onPress={discard} />
-      </Row>
+      <Button
+        variant="plain"
+        label={t('refused.saveAsProject')}
+        busy={isSaving}
+        onPress={saveAsProject}
+      />
+      {mayDraw && <Button variant="plain" label={t('common:retry')} onPress={board.retryRefused} />}
+      <Button variant="quietDanger" label={t('refused.discard')} onPress={discard} />
     </Banner>
   );
 }
@@ -40,5 +35,3 @@ export function SavingBanners({ board }: { board: OpenBoard }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexShrink: 1 } });
