@@ -42,7 +42,9 @@ function Collapsed(props: ShapeProps) {
       <DragHandle>
         <CallStatus brief call={props.call} />
       </DragHandle>
-      <Essentials {...props} />
+      <Row gap="xs">
+        <Essentials {...props} />
+      </Row>
       <IconButton icon={ChevronDown} label={t('expand')} onPress={props.onToggle} />
     </Card>
   );

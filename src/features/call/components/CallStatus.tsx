@@ -11,8 +11,12 @@ export function CallStatus({ call: { health, joinedAt }, brief }: { call: Call; 
   const troubled = health === 'reconnecting' || health === 'noRoute';
   return (
     <Row gap="xs" style={styles.status}>
-      <Icon glyph={GripVertical} color="muted" size={size.smallIcon} />
-      {!(brief && troubled) && <Clock read={() => Date.now() - joinedAt} />}
+      {!(brief && troubled) && (
+        <>
+          <Icon glyph={GripVertical} color="muted" size={size.smallIcon} />
+          <Clock read={() => Date.now() - joinedAt} />
+        </>
+      )}
       <Text
         role="status"
         aria-live="polite"
@@ -29,5 +33,5 @@ export function CallStatus({ call: { health, joinedAt }, brief }: { call: Call; 
 
 const styles = StyleSheet.create({
   status: { flexShrink: 1, minHeight: size.target, paddingLeft: space.sm },
-  health: { flexShrink: 1, marginLeft: space.xs },
+  health: { flexShrink: 1, marginHorizontal: space.xs },
 });

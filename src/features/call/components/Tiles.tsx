@@ -17,7 +17,7 @@ function columnsFor(tiles: number, { compact, sideways }: PanelShape): number {
   if (!compact) return Math.min(half, 2);
   if (sideways) return tiles > 3 ? half : tiles;
   // One tile across the whole strip would show only a slice of a face.
-  return clamp(tiles, 2, 4);
+  return clamp(tiles > 4 ? half : tiles, 2, 4);
 }
 
 function gridFor(tiles: number, shape: PanelShape) {
