@@ -3,13 +3,14 @@ import Radical from 'lucide-react-native/icons/radical';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { lazyPanel } from '@/components/overlays/lazyPanel';
 import type { BoardElement, ElementOf } from '@/domain/board';
 import { figureData } from '@/domain/maths/figure';
 import { readSource, type MathsSource } from '@/domain/maths/source';
 import type { BoardExtension, BoardParts, ExtensionProps } from '@/features/editor';
 import { drawMaths } from '@/services/maths';
-import { EquationDialog } from './components/EquationDialog';
-import { GraphDialog } from './components/GraphDialog';
+
+const MathsDialog = lazyPanel(async () => (await import('./components/MathsDialog')).MathsDialog);
 
 const NEW_EQUATION: MathsSource = { type: 'equation', latex: '' };
 const NEW_GRAPH: MathsSource = {
@@ -50,13 +51,6 @@ function useParts({ board, editor }: ExtensionProps): BoardParts {
     setEditing(null);
   }
 
-  const dialog = {
-    color,
-    submitLabel: editing?.element ? t('common:save') : t('insert'),
-    onSave: save,
-    onClose: () => setEditing(null),
-  };
-
   return {
     insert: [
       {
@@ -83,13 +77,15 @@ function useParts({ board, editor }: ExtensionProps): BoardParts {
       ];
     },
     onOpenElement: (element) => setEditing(editable(element)),
-    overlay:
-      editing &&
-      (editing.source.type === 'graph' ? (
-        <GraphDialog initial={editing.source} {...dialog} />
-      ) : (
-        <EquationDialog initial={editing.source} {...dialog} />
-      )),
+    overlay: editing && (
+      <MathsDialog
+        initial={editing.source}
+        color={color}
+        submitLabel={editing.element ? t('common:save') : t('insert')}
+        onSave={save}
+        onClose={() => setEditing(null)}
+      />
+    ),
   };
 }
 
