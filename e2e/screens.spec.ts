@@ -78,3 +78,18 @@ test('a form that a menu opens takes the keyboard, and Enter picks the only matc
   await page.keyboard.press('Enter');
   await expect(button(page, 'Time zone: Asia/Tokyo')).toBeFocused();
 });
+
+test('on a desktop a menu opens under its button, and a click elsewhere closes it', async ({
+  device,
+}) => {
+  const page = await device({ as: await createPerson('teacher'), path: '/students' });
+  const more = button(page, 'More actions for Students & Parents');
+  const { x, y } = await more.boundingBox();
+  await more.click();
+  const item = await button(page, 'Add parent').boundingBox();
+  expect(Math.abs(item.x + item.width / 2 - x)).toBeLessThan(50);
+  expect(Math.abs(item.y - y)).toBeLessThan(150);
+
+  await page.mouse.click(400, 700);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -25,6 +25,7 @@ export { Loading } from './Loading';
 export { Dialog } from './overlays/Dialog';
 export { Menu, MenuButton, type MenuItem } from './overlays/Menu';
 export { Notices } from './overlays/Notices';
+export type { Anchor } from './overlays/useAnchoring';
 export { LongList } from './paging/LongList';
 export type { Growing } from './paging/page';
 export { ShowMore } from './paging/ShowMore';

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { Button, Icon, ListRow, Stack, Text, useWideWindow, type Choice } from '@/design-system';
 import { matchesSearch } from '@/domain/search';
 import { Dialog } from '../overlays/Dialog';
+import type { Anchor } from '../overlays/useAnchoring';
 import { ShowMore } from '../paging/ShowMore';
 import { usePagedRows } from '../paging/usePagedRows';
 import { SEARCHABLE_FROM, SearchField } from './SearchField';
@@ -23,12 +24,13 @@ interface ChoiceDialogProps<Value extends string> {
   choices: readonly Choice<Value>[];
   chosen: readonly (Value | null)[];
   multiple?: boolean;
+  anchor?: Anchor;
   onPick: (value: Value) => void;
   onClose: () => void;
 }
 
 export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Value>) {
-  const { title, choices, chosen, multiple, onPick, onClose } = props;
+  const { title, choices, chosen, multiple, anchor, onPick, onClose } = props;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const found = choices.filter((choice) => matchesSearch(search, choice.label, choice.description));
@@ -45,6 +47,7 @@ export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Valu
     <Dialog
       title={title}
       onClose={onClose}
+      anchor={anchor}
       header={
         choices.length >= SEARCHABLE_FROM && (
           <SearchField

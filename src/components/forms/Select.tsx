@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PickerField, type Choice, type FieldProps } from '@/design-system';
 import { ChoiceDialog } from './ChoiceDialog';
 
@@ -20,9 +21,10 @@ function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>) {
   const { choices, chosen, multiple, onPick, ...field } = props;
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const anchor = useRef<View>(null);
   const labels = choices.filter(({ value }) => chosen.includes(value)).map(({ label }) => label);
   return (
-    <>
+    <View ref={anchor}>
       <PickerField
         placeholder={t('choose')}
         {...field}
@@ -32,7 +34,7 @@ function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>) {
       />
       {open && (
         <ChoiceDialog
-          {...{ choices, chosen, multiple }}
+          {...{ choices, chosen, multiple, anchor }}
           title={field.label}
           onClose={() => setOpen(false)}
           onPick={(value) => {
@@ -41,7 +43,7 @@ function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>) {
           }}
         />
       )}
-    </>
+    </View>
   );
 }
 

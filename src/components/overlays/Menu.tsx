@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon, IconButton, ListRow, Stack, type Glyph } from '@/design-system';
 import { afterModalCloses } from '@/services/device/afterModalCloses';
 import { Dialog } from './Dialog';
@@ -46,18 +47,19 @@ export function Menu({ items, ...dialog }: MenuProps & Pick<SheetProps, 'anchor'
   );
 }
 
-/** The "…" button of a row or a card; `title` is the name of what it acts on. */
-export function MenuButton(menu: MenuProps) {
+/** The "…" button of a row, a card or a bar; `title` is the name of what it acts on. */
+export function MenuButton({ label, ...menu }: MenuProps & { label?: string }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const anchor = useRef<View>(null);
   return (
-    <>
+    <View ref={anchor}>
       <IconButton
         icon={Ellipsis}
-        label={t('moreAbout', { name: menu.title })}
+        label={label ?? t('moreAbout', { name: menu.title })}
         onPress={() => setOpen(true)}
       />
-      {open && <Menu {...menu} onClose={() => setOpen(false)} />}
-    </>
+      {open && <Menu {...menu} anchor={anchor} onClose={() => setOpen(false)} />}
+    </View>
   );
 }

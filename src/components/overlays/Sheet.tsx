@@ -16,13 +16,11 @@ import {
   TextScaleLimit,
   themedStyles,
   useEntrance,
-  useScaledWidth,
   useShortWindow,
   useWideWindow,
 } from '@/design-system';
 import { ScreenModal } from './ScreenModal';
-
-const ANCHORED = { width: 360, clearOfBar: 76 };
+import { useAnchoring, type Anchor } from './useAnchoring';
 
 export interface SheetProps {
   title: string;
@@ -32,8 +30,8 @@ export interface SheetProps {
   /** Stays in view below it. */
   footer?: ReactNode;
   width?: 'formColumn' | 'column';
-  /** For a menu: where there is room, it opens by the bar that holds its button, and dims nothing. */
-  anchor?: 'topBar' | 'bottomBar';
+  /** For a menu or a list of choices: in a large window it opens by this view, and dims nothing. */
+  anchor?: Anchor;
   /** For content that is a scrolling list already, and so shrinks to the room that there is. */
   scrollsItself?: boolean;
   children: ReactNode;
@@ -85,26 +83,22 @@ export function Sheet(props: SheetProps & { above?: ReactNode }) {
         },
       ]
     : { marginTop: insets.top + margin, paddingBottom: insets.bottom + padding };
-  const anchor = wide && !short && props.anchor;
-  const anchored = {
-    maxWidth: useScaledWidth(ANCHORED.width),
-    marginTop: insets.top + ANCHORED.clearOfBar,
-    marginBottom: insets.bottom + ANCHORED.clearOfBar,
-  };
+  const anchored = useAnchoring(props.anchor);
 
   return (
     <ScreenModal title={title} onClose={onClose}>
       <View
-        style={anchor ? StyleSheet.absoluteFill : styles.scrim}
+        style={anchored ? StyleSheet.absoluteFill : styles.scrim}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.frame, wide && styles[anchor || 'wideFrame']]}
+        style={[styles.frame, wide && (anchored?.frame ?? styles.wideFrame)]}
       >
+        {anchored && <View style={anchored.spacer} />}
         <Animated.View
-          style={[styles.panel, shape, anchor && [styles.outlined, anchored], entrance]}
+          style={[styles.panel, shape, anchored && [styles.outlined, anchored.panel], entrance]}
         >
           <Row align="flex-start" style={[styles.titleRow, { paddingTop: padding }]}>
             <Stack grow justify="center" style={styles.title}>
@@ -137,8 +131,6 @@ const useStyles = themedStyles((colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   wideFrame: { justifyContent: 'center', paddingHorizontal: space.xl },
-  topBar: { justifyContent: 'flex-start', alignItems: 'flex-end', paddingHorizontal: space.md },
-  bottomBar: { paddingHorizontal: space.md },
   panel: {
     width: '100%',
     flexShrink: 1,
@@ -148,7 +140,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: shadow.floating,
   },
   centred: { borderRadius: radius.card },
-  outlined: { borderWidth: 1, borderColor: colors.divider },
+  outlined: { borderWidth: 1, borderColor: colors.outline },
   titleRow: { paddingLeft: space.xl, paddingRight: space.md },
   title: { minHeight: size.target, paddingVertical: space.sm },
   band: { paddingHorizontal: space.xl, paddingVertical: space.sm },

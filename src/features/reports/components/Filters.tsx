@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceDialog, Select } from '@/components';
+import { View } from 'react-native';
+import { ChoiceDialog, Select, type Anchor } from '@/components';
 import { useContacts } from '@/components/useContacts';
 import { PickerField } from '@/design-system';
 import { useContactName } from '@/features/billing';
@@ -13,7 +14,8 @@ interface FilterProps {
   onChange: (id: string | undefined) => void;
 }
 
-function StudentChoices({ value = '', onChange, onClose }: FilterProps & { onClose: () => void }) {
+function StudentChoices(props: FilterProps & { anchor: Anchor; onClose: () => void }) {
+  const { value = '', anchor, onChange, onClose } = props;
   const { t } = useTranslation('reports');
   const forFamily = useOptionalStaff() === null;
   const students = (useContacts().data ?? []).filter(({ kind }) => kind === 'student');
@@ -29,6 +31,7 @@ function StudentChoices({ value = '', onChange, onClose }: FilterProps & { onClo
         })),
       ]}
       chosen={[value]}
+      anchor={anchor}
       onClose={onClose}
       onPick={(id) => {
         onChange(id || undefined);
@@ -42,17 +45,18 @@ function StudentChoices({ value = '', onChange, onClose }: FilterProps & { onClo
 export function StudentFilter(filter: FilterProps) {
   const { t } = useTranslation('reports');
   const [open, setOpen] = useState(false);
+  const anchor = useRef<View>(null);
   const name = useContactName(filter.value ?? null) ?? '';
   return (
-    <>
+    <View ref={anchor}>
       <PickerField
         label={t('filters.student')}
         text={filter.value ? name : t('filters.allStudents')}
         icon={ChevronDown}
         onPress={() => setOpen(true)}
       />
-      {open && <StudentChoices {...filter} onClose={() => setOpen(false)} />}
-    </>
+      {open && <StudentChoices {...filter} anchor={anchor} onClose={() => setOpen(false)} />}
+    </View>
   );
 }
 

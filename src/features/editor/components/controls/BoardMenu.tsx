@@ -1,12 +1,11 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import PenTool from 'lucide-react-native/icons/pen-tool';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Dialog, Menu, type MenuItem } from '@/components';
-import { IconButton, SwitchRow, type Glyph } from '@/design-system';
+import { Dialog, MenuButton, type MenuItem } from '@/components';
+import { SwitchRow, type Glyph } from '@/design-system';
 import { useCanEdit, useEditor, useEditorState } from '../../hooks/useEditor';
 import { useRoomyToolbar } from '../../hooks/useRoomyToolbar';
 import { usePreferences } from '../../model/preferences';
@@ -37,8 +36,7 @@ export function BoardMenu({ actions }: { actions: MenuItem[] }) {
   const { board } = useEditor();
   const canEdit = useCanEdit();
   const hasKeyboard = useRoomyToolbar() && Platform.OS === 'web';
-  const [open, setOpen] = useState<DialogName | 'menu' | null>(null);
-  const close = () => setOpen(null);
+  const [open, setOpen] = useState<DialogName | null>(null);
 
   const opening = (name: DialogName, icon: Glyph) => ({
     label: t(`${name}.title`),
@@ -52,12 +50,11 @@ export function BoardMenu({ actions }: { actions: MenuItem[] }) {
     canEdit && opening('stylus', PenTool),
     hasKeyboard && opening('shortcuts', Keyboard),
   ];
-  const OpenDialog = open && open !== 'menu' && DIALOGS[open];
+  const OpenDialog = open && DIALOGS[open];
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('menu')} onPress={() => setOpen('menu')} />
-      {open === 'menu' && <Menu anchor="topBar" title={t('menu')} items={items} onClose={close} />}
-      {OpenDialog && <OpenDialog onClose={close} />}
+      <MenuButton label={t('menu')} title={t('menu')} items={items} />
+      {OpenDialog && <OpenDialog onClose={() => setOpen(null)} />}
     </>
   );
 }

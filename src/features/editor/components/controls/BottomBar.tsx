@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -57,7 +57,10 @@ function Tools() {
   // Held here, since turning the device moves the toolbar to another row and so mounts it anew.
   const [inserting, setInserting] = useState(false);
   if (inserting && !canEdit) setInserting(false);
-  const toolbar = canEdit && <Toolbar onInsert={() => setInserting(true)} />;
+  const insertButton = useRef<View>(null);
+  const toolbar = canEdit && (
+    <Toolbar insertButton={insertButton} onInsert={() => setInserting(true)} />
+  );
   return (
     <>
       <View style={[styles.row, styles.spread]}>
@@ -68,7 +71,7 @@ function Tools() {
         </View>
       </View>
       {!inOneRow && toolbar}
-      {inserting && <InsertMenu onClose={() => setInserting(false)} />}
+      {inserting && <InsertMenu anchor={insertButton} onClose={() => setInserting(false)} />}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useTranslation } from 'react-i18next';
-import { Menu } from '@/components';
+import { Menu, type Anchor } from '@/components';
 import { useServices } from '@/services/context';
 import { useEditor, useParts } from '../../hooks/useEditor';
 import { paste, useClipboard } from '../../model/clipboard';
 import { gather } from '../../model/parts';
 
-export function InsertMenu({ onClose }: { onClose: () => void }) {
+export function InsertMenu(props: { anchor: Anchor; onClose: () => void }) {
   const { t } = useTranslation('editor');
   const editor = useEditor();
   const { media } = useServices();
@@ -16,7 +16,5 @@ export function InsertMenu({ onClose }: { onClose: () => void }) {
     icon: ClipboardPaste,
     onPress: () => paste(editor, media),
   };
-  return (
-    <Menu anchor="bottomBar" title={t('insert')} items={[pasting, ...offered]} onClose={onClose} />
-  );
+  return <Menu title={t('insert')} items={[pasting, ...offered]} {...props} />;
 }

@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { Anchor } from '@/components';
 import { IconButton } from '@/design-system';
 import { useEditor, useEditorState, useParts } from '../../hooks/useEditor';
 import { useRoomyToolbar } from '../../hooks/useRoomyToolbar';
@@ -66,7 +67,13 @@ function OptionsButton() {
 }
 
 /** Seven buttons fit a small phone. A wide window adds the hand, and colours a single tap away. */
-export function Toolbar({ onInsert }: { onInsert: () => void }) {
+export function Toolbar({
+  insertButton,
+  onInsert,
+}: {
+  insertButton: Anchor;
+  onInsert: () => void;
+}) {
   const { t } = useTranslation('editor');
   const wide = useRoomyToolbar();
   return (
@@ -75,7 +82,9 @@ export function Toolbar({ onInsert }: { onInsert: () => void }) {
         <OwnTool key={name} name={name} showsInk={!wide} />
       ))}
       {wide && <GuestTools />}
-      <IconButton icon={Plus} label={t('insert')} onPress={onInsert} />
+      <View ref={insertButton}>
+        <IconButton icon={Plus} label={t('insert')} onPress={onInsert} />
+      </View>
       {wide && (
         <>
           <PillDivider />
